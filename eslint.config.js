@@ -1,0 +1,79 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const tooling = {
+  regex: '(^|/)(dev|test)/',
+  message: 'Production source never imports dev/ or test/. An entry point hands stand-ins in.',
+};
+const server = { regex: '^(\\.\\./)+server/', message: 'Share code through @stockbed/domain.' };
+const app = { regex: '^(\\.\\./)+app/', message: 'Share code through @stockbed/domain.' };
+const phoneRuntime = {
+  regex: '^(react|expo|@expo|@react-n|@shopify|@tanstack)|^zustand$',
+  message: 'Services run unchanged in Node. Reach the phone through a device service.',
+};
+const userInterface = {
+  regex: '/(components|context|hooks|navigation|screens|stores|i18n)(/|$)',
+  message: 'Imports run from screens to hooks to services, never back.',
+};
+const storage = {
+  regex: '^drizzle-orm|^axios$|/services/database/',
+  message: 'Only services talk to SQLite and the network.',
+};
+const screens = { regex: '/screens/', message: 'Only navigators import screens.' };
+
+const forbid = (files, patterns, ignores = []) => ({
+  files,
+  ignores: ['**/*.test.*', ...ignores],
+  rules: {
+    'no-restricted-imports': ['error', { patterns: [tooling, ...patterns] }],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector: 'Identifier[name=/^(__DEV__|NODE_ENV)$/]',
+        message: 'Production source does not ask whether it is in development.',
+      },
+    ],
+  },
+});
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/.data/',
+    '**/test-results/',
+    'app/android/',
+    'app/ios/',
+  ]),
+  js.configs.recommended,
+  typescript.configs.strict,
+  {
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-nested-ternary': 'error',
+      'max-lines': ['error', 300],
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.config.js'],
+    languageOptions: {
+      globals: { module: 'writable', require: 'readonly', __dirname: 'readonly' },
+    },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  { files: ['{app,dev/preview}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  forbid(['domain/**/*.ts'], [server, app]),
+  forbid(['server/**/*.{ts,tsx}'], [app]),
+  forbid(['app/**/*.{ts,tsx}'], [server]),
+  forbid(['app/src/screens/**/*.{ts,tsx}'], [server, storage]),
+  forbid(['app/src/{components,hooks,stores,utils}/**/*.{ts,tsx}'], [server, storage, screens]),
+  forbid(
+    ['app/src/services/**/*.ts'],
+    [server, phoneRuntime, userInterface],
+    ['app/src/services/device/**'],
+  ),
+);
