@@ -1,1 +1,4 @@
-export {};
+export * from './baseline';
+export * from './columns';
+export * from './inventoryExport';
+export * from './preview';

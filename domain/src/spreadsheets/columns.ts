@@ -1,0 +1,30 @@
+import type { z } from 'zod';
+import { listingFieldsSchema } from '../listings/listing';
+
+/** What a spreadsheet line can say about a listing. A field that it leaves unknown is absent. */
+export const sheetFieldsSchema = listingFieldsSchema
+  .omit({ photos: true, locationId: true })
+  .partial();
+export type SheetFields = z.infer<typeof sheetFieldsSchema>;
+export type SheetField = keyof SheetFields;
+
+export const SHEET_FIELDS = sheetFieldsSchema.keyof().options;
+
+/** What a column can be read as. */
+export const COLUMN_ROLES = [
+  ...SHEET_FIELDS,
+  /** Any size wording, such as `15 GAL 5/6'`. Each part goes to its own field. */
+  'size',
+  /** The rest of a botanical name that is spread over columns: species, cultivar. */
+  'variety',
+  /** Everything that stands in the nursery, sold or not. */
+  'onHand',
+  /** The column's title is a size, and its cells are that size's prices or quantities. */
+  'priceOfSize',
+  'quantityOfSize',
+  'location',
+  'listingId',
+  'stamp',
+  'ignore',
+] as const;
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
