@@ -1,0 +1,4 @@
+import { fileURLToPath } from 'node:url';
+
+/** This file and the bundles in dist/ lie equally deep, so one relative path serves both. */
+export const MIGRATIONS_DIR = fileURLToPath(new URL('../migrations', import.meta.url));
