@@ -1,0 +1,89 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, shadows, sizes, spacing } from '../../../constants';
+import { Touchable } from '../controls/Touchable';
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+import { hideToast, type Toast } from './prompts';
+
+const LOOKS = {
+  success: { icon: 'checkmark-circle', fill: colors.ink, ms: 3_500 },
+  info: { icon: 'information-circle', fill: colors.ink, ms: 5_000 },
+  danger: { icon: 'alert-circle', fill: colors.danger, ms: 8_000 },
+} as const;
+
+const WITH_ACTION_MS = 8_000;
+
+/** Clears a tab bar or a screen's footer. */
+const LIFT = 84;
+
+/** Only the action takes taps. The rest lets them through, so a toast is never in the way. */
+export function ToastView({ toast, paused }: { toast: Toast; paused: boolean }) {
+  const { message, tone = 'success', action } = toast;
+  const { icon, fill, ms } = LOOKS[tone];
+  const { bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+
+  useEffect(() => {
+    if (paused) return;
+    const timer = setTimeout(hideToast, toast.action ? WITH_ACTION_MS : ms);
+    return () => clearTimeout(timer);
+  }, [toast, ms, paused]);
+
+  return (
+    <View style={[styles.area, { bottom: Math.max(bottom, keyboard) + LIFT }]}>
+      <View role="status" style={[styles.toast, { backgroundColor: fill }]}>
+        <View style={styles.words}>
+          <Icon name={icon} size={20} color="onAccent" />
+          <Text variant="callout" color="onAccent" style={styles.message}>
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <Touchable
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Text variant="calloutStrong" color={tone === 'danger' ? 'onAccent' : 'highlight'}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: sizes.sheet,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    borderRadius: radius.card,
+    boxShadow: shadows.floating,
+    pointerEvents: 'box-none',
+  },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.gap,
+    pointerEvents: 'none',
+  },
+  message: { flex: 1 },
+  action: { justifyContent: 'center', paddingHorizontal: spacing.md },
+});

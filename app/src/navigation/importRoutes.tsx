@@ -1,0 +1,7 @@
+import type { ScreenTable } from './types';
+
+export type ImportParams = {
+  Import: undefined;
+};
+
+export const importScreens: ScreenTable<ImportParams> = {};
