@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './changes';
 export * from './documents';
 export * from './errors';
+export * from './lengths';
 export * from './limits';
 export * from './listings/edit';
 export * from './listings/history';
