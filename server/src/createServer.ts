@@ -7,18 +7,26 @@ import { deskRoutes } from './desk/routes';
 import { eventRoutes } from './events/routes';
 import { exportRoutes } from './exports/routes';
 import { geocodingRoutes } from './geocoding/routes';
+import { historyRoutes } from './history/routes';
 import { handleErrors, HttpError } from './http/errors';
 import { healthRoutes } from './http/health';
 import type { Listener } from './http/listen';
 import { logRequests } from './http/logRequests';
 import { createRouter, type Router } from './http/router';
 import { importRoutes } from './imports/routes';
+import { marketplaceRoutes } from './marketplace/routes';
 import { mediaRoutes } from './media/routes';
 import { notificationRoutes } from './notifications/routes';
+import { reviewRoutes } from './review/routes';
+import { syncRoutes } from './sync/routes';
 
 const SUBJECTS: ((context: ServerContext) => Router | Promise<Router>)[] = [
   healthRoutes,
   accountRoutes,
+  syncRoutes,
+  historyRoutes,
+  reviewRoutes,
+  marketplaceRoutes,
   mediaRoutes,
   eventRoutes,
   notificationRoutes,

@@ -1,7 +1,7 @@
 import { OpenAPIHono, type RouteConfig } from '@hono/zod-openapi';
-import { describeIssues, errorReplySchema } from '@stockbed/domain';
+import { describeIssues, errorReplySchema, idSchema } from '@stockbed/domain';
 import type { MiddlewareHandler } from 'hono';
-import type { z } from 'zod';
+import { z } from 'zod';
 import {
   requireRole,
   type Access,
@@ -24,6 +24,8 @@ export const createRouter = () =>
   });
 
 export type Router = ReturnType<typeof createRouter>;
+
+export const idParams = z.object({ id: idSchema });
 
 export const jsonBody = <Schema extends z.ZodType>(schema: Schema) => ({
   required: true,

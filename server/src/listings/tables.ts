@@ -4,7 +4,7 @@ import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerId } from '../accounts/tables';
 import { changeNumber, instant } from '../database/columns';
 
-/** `record` is the listing. `storeListings` derives the other columns from it, for queries. */
+/** `record` is the listing. The other columns are derived from it as it is stored, for queries. */
 export const listings = pgTable(
   'listings',
   {
