@@ -43,7 +43,7 @@ export interface Thumbnails {
 export interface Platform {
   apiUrl: string;
   /** Must stream response bodies, and send `FormData` holding what `PhotoFiles.open` gives. */
-  fetch: (url: string, init?: RequestInit) => Promise<Response>;
+  fetch: (input: string | URL | Request, init?: RequestInit) => Promise<Response>;
   openDatabase(): Promise<SqlConnection>;
   secureStore: SecureStore;
   photoFiles: PhotoFiles;

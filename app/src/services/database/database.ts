@@ -1,0 +1,73 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { SqlConnection } from '../platform';
+import { MIGRATIONS } from './migrations';
+
+/** The connection, for as long as one `read` or `write` holds it. */
+export type Db = SqliteRemoteDatabase;
+
+export interface Database {
+  read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
+  /** One transaction, on disk when it resolves. A `quiet` one changes nothing that screens show. */
+  write<Result>(change: (db: Db) => Promise<Result>, options?: { quiet: boolean }): Promise<Result>;
+  /** Returns how to stop listening. */
+  onCommit(listener: () => void): () => void;
+}
+
+// `synchronous = full` makes a commit outlast a flat battery, not only a killed app.
+const PRAGMAS = `
+  pragma page_size = 8192;
+  pragma journal_mode = wal;
+  pragma synchronous = full;
+  pragma cache_size = -16000;
+`;
+
+async function transact<Result>(connection: SqlConnection, work: () => Promise<Result>) {
+  await connection.query('begin immediate', []);
+  try {
+    const result = await work();
+    await connection.query('commit', []);
+    return result;
+  } catch (error) {
+    // A full disk rolls back by itself. The second rollback's complaint must not hide the cause.
+    await connection.query('rollback', []).catch(() => undefined);
+    throw error;
+  }
+}
+
+async function migrate(connection: SqlConnection) {
+  const [row] = await connection.query('pragma user_version', []);
+  const version = Number(row?.[0]);
+  if (version > MIGRATIONS.length) throw new Error('A newer Stockbed wrote this database.');
+  for (const [index, script] of MIGRATIONS.entries()) {
+    if (index < version) continue;
+    await transact(connection, () =>
+      connection.execute(`${script}; pragma user_version = ${index + 1}`),
+    );
+  }
+}
+
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  await connection.execute(PRAGMAS);
+  await migrate(connection);
+
+  const db = drizzle(async (statement, parameters) => ({
+    rows: await connection.query(statement, parameters),
+  }));
+  // Statements on one connection share its transaction, so reads take turns with writes too.
+  const turn = new Mutex();
+  const listeners = new Set<() => void>();
+
+  return {
+    read: (query) => turn.runExclusive(() => query(db)),
+    async write(change, options) {
+      const result = await turn.runExclusive(() => transact(connection, () => change(db)));
+      if (!options?.quiet) listeners.forEach((listener) => listener());
+      return result;
+    },
+    onCommit(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { eq, notLike } from 'drizzle-orm';
+import type { Database, Db } from './database';
+import { scratch } from './schema';
+import { isAmong, upsertAll } from './statements';
+
+/** Forms and counts are unfinished work. `import:` keys only remember earlier imports. */
+export type ScratchKey = `form:${string}` | `count:${string}` | `import:${string}`;
+
+/** Values to store as JSON. Null removes a key. */
+export type ScratchChanges = Partial<Record<ScratchKey, unknown>>;
+
+export async function writeScratch(db: Db, changes: ScratchChanges) {
+  const rows = Object.entries(changes).map(([key, value]) => ({ key, value }));
+  const removed = rows.filter(({ value }) => value == null).map(({ key }) => key);
+  if (removed.length > 0) await db.delete(scratch).where(isAmong(scratch.key, removed));
+  const stored = rows.filter(({ value }) => value != null);
+  await upsertAll(db, scratch, scratch.key, stored);
+}
+
+export const countUnfinished = (db: Db): Promise<number> =>
+  db.$count(scratch, notLike(scratch.key, 'import:%'));
+
+/** Storage for screens. A photo file is kept for as long as a value here names its key. */
+export function createScratch(database: Database) {
+  const set = (key: ScratchKey, value: unknown) =>
+    database.write((db) => writeScratch(db, { [key]: value }), { quiet: true });
+
+  return {
+    /** `Value` is the type that the caller stored under this key. */
+    async get<Value>(key: ScratchKey): Promise<Value | null> {
+      const [row] = await database.read((db) =>
+        db.select().from(scratch).where(eq(scratch.key, key)),
+      );
+      return row ? (row.value as Value) : null;
+    },
+    set,
+    remove: (key: ScratchKey) => set(key, null),
+  };
+}
