@@ -1,0 +1,108 @@
+import { fold, listingIdOfLabel, searchTerms, type ListingFields } from '@stockbed/domain';
+import { count, inArray, sql } from 'drizzle-orm';
+import type { Db } from '../database/database';
+import { records } from '../database/schema';
+import type { LocalListing, StockRecord, SyncState } from '../outbox/types';
+import { isListing } from '../outbox/view';
+import { matching, ORDER_BY, type ListingFilter, type ListingSort } from './listingFilter';
+
+const shown = sql`coalesce(${records.edited}, ${records.record})`;
+
+export const shownListing = {
+  view: shown.mapWith(records.record).as('view'),
+  syncState: records.syncState,
+};
+
+export function toLocalListing(row: { view: StockRecord | null; syncState: SyncState | null }) {
+  const { view, syncState } = row;
+  return view && syncState && isListing(view) ? { ...view, syncState } : null;
+}
+
+export interface ListingWindow {
+  sort?: ListingSort;
+  offset?: number;
+  /** Without one, every match is read. */
+  limit?: number;
+}
+
+export async function findListings(
+  db: Db,
+  filter: ListingFilter,
+  { sort = 'newest', offset = 0, limit = Number.MAX_SAFE_INTEGER }: ListingWindow = {},
+): Promise<LocalListing[]> {
+  // The window is found in the index alone. Only its own rows are then read whole.
+  const window = db
+    .select({ rowid: sql`rowid` })
+    .from(records)
+    .where(matching(filter))
+    .orderBy(ORDER_BY[sort])
+    .limit(limit)
+    .offset(offset);
+  const rows = await db
+    .select(shownListing)
+    .from(records)
+    .where(inArray(sql`rowid`, window))
+    .orderBy(ORDER_BY[sort]);
+  return rows.flatMap((row) => toLocalListing(row) ?? []);
+}
+
+export const countListings = (db: Db, filter: ListingFilter): Promise<number> =>
+  db.$count(records, matching(filter));
+
+export async function listingIds(db: Db, filter: ListingFilter): Promise<string[]> {
+  const rows = await db.select({ id: records.id }).from(records).where(matching(filter));
+  return rows.map(({ id }) => id);
+}
+
+export async function getListing(db: Db, id: string): Promise<LocalListing | null> {
+  const [listing = null] = await findListings(db, { ids: [id] });
+  return listing;
+}
+
+/** Scanners differ on whether a 12-digit UPC gets the leading zero of its 13-digit form. */
+const comparableCode = (code: string) =>
+  /^\d{12,14}$/.test(code) ? code.replace(/^0+/, '') : code.toLowerCase();
+
+/** The listings that a scanned label, barcode or SKU names. One SKU can stand at several sites. */
+export async function findByCode(db: Db, scanned: string): Promise<LocalListing[]> {
+  const id = listingIdOfLabel(scanned.trim());
+  if (id) return findListings(db, { ids: [id] });
+
+  const code = comparableCode(scanned.trim());
+  if (code === '') return [];
+  const candidates = await findListings(db, { search: code }, { sort: 'name' });
+  return candidates.filter(({ barcode, sku }) =>
+    [barcode, sku].some((own) => own !== null && comparableCode(own) === code),
+  );
+}
+
+export type PlantName = Pick<ListingFields, 'commonName' | 'botanicalName' | 'category'>;
+
+const SUGGESTIONS = 5;
+const SUGGESTION_CANDIDATES = 100;
+
+/** Plants that the nursery already lists, whose names hold the words typed so far. */
+export async function suggestNames(db: Db, typed: string): Promise<PlantName[]> {
+  const terms = searchTerms(typed);
+  if (terms.length === 0) return [];
+  const window = { sort: 'name', limit: SUGGESTION_CANDIDATES } as const;
+  const plants = new Map<string, PlantName>();
+  for (const listing of await findListings(db, { search: typed }, window)) {
+    const { commonName, botanicalName, category } = listing;
+    const names = fold(`${commonName} ${botanicalName ?? ''}`);
+    if (terms.every((term) => names.includes(term)) && !plants.get(names)?.category) {
+      plants.set(names, { commonName, botanicalName, category });
+    }
+  }
+  return [...plants.values()].slice(0, SUGGESTIONS);
+}
+
+/** The beds that matching listings stand in, in walking order. Null is "no bed". */
+export async function listBeds(db: Db, filter: ListingFilter) {
+  return db
+    .select({ bed: sql<string | null>`${shown} ->> 'bed'`.as('bed'), listings: count() })
+    .from(records)
+    .where(matching(filter))
+    .groupBy(records.bedOrder)
+    .orderBy(sql`${records.bedOrder} nulls last`);
+}

@@ -1,0 +1,127 @@
+import type { Entity, Supplier } from '@stockbed/domain';
+import { sql } from 'drizzle-orm';
+import type { Db } from '../database/database';
+import { outbox, records } from '../database/schema';
+import { isAmong, prepared, upsertAll } from '../database/statements';
+import { listingColumns } from './listingColumns';
+import { localPhotosOf } from './localPhotos';
+import type { Entry, LocalOp } from './types';
+import { heldOps, isListing, queuedOps, syncStateOf, viewOf } from './view';
+
+/** Entries loaded for one transaction. Change them in place, then `save`. */
+export interface Entries {
+  /** Gives an empty entry for an id that was asked for but is not stored. */
+  get(entity: Entity, id: string): Entry;
+  stored: Entry[];
+  save(): Promise<void>;
+}
+
+const selectRecords = prepared((db) => {
+  const { id, entity, record, deleted, formerEpoch } = records;
+  return db
+    .select({ id, entity, record, deleted, formerEpoch })
+    .from(records)
+    .where(isAmong(id, sql.placeholder('ids')))
+    .prepare();
+});
+
+const selectOps = prepared((db) =>
+  db
+    .select({ op: outbox.op })
+    .from(outbox)
+    .where(isAmong(outbox.entityId, sql.placeholder('ids')))
+    .orderBy(outbox.sequence)
+    .prepare(),
+);
+
+// A literal, since SQLite cannot match a parameter to the partial index on sites.
+export const isSiteRow = sql`${records.entity} = 'location'`;
+
+const selectSiteIds = prepared((db) =>
+  db.select({ id: records.id }).from(records).where(isSiteRow).prepare(),
+);
+
+export const siteIds = async (db: Db) => (await selectSiteIds(db).all()).map(({ id }) => id);
+
+function recordRow(entry: Entry, supplier: Supplier) {
+  const view = viewOf(entry, supplier);
+  return {
+    id: entry.id,
+    entity: entry.entity,
+    record: entry.record,
+    deleted: entry.deleted,
+    formerEpoch: entry.formerEpoch,
+    edited: view === entry.record ? null : view,
+    syncState: view && syncStateOf(entry),
+    ...listingColumns(view && isListing(view) ? view : null),
+  };
+}
+
+const outboxRow = (op: LocalOp) => ({
+  id: op.id,
+  entityId: op.entityId,
+  held: op.hold !== undefined,
+  awaitedPhoto: localPhotosOf(op.edit)[0]?.key ?? null,
+  deletesSite: op.entity === 'location' && op.op === 'delete',
+  op,
+});
+
+/** A draft that ends in deleting what the server no longer has leaves nothing to decide. */
+function dropFulfilledDeletion(entry: Entry, supplier: Supplier) {
+  if (heldOps(entry).at(-1)?.op === 'delete' && !viewOf(entry, supplier)) {
+    entry.ops = queuedOps(entry);
+  }
+}
+
+const isUnchanged = (before: Entry, after: Entry) =>
+  before.record === after.record &&
+  before.deleted === after.deleted &&
+  before.formerEpoch === after.formerEpoch &&
+  before.ops === after.ops;
+
+async function saveChanges(db: Db, changes: [Entry, Entry][], supplier: Supplier) {
+  const removedOps: string[] = [];
+  const writtenOps: LocalOp[] = [];
+  for (const [after, before] of changes) {
+    dropFulfilledDeletion(after, supplier);
+    const remaining = new Set(after.ops.map((op) => op.id));
+    const untouched = new Set(before.ops);
+    removedOps.push(...before.ops.map((op) => op.id).filter((id) => !remaining.has(id)));
+    writtenOps.push(...after.ops.filter((op) => !untouched.has(op)));
+  }
+  const rows = changes.map(([entry]) => recordRow(entry, supplier));
+  await upsertAll(db, records, records.id, rows);
+  if (removedOps.length > 0) await db.delete(outbox).where(isAmong(outbox.id, removedOps));
+  await upsertAll(db, outbox, outbox.id, writtenOps.map(outboxRow));
+}
+
+/** The one way in which records and ops change, so that what screens read always follows both. */
+export async function loadEntries(db: Db, ids: string[], supplier: Supplier): Promise<Entries> {
+  const list = { ids: JSON.stringify(ids) };
+  const opsById = new Map<string, LocalOp[]>();
+  for (const { op } of await selectOps(db).all(list)) {
+    const ops = opsById.get(op.entityId);
+    if (ops) ops.push(op);
+    else opsById.set(op.entityId, [op]);
+  }
+
+  const byId = new Map<string, Entry>();
+  const asLoaded = new Map<Entry, Entry>();
+  const track = (entry: Entry) => {
+    byId.set(entry.id, entry);
+    asLoaded.set(entry, { ...entry });
+    return entry;
+  };
+  const rows = await selectRecords(db).all(list);
+
+  return {
+    stored: rows.map((row) => track({ ...row, ops: opsById.get(row.id) ?? [] })),
+    get: (entity, id) =>
+      byId.get(id) ??
+      track({ id, entity, record: null, deleted: false, formerEpoch: null, ops: [] }),
+    save() {
+      const changes = [...asLoaded].filter(([after, before]) => !isUnchanged(before, after));
+      return saveChanges(db, changes, supplier);
+    },
+  };
+}
