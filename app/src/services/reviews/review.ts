@@ -1,0 +1,88 @@
+import {
+  canAct,
+  type ApiError,
+  type Entity,
+  type ListingAction,
+  type StockReason,
+  type Supplier,
+} from '@stockbed/domain';
+import type { Entry, Hold, LocalOp, StockRecord } from '../outbox/types';
+import { expectedRecord, FIELDS_OF, heldOps, isListing, pickFields, viewOf } from '../outbox/view';
+import { compare, type Comparison } from './fieldChoices';
+
+export type ReviewAction = ListingAction | 'makePrimary';
+
+/** A conflict draft, set out for the user to decide on. */
+export interface Review extends Comparison {
+  entity: Entity;
+  entityId: string;
+  /** The server's record, whose fields are "theirs". For `recreate`, the user's own version. */
+  subject: StockRecord;
+  /** `deleted` is an edit of something that was deleted elsewhere. */
+  cause: Hold['cause'] | 'deleted';
+  /** The server's reason, when the cause is `refused`. */
+  error: ApiError | null;
+  /** What applying does. `recreate` is "Save as new", and has no choices. */
+  intent: 'edit' | 'recreate' | 'delete';
+  /** What the user also asked for. It is not `possible` when the server's status rules it out. */
+  action: { name: ReviewAction; possible: boolean } | null;
+  stockReason: StockReason | undefined;
+  /** Nothing overlaps or is in doubt, so it can be applied along with others unseen. */
+  straightforward: boolean;
+  /** Changes whenever the draft or the server's record does. */
+  stamp: string;
+}
+
+function withoutLostPhotos(draft: LocalOp[]): LocalOp[] {
+  const lost = draft.flatMap(({ hold }) => (hold?.cause === 'photoLost' ? hold.key : []));
+  return draft.map((op) => {
+    const photos = op.edit.photos?.filter(({ key }) => !lost.includes(key));
+    return photos ? { ...op, edit: { ...op.edit, photos } } : op;
+  });
+}
+
+function actionOf(draft: LocalOp[], current: StockRecord | null): Review['action'] {
+  if (draft.some(({ edit }) => edit.isPrimary)) return { name: 'makePrimary', possible: true };
+  const name = draft.flatMap(({ edit }) => edit.action ?? []).at(-1);
+  const status = current && isListing(current) ? current.status : 'draft';
+  return name ? { name, possible: canAct(status, name) } : null;
+}
+
+function intentOf(draft: LocalOp[], current: StockRecord | null): Review['intent'] {
+  if (!current) return 'recreate';
+  return draft.at(-1)?.op === 'delete' ? 'delete' : 'edit';
+}
+
+export function reviewOf(entry: Entry, supplier: Supplier): Review | null {
+  const draft = withoutLostPhotos(heldOps(entry));
+  const hold = draft[0]?.hold;
+  const subject = viewOf(entry, supplier);
+  if (!hold || !subject) return null;
+
+  const fields = FIELDS_OF[entry.entity];
+  const current = expectedRecord(entry, supplier);
+  const comparison = compare(draft, current ?? {}, fields);
+  const cause = entry.deleted ? 'deleted' : hold.cause;
+  const intent = intentOf(draft, current);
+  const action = actionOf(draft, current);
+  const choices = intent === 'edit' ? comparison.choices : [];
+  return {
+    ...comparison,
+    mine: current ? comparison.mine : { ...pickFields(subject, fields), ...comparison.mine },
+    choices,
+    entity: entry.entity,
+    entityId: entry.id,
+    subject,
+    cause,
+    error: (hold.cause === 'refused' && hold.error) || null,
+    intent,
+    action,
+    stockReason: draft.flatMap(({ edit }) => edit.stockReason ?? []).at(-1),
+    straightforward:
+      (cause === 'conflict' || cause === 'restored') &&
+      intent !== 'delete' &&
+      action?.possible !== false &&
+      choices.every(({ overlaps }) => !overlaps),
+    stamp: [current?.version, current?.updatedAt, ...draft.map((op) => op.id)].join(),
+  };
+}
