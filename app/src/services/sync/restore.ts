@@ -1,0 +1,83 @@
+import { isOffered, type ListingAction, type ListingStatus } from '@stockbed/domain';
+import { isNotNull, isNull } from 'drizzle-orm';
+import type { Db } from '../database/database';
+import { deletedSites, notifications, records, requests } from '../database/schema';
+import { changesFrom } from '../outbox/enqueue';
+import type { Edit, Entry, LocalOp, StockRecord } from '../outbox/types';
+import { FIELDS_OF, holdFrom, isListing, pickFields, queuedOps } from '../outbox/view';
+
+export interface Restore {
+  /** When the restored server began its new epoch. */
+  at: string;
+  newId(): string;
+}
+
+/** Marks every record for comparison. They stay on screen while the server is pulled afresh. */
+export async function beginRecovery(db: Db, formerEpoch: string) {
+  await db.update(records).set({ formerEpoch }).where(isNull(records.formerEpoch));
+  for (const table of [deletedSites, requests, notifications]) await db.delete(table);
+}
+
+export async function uncomparedIds(db: Db): Promise<string[]> {
+  const rows = await db
+    .select({ id: records.id })
+    .from(records)
+    .where(isNotNull(records.formerEpoch));
+  return rows.map(({ id }) => id);
+}
+
+function offer(entry: Entry, lost: Pick<LocalOp, 'op' | 'edit' | 'seen'>, restore: Restore) {
+  const op: LocalOp = {
+    ...lost,
+    id: restore.newId(),
+    entity: entry.entity,
+    entityId: entry.id,
+    baseVersion: 0,
+    createdAt: entry.record?.updatedAt ?? restore.at,
+    hold: { cause: 'restored', lostByServer: true },
+  };
+  entry.ops = [...entry.ops, op];
+}
+
+/** The supplier's step that leads from one status towards another. Reviews are not theirs to redo. */
+function actionTowards(wanted: ListingStatus, from: ListingStatus): ListingAction | undefined {
+  if (wanted === 'withdrawn') return from === 'approved' ? 'takeDown' : undefined;
+  if (!isOffered(wanted) || isOffered(from)) return undefined;
+  return from === 'withdrawn' ? 'relist' : 'submit';
+}
+
+function editTowards(entry: Entry, former: StockRecord, restored: StockRecord | null): Edit {
+  const edit: Edit = changesFrom(entry, restored ?? {}, former);
+  const from = restored && isListing(restored) ? restored.status : 'draft';
+  const action = isListing(former) && actionTowards(former.status, from);
+  return action ? { ...edit, action } : edit;
+}
+
+/** Takes the restored server's record, and offers for review what the phone knew beyond it. */
+export function compareWithRestored(entry: Entry, restored: StockRecord, restore: Restore) {
+  const former = entry.record;
+  const editedSince = restored.updatedAt >= restore.at;
+  if (entry.deleted) {
+    offer(entry, { op: 'delete', edit: {}, seen: {} }, restore);
+  } else if (former) {
+    const wasAhead = former.version > restored.version || former.updatedAt > restored.updatedAt;
+    const edit = editTowards(entry, former, restored);
+    // Once someone has edited the restored record, nothing tells which value is the later one.
+    const seen = editedSince ? {} : pickFields(restored, FIELDS_OF[entry.entity]);
+    if ((wasAhead || editedSince) && Object.keys(edit).length > 0) {
+      offer(entry, { op: 'update', edit, seen }, restore);
+    }
+  }
+  Object.assign(entry, { record: restored, deleted: false, formerEpoch: null });
+}
+
+/** For a record that the restored server has never heard of. */
+export function offerLostRecord(entry: Entry, restore: Restore) {
+  const worthOffering = !entry.deleted || entry.ops.length > 0;
+  if (entry.record && worthOffering) {
+    offer(entry, { op: 'create', edit: editTowards(entry, entry.record, null), seen: {} }, restore);
+    const [firstUnsent] = queuedOps(entry);
+    if (firstUnsent) holdFrom(entry, firstUnsent.id, { cause: 'restored', lostByServer: false });
+  }
+  Object.assign(entry, { record: null, deleted: false, formerEpoch: null });
+}
