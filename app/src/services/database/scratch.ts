@@ -1,10 +1,10 @@
-import { eq, notLike } from 'drizzle-orm';
+import { eq, like, or } from 'drizzle-orm';
 import type { Database, Db } from './database';
 import { scratch } from './schema';
 import { isAmong, upsertAll } from './statements';
 
-/** Forms and counts are unfinished work. `import:` keys only remember earlier imports. */
-export type ScratchKey = `form:${string}` | `count:${string}` | `import:${string}`;
+/** Forms and counts are unfinished work. The other kinds only remember what is known elsewhere. */
+export type ScratchKey = `${'form' | 'count' | 'import' | 'history'}:${string}`;
 
 /** Values to store as JSON. Null removes a key. */
 export type ScratchChanges = Partial<Record<ScratchKey, unknown>>;
@@ -18,7 +18,7 @@ export async function writeScratch(db: Db, changes: ScratchChanges) {
 }
 
 export const countUnfinished = (db: Db): Promise<number> =>
-  db.$count(scratch, notLike(scratch.key, 'import:%'));
+  db.$count(scratch, or(like(scratch.key, 'form:%'), like(scratch.key, 'count:%')));
 
 /** Storage for screens. A photo file is kept for as long as a value here names its key. */
 export function createScratch(database: Database) {
