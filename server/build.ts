@@ -8,9 +8,11 @@ const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 await rm(folder('dist'), { recursive: true, force: true });
 await build({
   absWorkingDir: folder('.'),
-  entryPoints: { main: 'src/main.ts', manage: 'src/manage.ts', worker: 'src/workers/worker.ts' },
+  entryPoints: { main: 'src/main.ts', manage: 'src/manage.ts', worker: 'src/workers/tasks.ts' },
   outdir: 'dist',
   bundle: true,
+  // Keeps each worker task, and the packages that it needs, unloaded until its first use.
+  splitting: true,
   // The domain is TypeScript source, so it is bundled. Every other package loads as installed.
   external: Object.keys(manifest.dependencies).filter((name) => name !== '@stockbed/domain'),
   platform: 'node',

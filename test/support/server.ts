@@ -8,6 +8,7 @@ import { migrateDatabase } from '../../server/src/database/migrate';
 import { listen } from '../../server/src/http/listen';
 import { createLog } from '../../server/src/log';
 import type { Mail } from '../../server/src/mail/mailer';
+import { renewEpoch } from '../../server/src/sync/renewEpoch';
 import { accountMakers } from './accounts';
 import { createClient } from './client';
 import { createTestDatabase } from './database';
@@ -50,6 +51,7 @@ export async function startTestServer({ databaseUrl, settings, ...parts }: Optio
     mails,
     anonymous: createClient({ url }),
     ...accountMakers(db, { url }),
+    renewEpoch: () => renewEpoch(db),
     async close() {
       await server.close(listener);
       await db.$client.end();
