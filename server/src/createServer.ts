@@ -14,6 +14,7 @@ import type { Listener } from './http/listen';
 import { logRequests } from './http/logRequests';
 import { createRouter, type Router } from './http/router';
 import { importRoutes } from './imports/routes';
+import { runJobs } from './jobs/runJobs';
 import { marketplaceRoutes } from './marketplace/routes';
 import { mediaRoutes } from './media/routes';
 import { notificationRoutes } from './notifications/routes';
@@ -74,6 +75,7 @@ export async function createServer(parts: ServerParts) {
     stopping: stop.signal,
     onClose: (release) => releases.unshift(release),
   };
+  await runJobs(context);
   return {
     app: await createApp(context),
     /** Ends open streams, lets the listener's requests finish, then stops background work. */

@@ -4,7 +4,7 @@ import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 
 export type Log = Logger;
 
 /** Database errors quote a query's values and hold the connection, so only these parts are kept. */
-function describeError(thrown: unknown) {
+export function describeError(thrown: unknown) {
   const error = thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
   if (!(error instanceof Error)) return { message: String(error) };
   const code = 'code' in error ? error.code : undefined;

@@ -1,11 +1,10 @@
 import { once } from 'node:events';
-import { createTransport } from 'nodemailer';
 import { createServer } from './createServer';
 import { openDatabase } from './database/connect';
 import { migrateDatabase } from './database/migrate';
 import { listen } from './http/listen';
 import { createLog } from './log';
-import type { Mailer } from './mail/mailer';
+import { createSmtpMailer } from './mail/smtpMailer';
 import { readSettings, SettingsError } from './settings';
 
 const log = createLog();
@@ -14,8 +13,7 @@ async function serve() {
   const settings = readSettings(process.env);
   const db = openDatabase(settings.databaseUrl, log);
   await migrateDatabase(db);
-  const transport = createTransport(settings.smtpUrl, { from: settings.mailFrom });
-  const mailer: Mailer = { send: async (mail) => void (await transport.sendMail(mail)) };
+  const mailer = createSmtpMailer(settings);
   const server = await createServer({ db, mailer, mediaDir: settings.mediaDir, log, settings });
   const listener = await listen(server.app.fetch, settings);
   const signalled = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

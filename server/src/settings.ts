@@ -57,3 +57,6 @@ export function readSettings(environment: Environment) {
 /** For commands that need the database and nothing else. */
 export const readDatabaseUrl = (environment: Environment) =>
   read(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+
+export const readMediaDir = (environment: Environment) =>
+  read(environmentSchema.pick({ MEDIA_DIR: true }), environment).MEDIA_DIR;

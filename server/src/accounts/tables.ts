@@ -1,6 +1,16 @@
 import { LANGUAGES, ROLES } from '@stockbed/domain';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { changeNumber, instant } from '../database/columns';
 
 export const organizations = pgTable('organizations', {
@@ -49,13 +59,50 @@ export const accounts = pgTable(
   ],
 );
 
-export const sessions = pgTable('sessions', {
-  id: uuid().primaryKey().defaultRandom(),
-  accountId: uuid()
+const accountId = () =>
+  uuid()
     .notNull()
-    .references(() => accounts.id),
-  accessHash: text().notNull().unique(),
-  accessExpiresAt: instant().notNull(),
-  refreshHash: text().notNull().unique(),
-  refreshExpiresAt: instant().notNull(),
+    .references(() => accounts.id);
+
+/** One sign-in, on one phone or browser. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    accountId: accountId(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('sessions_by_account').on(table.accountId)],
+);
+
+/** The column of a row that ends with its session. */
+export const sessionId = () =>
+  uuid()
+    .notNull()
+    .references(() => sessions.id, { onDelete: 'cascade' });
+
+export const sessionTokens = pgTable(
+  'session_tokens',
+  {
+    refreshHash: text().primaryKey(),
+    accessHash: text().notNull().unique(),
+    accessExpiresAt: instant().notNull(),
+    sessionId: sessionId(),
+    /** How many refreshes lie between the sign-in and this pair. */
+    generation: integer().notNull(),
+  },
+  (table) => [index('session_tokens_by_session').on(table.sessionId)],
+);
+
+export const passwordCodes = pgTable(
+  'password_codes',
+  { accountId: accountId(), codeHash: text().notNull(), expiresAt: instant().notNull() },
+  (table) => [primaryKey({ columns: [table.accountId, table.codeHash] })],
+);
+
+/** rate-limiter-flexible writes this table, and needs these columns in this order. */
+export const attempts = pgTable('attempts', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
 });

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations } from 'graphile-worker';
 import { MIGRATIONS_DIR } from '../paths';
 import { epochs } from '../sync/tables';
 import { queriesOn, type Database } from './connect';
@@ -14,6 +15,7 @@ export async function migrateDatabase(db: Database): Promise<void> {
     await session.execute(sql`create extension if not exists pg_trgm`);
     await migrate(session, { migrationsFolder: MIGRATIONS_DIR });
     await session.insert(epochs).values({}).onConflictDoNothing();
+    await runMigrations({ pgPool: db.$client });
   } finally {
     // Closing the connection frees the lock, whatever state a failure left it in.
     client.release(true);

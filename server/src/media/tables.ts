@@ -7,10 +7,12 @@ export const media = pgTable(
   {
     key: text().primaryKey(),
     supplierId: ownerId(),
-    /** Of the bytes as uploaded, so that a repeated upload gets the same key. */
-    digest: text().notNull(),
+    /** Of the bytes as uploaded, so that a repeat gets the same key. Null once a restore lost it. */
+    digest: text(),
     width: integer().notNull(),
     height: integer().notNull(),
+    /** When the nightly sweep first found no listing with this photo. */
+    unusedSince: instant(),
     createdAt: instant().notNull().defaultNow(),
   },
   (table) => [unique('media_by_digest').on(table.supplierId, table.digest)],

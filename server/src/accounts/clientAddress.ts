@@ -1,0 +1,18 @@
+import { getConnInfo } from '@hono/node-server/conninfo';
+import type { Context } from 'hono';
+import ipaddr from 'ipaddr.js';
+
+/** One IPv6 subscriber holds a whole /64, so it counts as one address. */
+function subscriberOf(address: string): string {
+  const ip = ipaddr.process(address);
+  return ip instanceof ipaddr.IPv6 ? ip.parts.slice(0, 4).join(':') : ip.toString();
+}
+
+/** Who is calling. Of X-Forwarded-For it believes only what the operator's own proxies added. */
+export function clientAddress(c: Context, trustedProxies: number): string {
+  const forwarded = c.req.header('X-Forwarded-For')?.split(',') ?? [];
+  const hops = [...forwarded.map((hop) => hop.trim()), getConnInfo(c).remote.address ?? ''];
+  const client = hops.slice(-1 - trustedProxies).find((hop) => ipaddr.isValid(hop));
+  // A socket that has already closed has no address.
+  return client ? subscriberOf(client) : 'gone';
+}

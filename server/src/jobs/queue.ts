@@ -1,0 +1,23 @@
+import { sql } from 'drizzle-orm';
+import type { Queryable } from '../database/connect';
+
+/** A payload is stored as it is, so it holds ids and never a secret. */
+export interface JobPayloads {
+  mailCode: { accountId: string; purpose: 'invitation' | 'reset' };
+  mailDigest: { accountId: string; notificationIds: string[] };
+}
+
+/** The waits between attempts grow, and this many span about a day. */
+const MAX_ATTEMPTS = 14;
+
+/** Inside a transaction, the job exists only if that commits. Any server process may run it. */
+export async function queueJob<Name extends keyof JobPayloads>(
+  db: Queryable,
+  name: Name,
+  payload: JobPayloads[Name],
+): Promise<void> {
+  const json = JSON.stringify(payload);
+  await db.execute(
+    sql`select 1 from graphile_worker.add_job(${name}, ${json}, max_attempts => ${MAX_ATTEMPTS})`,
+  );
+}
