@@ -49,8 +49,16 @@ export async function findListings(
 export const countListings = (db: Db, filter: ListingFilter): Promise<number> =>
   db.$count(records, matching(filter));
 
-export async function listingIds(db: Db, filter: ListingFilter): Promise<string[]> {
-  const rows = await db.select({ id: records.id }).from(records).where(matching(filter));
+export async function listingIds(
+  db: Db,
+  filter: ListingFilter,
+  sort: ListingSort = 'newest',
+): Promise<string[]> {
+  const rows = await db
+    .select({ id: records.id })
+    .from(records)
+    .where(matching(filter))
+    .orderBy(ORDER_BY[sort]);
   return rows.map(({ id }) => id);
 }
 
