@@ -1,3 +1,4 @@
+import type { Supplier } from '@stockbed/domain';
 import { createContext, use } from 'react';
 import type { Services } from '../services';
 import type { DeviceServices } from '../types/device';
@@ -15,3 +16,8 @@ function useAppContext() {
 export const useServices = () => useAppContext().services;
 
 export const useDevice = () => useAppContext().device;
+
+export const SupplierContext = createContext<Supplier | null>(null);
+
+/** The nursery. Null only before anyone has signed in on this phone. */
+export const useSupplier = () => use(SupplierContext);

@@ -10,16 +10,16 @@ export type TabParams = {
   Dashboard: undefined;
   Inventory: undefined;
   Requests: { beyondStock: boolean } | undefined;
-  Locations: { onlyId: string | undefined } | undefined;
+  Locations: { selectedOnly: boolean } | undefined;
   Settings: undefined;
 };
 
-export type SignedOutParams = {
+type SignedOutParams = {
   SignIn: undefined;
   Password: { email: string };
 };
 
-export type HomeParams = {
+type HomeParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Notifications: undefined;
   LocationEditor: { id?: string };

@@ -14,7 +14,7 @@ export { EmptyState, ErrorState, Loaded, LoadingState } from './feedback/EmptySt
 export { ProgressBar } from './feedback/ProgressBar';
 export { CheckboxRow, RadioRow } from './forms/ChoiceRow';
 export { Field, FieldRow } from './forms/Field';
-export { FormTextField } from './forms/FormTextField';
+export { FormTextField, type FormTextFieldProps } from './forms/FormTextField';
 export { Select } from './forms/Select';
 export { SwitchRow } from './forms/SwitchRow';
 export { TextField } from './forms/TextField';

@@ -1,0 +1,65 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/ui';
+import { colors, fonts, spacing } from '../constants';
+import { InventoryScreen } from '../screens/inventory/InventoryScreen';
+import type { TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const BAR_HEIGHT = 58;
+const NARROW_PHONE = 360;
+
+const ICONS = {
+  Dashboard: 'home',
+  Inventory: 'leaf',
+  Requests: 'reader',
+  Locations: 'location',
+  Settings: 'settings',
+} as const;
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const narrow = useSafeAreaFrame().width < NARROW_PHONE;
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route: { name } }) => ({
+        title: t(`tab.${name}`),
+        headerShown: false,
+        tabBarAccessibilityLabel: t(`tab.${name}`),
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: [styles.label, narrow && styles.narrowLabel],
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarBadgeStyle: styles.badge,
+        tabBarIcon: ({ focused }) =>
+          focused ? (
+            <Icon name={ICONS[name]} size={24} color="accent" />
+          ) : (
+            <Icon name={`${ICONS[name]}-outline`} size={24} color="muted" />
+          ),
+      })}
+    >
+      <Tab.Screen name="Inventory" component={InventoryScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A label may use its tab's padding, which "Ubicaciones" needs on a small phone.
+  label: {
+    fontFamily: fonts.semiBold,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: -0.2,
+    maxWidth: '120%',
+    marginHorizontal: -spacing.xs,
+  },
+  narrowLabel: { fontSize: 10 },
+  badge: { fontFamily: fonts.semiBold, fontSize: 11 },
+});

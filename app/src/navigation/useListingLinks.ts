@@ -1,0 +1,28 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { listingIdOfLabel } from '@stockbed/domain';
+import * as Linking from 'expo-linking';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import type { RootParams } from './types';
+
+/** Opens the listing that a `stockbed://listing/:id` link names, as soon as `ready` allows. */
+export function useListingLinks(navigation: NavigationContainerRef<RootParams>, ready: boolean) {
+  const waitingId = useRef<string | null>(null);
+
+  const openWaiting = useEffectEvent(() => {
+    if (!ready || !waitingId.current) return;
+    navigation.navigate('ListingDetail', { id: waitingId.current });
+    waitingId.current = null;
+  });
+
+  useEffect(() => {
+    const receive = (url: string | null) => {
+      waitingId.current = listingIdOfLabel(url ?? '');
+      openWaiting();
+    };
+    void Linking.getInitialURL().then(receive);
+    const subscription = Linking.addEventListener('url', ({ url }) => receive(url));
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => openWaiting(), [ready]);
+}

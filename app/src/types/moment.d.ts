@@ -1,0 +1,2 @@
+// moment ships no declarations for its locales.
+declare module 'moment/locale/es';

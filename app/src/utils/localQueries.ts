@@ -1,0 +1,32 @@
+import { QueryClient, queryOptions, type QueryKey } from '@tanstack/react-query';
+
+const LOCAL = 'local';
+
+/**
+ * SQLite is the cache, so a result is dropped as soon as nothing shows it, and a form never opens
+ * on an old one. Connectivity is only a hint, and never holds a call back.
+ */
+export const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', gcTime: 0, retry: false, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+/** A read of the phone's database, which stays fresh until the next commit. */
+export const localQuery = <Data>(key: QueryKey, read: () => Promise<Data>) =>
+  queryOptions({ queryKey: [LOCAL, ...key], queryFn: () => read(), staleTime: Infinity });
+
+/**
+ * A read that is under way finishes and then runs again. Cancelling it would leave screens empty
+ * for as long as a first sync keeps committing pages.
+ */
+export function rereadLocalQueries(client: QueryClient) {
+  for (const query of client.getQueryCache().findAll({ queryKey: [LOCAL] })) {
+    const reread = () =>
+      client.invalidateQueries({ predicate: (each) => each === query }, { cancelRefetch: false });
+    if (query.state.fetchStatus === 'fetching') void query.promise?.then(reread, reread);
+    else void reread();
+  }
+}
