@@ -1,0 +1,108 @@
+import type { ListingStatus, StockReason } from '@stockbed/domain';
+import type { Database } from '../../server/src/database/connect';
+import { placeRequest } from '../../server/src/marketplace/requests';
+import { notifications } from '../../server/src/notifications/tables';
+import { decide } from '../../server/src/review/decide';
+import { dateInDays, daysAgo } from './calendar';
+import { newRecord, type Grower, type Tracked } from './grower';
+import { drawPlant } from './pictures/drawPlant';
+import { readPlants, type Plant } from './plants';
+import { SITES } from './sites';
+
+interface Cast {
+  db: Database;
+  grower: Grower;
+  colleague: Grower;
+  buyerId: string;
+}
+
+type Line = Tracked & { plant: Plant; pictures: Buffer[] };
+
+/** `above` is how far the stock stood over today's after the movement, in tenths of it. */
+const MOVEMENTS: { day: number; above: number; stockReason: StockReason }[] = [
+  { day: 34.2, above: 3, stockReason: 'sold' },
+  { day: 26.1, above: 2, stockReason: 'loss' },
+  { day: 18.3, above: 5, stockReason: 'newStock' },
+  { day: 11.2, above: 4, stockReason: 'recount' },
+  { day: 4.1, above: 0, stockReason: 'sold' },
+];
+
+const REJECTIONS: Record<string, string> = {
+  'MIS-GRA-3': 'Photo unclear',
+  'AME-AUT-BB': 'The photo shows a container, but the listing says B&B.',
+  'CEA-VIC-5': 'Please add a photo of this season’s crop.',
+};
+
+const REQUESTS = [
+  { sku: 'TAX-HIC-BB', projectName: 'Laurelhurst courtyard', quantity: 45, day: 12, due: -2 },
+  { sku: 'CAL-KAR-2', projectName: 'Transit center planting', quantity: 400, day: 3.2, due: 34 },
+  { sku: 'ACE-BLO-15', projectName: 'Lakeside library garden', quantity: 6, day: 1.1, due: 21 },
+  { sku: 'CAR-FAS-BB', projectName: 'Riverside Park avenue', quantity: 60, day: 0.1, due: 9 },
+];
+
+const stockAt = ({ quantity }: Plant, above: number) =>
+  quantity + above * Math.max(2, Math.round(quantity / 10));
+
+async function photograph(plant: Plant, index: number): Promise<Line> {
+  const views = index % 6 === 0 ? ['front', 'side', 'back'] : ['front'];
+  const pictures = await Promise.all(views.map((view) => drawPlant(plant.look, plant.sku + view)));
+  return { ...newRecord(), plant, pictures };
+}
+
+/** Six weeks at the sample nursery, which leave it with listings in every state. */
+export async function playStory({ db, grower, colleague, buyerId }: Cast) {
+  const lines = await Promise.all((await readPlants()).map(photograph));
+  const sites = SITES.map(({ grows, ...fields }) => ({ ...newRecord(), grows, fields }));
+
+  /** Acts on the lines that end in one of `statuses`, a minute apart and the first one last. */
+  async function onDay(day: number, statuses: ListingStatus[], act: (line: Line) => Promise<void>) {
+    for (const [minutes, line] of lines.entries()) {
+      if (statuses.includes(line.plant.status))
+        await daysAgo(day + minutes / 1_440, () => act(line));
+    }
+  }
+
+  const list = (above: number) => async (line: Line) => {
+    const { status, look, ...fields } = line.plant;
+    const photos = [];
+    for (const picture of line.pictures) photos.push(await grower.upload(picture));
+    await grower.save('listing', line, {
+      ...fields,
+      photos,
+      quantity: stockAt(line.plant, above),
+      locationId: sites.find(({ grows }) => grows.some((kind) => kind === fields.category))?.id,
+      ...(status !== 'draft' && { action: 'submit' }),
+    });
+  };
+
+  async function review(line: Line) {
+    const reason = REJECTIONS[line.plant.sku];
+    const decision = reason ? 'reject' : 'approve';
+    line.version = (await decide(db, line.id, { decision, reason, version: line.version })).version;
+  }
+
+  for (const [index, site] of sites.entries()) {
+    await daysAgo(46 - index, () => grower.save('location', site, site.fields));
+  }
+  await onDay(42, ['approved', 'withdrawn'], list(6));
+  await onDay(41.1, ['approved', 'withdrawn'], review);
+  await db.update(notifications).set({ read: true });
+  for (const { day, above, stockReason } of MOVEMENTS) {
+    const worker = stockReason === 'sold' ? grower : colleague;
+    await onDay(day, ['approved', 'withdrawn'], (line) =>
+      worker.edit(line, { quantity: stockAt(line.plant, above), stockReason }),
+    );
+  }
+  await onDay(4.1, ['withdrawn'], (line) => grower.edit(line, { action: 'takeDown' }));
+  await onDay(4.1, ['draft', 'pending', 'rejected'], list(0));
+  await onDay(0.8, ['rejected'], review);
+
+  for (const { sku, day, due, ...request } of REQUESTS) {
+    const neededBy = dateInDays(due);
+    await onDay(day, ['approved'], async ({ id: listingId, plant }) => {
+      if (plant.sku === sku) await placeRequest(db, buyerId, { ...request, listingId, neededBy });
+    });
+  }
+  // News this old has had its e-mail already.
+  await db.update(notifications).set({ digestedAt: new Date() });
+}
