@@ -3,6 +3,10 @@
  * both must survive `structuredClone`. Each is loaded when a thread first needs it.
  */
 const TASKS = {
+  writeAvailability: async () =>
+    (await import('../exports/availability/writeAvailability')).writeAvailability,
+  writeInventory: async () => (await import('../exports/inventory')).writeInventory,
+  writeLabels: async () => (await import('../exports/labels')).writeLabels,
   fold: async () => (await import('@stockbed/domain')).fold,
 };
 

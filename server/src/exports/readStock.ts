@@ -1,0 +1,48 @@
+import type { ListingStatus } from '@stockbed/domain';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Database } from '../database/connect';
+import { HttpError, notFound } from '../http/errors';
+import { listings } from '../listings/tables';
+import { readSupplierState } from '../sync/supplierState';
+import { sites } from '../sync/tables';
+import type { Stock } from './stock';
+
+interface Selection {
+  locationId?: string;
+  statuses?: ListingStatus[];
+  ids?: string[];
+  /** More listings than this are refused before any is read. */
+  max: number;
+}
+
+/** Reads one supplier's listings and sites as they stood at one moment. */
+export function readStock(db: Database, supplierId: string, selection: Selection): Promise<Stock> {
+  const { locationId, statuses, ids, max } = selection;
+  const selected = and(
+    eq(listings.supplierId, supplierId),
+    locationId ? eq(listings.locationId, locationId) : undefined,
+    statuses && inArray(listings.status, statuses),
+    ids && inArray(listings.id, ids),
+  );
+
+  return db.transaction(
+    async (tx) => {
+      const siteRows = await tx.select().from(sites).where(eq(sites.supplierId, supplierId));
+      if (locationId && !siteRows.some((site) => site.id === locationId)) throw notFound();
+      if ((await tx.$count(listings, selected)) > max) {
+        throw new HttpError(
+          'too_large',
+          `This kind of file holds at most ${max} listings. Choose one location at a time.`,
+        );
+      }
+      const { supplier } = await readSupplierState(tx, supplierId);
+      const rows = await tx.select({ record: listings.record }).from(listings).where(selected);
+      return {
+        supplier,
+        sites: siteRows.map((row) => row.record),
+        records: rows.map((row) => row.record),
+      };
+    },
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+}
