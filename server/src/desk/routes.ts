@@ -1,3 +1,0 @@
-import { createRouter } from '../http/router';
-
-export const deskRoutes = () => createRouter();

@@ -1,0 +1,46 @@
+/** @jsxRuntime automatic */
+/** @jsxImportSource hono/jsx */
+import { serveStatic } from '@hono/node-server/serve-static';
+import { HTTPException } from 'hono/http-exception';
+import type { ServerContext } from '../context';
+import { HttpError } from '../http/errors';
+import { createRouter } from '../http/router';
+import { assetFile, FONT_FILES } from '../look';
+import { protectPage, requireAdmin } from './guards';
+import { PATHS } from './links';
+import { reviewPages } from './reviewPages';
+import { signInPages } from './signInPages';
+import { ErrorPage } from './views/ErrorPage';
+
+const OPEN_PAGES = [PATHS.signIn, PATHS.passwordCode, PATHS.password];
+const ADMIN_PAGES = [PATHS.queue, PATHS.prices, `${PATHS.review}/:id`, PATHS.signOut];
+
+const FONT_CACHE_SECONDS = 7 * 24 * 60 * 60;
+
+/** The review desk. Its guards go on page by page, because the admin API shares the /admin prefix. */
+export function deskRoutes(context: ServerContext) {
+  const desk = createRouter();
+  desk.onError((err, c) => {
+    const status = err instanceof HttpError || err instanceof HTTPException ? err.status : 500;
+    if (status === 500) context.log.error({ err }, 'A request failed');
+    return c.html(<ErrorPage status={status} />, status);
+  });
+
+  for (const name of ['base.css', 'pages.css', 'logo.svg']) {
+    desk.get(`${PATHS.assets}/${name}`, serveStatic({ path: assetFile(name) }));
+  }
+  for (const [font, path] of Object.entries(FONT_FILES)) {
+    desk.get(`${PATHS.assets}/${font}.ttf`, (c, next) => {
+      c.header('Cache-Control', `public, max-age=${FONT_CACHE_SECONDS}`);
+      return serveStatic({ path })(c, next);
+    });
+  }
+
+  const protect = protectPage(context.settings.publicUrl);
+  for (const path of OPEN_PAGES) desk.use(path, protect);
+  for (const path of ADMIN_PAGES) desk.use(path, protect, requireAdmin);
+  desk.route('/', signInPages(context));
+  desk.route('/', reviewPages(context));
+  desk.get(`${PATHS.queue}/`, (c) => c.redirect(PATHS.queue));
+  return desk;
+}
