@@ -16,6 +16,9 @@ export function prepared<Query>(build: (db: Db) => Query): (db: Db) => Query {
 export const isAmong = (column: SQLWrapper, list: readonly string[] | Placeholder) =>
   sql`${column} in (select value from json_each(${Array.isArray(list) ? JSON.stringify(list) : list}))`;
 
+const cellOf = (column: SQLiteColumn, index: number) =>
+  column.dataType === 'json' ? `nullif(value -> ${index}, 'null')` : `value ->> ${index}`;
+
 /**
  * Inserts or updates any number of rows in one statement. Columns that the rows do not name keep
  * their value.
@@ -38,7 +41,7 @@ export async function upsertAll<Table extends SQLiteTable>(
     .map((name) => `${name} = excluded.${name}`);
 
   const insert = `insert into ${getTableName(table)} (${names.join()})
-    select ${names.map((_, index) => `value ->> ${index}`).join()}`;
+    select ${columns.map(([, column], index) => cellOf(column, index)).join()}`;
   const orUpdate = `on conflict (${key.name}) do update set ${updates.join()}`;
   await db.run(
     sql`${sql.raw(insert)} from json_each(${JSON.stringify(values)}) where true ${sql.raw(orUpdate)}`,
