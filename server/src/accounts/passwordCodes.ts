@@ -47,7 +47,7 @@ export async function requestCode(db: Database, attempter: Attempter): Promise<v
 
 /** Makes the code only as it is sent, so that it is never stored in a job. */
 export async function mailCode(
-  { db, mailer }: Pick<ServerParts, 'db' | 'mailer'>,
+  { db, mailer, settings: { publicUrl } }: ServerParts,
   { accountId, purpose }: JobPayloads['mailCode'],
 ): Promise<void> {
   const account = await findActiveAccount(db, { id: accountId });
@@ -61,7 +61,7 @@ export async function mailCode(
     .insert(passwordCodes)
     .values({ accountId, codeHash, expiresAt: fromNow(`${minutes} minutes`) });
   try {
-    await mailer.send(writeCodeMail(account, { purpose, code, minutes }));
+    await mailer.send(writeCodeMail(account, { purpose, code, minutes, publicUrl }));
   } catch (error) {
     await db.delete(passwordCodes).where(liveCode(accountId, codeHash));
     throw error;

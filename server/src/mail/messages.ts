@@ -15,12 +15,16 @@ interface CodeDetails {
   purpose: JobPayloads['mailCode']['purpose'];
   code: string;
   minutes: number;
+  publicUrl: string;
 }
 
-export function writeCodeMail(account: Account, { purpose, code, minutes }: CodeDetails): Mail {
+export function writeCodeMail(
+  account: Account,
+  { purpose, code, minutes, publicUrl }: CodeDetails,
+): Mail {
   const wording = WORDING[account.language];
   const { subject, opening, closing } = wording[purpose];
-  const whereToEnter = wording.whereToEnter[account.role];
+  const whereToEnter = wording.whereToEnter[account.role](publicUrl);
   return letterTo(account, subject, [opening, code, whereToEnter, closing(minutes)]);
 }
 

@@ -14,9 +14,9 @@ const en = {
       `It works once, within ${minutes} minutes. If you did not ask for it, you need do nothing.`,
   },
   whereToEnter: {
-    supplier: 'Open the Stockbed app and tap "Set or reset your password".',
-    admin: 'Open the review desk and choose "Set or reset your password".',
-    buyer: 'Enter it where you sign in to the marketplace.',
+    supplier: () => 'Open the Stockbed app and tap "Set or reset your password".',
+    admin: (publicUrl: string) => `Enter it at ${publicUrl}/admin/password`,
+    buyer: () => 'Enter it where you sign in to the marketplace.',
   },
   digest: {
     subject: (count: number) =>
@@ -40,9 +40,9 @@ const es: typeof en = {
       `Sirve una sola vez y vence en ${minutes} minutos. Si no lo pidió, no tiene que hacer nada.`,
   },
   whereToEnter: {
-    supplier: 'Abra la aplicación Stockbed y toque «Crear o restablecer su contraseña».',
-    admin: 'Abra la página de revisión y elija «Set or reset your password».',
-    buyer: 'Escríbalo donde inicia sesión en el mercado.',
+    supplier: () => 'Abra la aplicación Stockbed y toque «Crear o restablecer su contraseña».',
+    admin: (publicUrl) => `Escríbalo en ${publicUrl}/admin/password`,
+    buyer: () => 'Escríbalo donde inicia sesión en el mercado.',
   },
   digest: {
     subject: (count) =>

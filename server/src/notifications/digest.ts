@@ -42,7 +42,7 @@ export const queueDigests = (db: Database) =>
 
 /** Decides as it sends, since by the time of a retry the news may be read or the digest off. */
 export async function mailDigest(
-  { db, mailer }: Pick<ServerParts, 'db' | 'mailer'>,
+  { db, mailer }: ServerParts,
   { accountId, notificationIds }: JobPayloads['mailDigest'],
 ): Promise<void> {
   const account = await findActiveAccount(db, { id: accountId });
