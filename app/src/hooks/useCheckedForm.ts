@@ -1,4 +1,5 @@
 import { problemsOf, type Problems } from '@stockbed/domain';
+import { useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -24,6 +25,7 @@ export function useCheckedForm<Values extends FieldValues, Output>({
   parse,
   describe = problemMessage,
 }: CheckedForm<Values, Output>) {
+  const submitting = useRef(false);
   const names = Object.keys(defaultValues) as Path<Values>[];
   const errorsOf = (problems: Problems) =>
     Object.fromEntries(
@@ -51,8 +53,16 @@ export function useCheckedForm<Values extends FieldValues, Output>({
   return {
     form,
     /** Makes a button's handler: runs `onValid`, or scrolls to the first error. */
-    submit: (onValid: (output: Output) => unknown) => () =>
-      form.handleSubmit((output) => onValid(output), goToFirst)(),
+    submit: (onValid: (output: Output) => unknown) => async () => {
+      // A gloved double tap must not save twice.
+      if (submitting.current) return;
+      submitting.current = true;
+      try {
+        await form.handleSubmit((output) => onValid(output), goToFirst)();
+      } finally {
+        submitting.current = false;
+      }
+    },
     /** Shows what the rules or the server found, and scrolls to the first. */
     showProblems(problems: Problems) {
       const errors = errorsOf(problems);

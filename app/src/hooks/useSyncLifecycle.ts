@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import type { Services } from '../services';
@@ -7,7 +8,11 @@ import type { DeviceServices } from '../types/device';
 export function useSyncLifecycle({ sync }: Services, device: DeviceServices) {
   useEffect(() => {
     // iOS reports "inactive" under a system prompt, while the app is still in sight.
-    const follow = (state: AppStateStatus) => sync.setForeground(state !== 'background');
+    function follow(state: AppStateStatus) {
+      const open = state !== 'background';
+      sync.setForeground(open);
+      focusManager.setFocused(open);
+    }
     follow(AppState.currentState);
     const subscription = AppState.addEventListener('change', follow);
     // Losing the signal prompts a try as well: its failure is what raises the offline banner.

@@ -10,6 +10,8 @@ import { StyleSheet } from 'react-native';
 import { colors } from '../constants';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { PasswordScreen } from '../screens/auth/PasswordScreen';
+import { LocationEditorScreen } from '../screens/locations/LocationEditorScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { useProfile } from '../stores/session';
 import { documentScreens } from './documentRoutes';
 import { fieldScreens } from './fieldRoutes';
@@ -29,6 +31,8 @@ const signedOutScreens: ScreenTable<RootParams> = {
 
 const signedInScreens: ScreenTable<RootParams> = {
   Tabs: TabNavigator,
+  Notifications: NotificationsScreen,
+  LocationEditor: LocationEditorScreen,
   ...listingScreens,
   ...fieldScreens,
   ...importScreens,

@@ -4,7 +4,14 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui';
 import { colors, fonts, spacing } from '../constants';
+import { useAccountLanguage } from '../hooks/account/useAccountLanguage';
+import { useFilterUpkeep } from '../hooks/useFilterUpkeep';
+import { useUnreadCount } from '../hooks/useUnreadCount';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { InventoryScreen } from '../screens/inventory/InventoryScreen';
+import { LocationsScreen } from '../screens/locations/LocationsScreen';
+import { RequestsScreen } from '../screens/requests/RequestsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -24,9 +31,22 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const narrow = useSafeAreaFrame().width < NARROW_PHONE;
+  const unread = useUnreadCount();
+
+  // The tabs are mounted for exactly as long as someone is signed in.
+  useAccountLanguage();
+  useFilterUpkeep();
 
   return (
     <Tab.Navigator
+      screenListeners={({ navigation, route }) => ({
+        // The Dashboard opens a tab narrowed to what it counted. The tab's own button does not.
+        tabPress(event) {
+          if (!route.params) return;
+          event.preventDefault();
+          navigation.navigate(route.name, undefined);
+        },
+      })}
       screenOptions={({ route: { name } }) => ({
         title: t(`tab.${name}`),
         headerShown: false,
@@ -45,7 +65,15 @@ export function TabNavigator() {
           ),
       })}
     >
+      <Tab.Screen
+        name="Dashboard"
+        component={DashboardScreen}
+        options={{ tabBarBadge: unread || undefined }}
+      />
       <Tab.Screen name="Inventory" component={InventoryScreen} />
+      <Tab.Screen name="Requests" component={RequestsScreen} />
+      <Tab.Screen name="Locations" component={LocationsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 import type { DocumentParams } from './documentRoutes';
@@ -34,6 +35,11 @@ export type RootParams = SignedOutParams &
 
 /** The `route` and `navigation` that a screen of the stack is given. */
 export type ScreenProps<Name extends keyof RootParams> = StackScreenProps<RootParams, Name>;
+
+export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  ScreenProps<'Tabs'>
+>;
 
 export type ScreenTable<Params> = {
   [Name in keyof Params & keyof RootParams]?: ComponentType<ScreenProps<Name>>;

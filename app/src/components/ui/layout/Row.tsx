@@ -22,6 +22,7 @@ export interface RowProps {
   role?: 'button' | 'radio' | 'checkbox';
   checked?: boolean;
   accessibilityLabel?: string;
+  accessibilityHint?: string;
   /** Further lines under the subtitle. */
   children?: ReactNode;
 }
@@ -41,6 +42,7 @@ export function Row(props: RowProps) {
       role={role}
       aria-checked={checked}
       aria-label={accessibilityLabel}
+      accessibilityHint={props.accessibilityHint}
       disabled={disabled}
       feedback="tint"
       onPress={() => onPress()}

@@ -1,0 +1,63 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useDevice, useServices } from '../../context';
+import { useProfile } from '../../stores/session';
+import { failureMessage } from '../../utils/messages';
+import { Row, Section, showToast, SwitchRow } from '../ui';
+
+export function AlertsSection() {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('notifications.title')}>
+      <PermissionRow />
+      <DigestRow />
+    </Section>
+  );
+}
+
+function PermissionRow() {
+  const { t } = useTranslation();
+  const { notificationCenter, openSettings } = useDevice();
+  const { data: state, refetch } = useQuery({
+    queryKey: ['notificationPermission'],
+    queryFn: () => notificationCenter.permissionState(),
+    refetchOnWindowFocus: true,
+  });
+
+  // The system asks only once. After that the answer is changed in its own settings.
+  async function change() {
+    if (state !== 'undetermined') return openSettings();
+    await notificationCenter.requestPermission();
+    await refetch();
+  }
+
+  return (
+    <Row
+      icon={state === 'granted' ? 'notifications-outline' : 'notifications-off-outline'}
+      title={t('settings.push.title')}
+      subtitle={state && t(`settings.push.${state}`)}
+      onPress={change}
+    />
+  );
+}
+
+function DigestRow() {
+  const { t } = useTranslation();
+  const { session } = useServices();
+  const stored = useProfile()?.account.emailDigest ?? false;
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: (emailDigest: boolean) => session.updateAccount({ emailDigest }),
+    onError: (error) => showToast(failureMessage(error), { tone: 'danger' }),
+    scope: { id: 'emailDigest' },
+  });
+
+  return (
+    <SwitchRow
+      icon="mail-outline"
+      title={t('settings.digest')}
+      subtitle={t('settings.digestHint')}
+      value={isPending ? variables : stored}
+      onChange={(wanted) => mutate(wanted)}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { useServices } from '../../context';
+import { usePreferences } from '../../stores/preferences';
+import { useProfile } from '../../stores/session';
+import { useSyncStatus } from '../../stores/syncStatus';
+
+/** Tells the server the chosen language whenever it can be reached, so that e-mails use it too. */
+export function useAccountLanguage() {
+  const { session } = useServices();
+  const { language } = usePreferences();
+  const known = useProfile()?.account.language;
+  const reachable = useSyncStatus((status) => status.reachable);
+
+  useEffect(() => {
+    if (!reachable || !known || known === language) return;
+    // A failure is tried again at the next start or reconnection.
+    session.updateAccount({ language }).catch(() => undefined);
+  }, [session, language, known, reachable]);
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AttentionSection } from '../../components/dashboard/AttentionSection';
+import { Shortcuts } from '../../components/dashboard/Shortcuts';
+import { SyncBanner } from '../../components/dashboard/SyncBanner';
+import { Tiles } from '../../components/dashboard/Tiles';
+import { SiteSwitcher } from '../../components/SiteSwitcher';
+import { IconButton, Loaded, Screen, TabHeader } from '../../components/ui';
+import { colors, spacing } from '../../constants';
+import { useSupplier } from '../../context';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { usePullToSync } from '../../hooks/usePullToSync';
+import { useUnreadCount } from '../../hooks/useUnreadCount';
+import { useSelectedSiteId } from '../../stores/inventoryFilter';
+
+export function DashboardScreen() {
+  const { t } = useTranslation();
+  const supplier = useSupplier();
+  const siteId = useSelectedSiteId();
+  const refreshControl = usePullToSync();
+  const query = useLocalQuery(['dashboard', siteId], ({ dashboard }) => dashboard(siteId), {
+    keepPrevious: true,
+  });
+
+  return (
+    <Screen
+      padded
+      refreshControl={refreshControl}
+      header={
+        <TabHeader
+          kicker={t('dashboard.kicker')}
+          title={supplier?.name ?? t('tab.Dashboard')}
+          actions={<Bell />}
+        />
+      }
+    >
+      <View style={styles.scope}>
+        <View style={styles.rule} />
+        <SiteSwitcher prominent />
+      </View>
+      <SyncBanner />
+      <Loaded query={query}>
+        {(counts) => (
+          <>
+            <Tiles counts={counts} />
+            <AttentionSection counts={counts} />
+            <Shortcuts hasSite={counts.sites > 0} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Bell() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const count = useUnreadCount();
+  return (
+    <IconButton
+      icon="notifications-outline"
+      label={count > 0 ? t('dashboard.unread', { count }) : t('notifications.title')}
+      count={count}
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  scope: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
+  rule: { width: 40, height: 2, backgroundColor: colors.accent },
+});

@@ -1,0 +1,121 @@
+import { differIn, SITE_FIELDS, type Site } from '@stockbed/domain';
+import { getLocales } from 'expo-localization';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AddressSection } from '../../components/locations/AddressSection';
+import { PositionSection } from '../../components/locations/PositionSection';
+import { SiteSection } from '../../components/locations/SiteSection';
+import {
+  Button,
+  ButtonRow,
+  EmptyState,
+  Loaded,
+  Screen,
+  showToast,
+  StackHeader,
+} from '../../components/ui';
+import { useDeleteSite } from '../../hooks/locations/useDeleteSite';
+import { usePinFinders } from '../../hooks/locations/usePinFinders';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useLocalWrite } from '../../hooks/useLocalWrite';
+import { useUnsavedWork } from '../../hooks/useUnsavedWork';
+import type { ScreenProps } from '../../navigation/types';
+import type { ScratchKey, Services } from '../../services';
+import { parseSiteForm, toSiteForm, type SiteFormValues } from '../../utils/sites';
+
+interface SiteWork {
+  /** The site as it was when the form opened, which is what an edit is based on. */
+  seen: Site | null;
+  untouched: SiteFormValues;
+  values: SiteFormValues;
+}
+
+const keyOf = (id = 'new'): ScratchKey => `form:site:${id}`;
+
+/** Unsaved work if there is any, else a fresh form. Null when the site has been deleted. */
+async function readWork(services: Services, id?: string): Promise<SiteWork | null> {
+  const restored = await services.scratch.get<SiteWork>(keyOf(id));
+  if (restored) return restored;
+
+  const sites = await services.sites.list();
+  const seen = sites.find((site) => site.id === id) ?? null;
+  if (id && !seen) return null;
+  const country = sites.find((site) => site.isPrimary)?.country ?? getLocales()[0].regionCode ?? '';
+  const values = toSiteForm(seen ?? { country });
+  return { seen, untouched: values, values };
+}
+
+export function LocationEditorScreen({ route }: ScreenProps<'LocationEditor'>) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const query = useLocalQuery(['siteWork', id], (services) => readWork(services, id));
+  // The form keeps what it opened with, whatever a pull brings meanwhile.
+  const [work, setWork] = useState<SiteWork>();
+  if (query.data && !work) setWork(query.data);
+
+  const header = <StackHeader title={t(id ? 'locations.editTitle' : 'locations.newTitle')} />;
+  if (work) return <SiteEditor header={header} work={work} />;
+  return (
+    <Screen header={header}>
+      <Loaded query={query}>
+        {() => <EmptyState icon="location-outline" title={t('locations.gone')} />}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function SiteEditor({ header, work }: { header: ReactNode; work: SiteWork }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const write = useLocalWrite();
+  const askAndDelete = useDeleteSite();
+  const { seen, untouched } = work;
+  const key = keyOf(seen?.id);
+
+  const { form, submit, showProblems } = useCheckedForm({
+    defaultValues: work.values,
+    parse: parseSiteForm,
+  });
+  const finders = usePinFinders(form);
+  const values = useWatch({ control: form.control });
+  const changed = differIn(values, untouched, [...SITE_FIELDS, 'isPrimary']);
+  const finish = useUnsavedWork(key, changed ? { ...work, values } : null);
+
+  const save = submit(async (edit) => {
+    const options = { scratch: { [key]: null } };
+    const saved = await write(
+      ({ sites }) => (seen ? sites.update(seen, edit, options) : sites.create(edit, options)),
+      { onProblems: showProblems },
+    );
+    if (!saved.ok) return;
+    await finish();
+    if (saved.value.syncState === 'conflict')
+      return navigation.replace('ReviewChanges', { entityId: saved.value.id });
+    showToast(t('locations.saved'));
+    navigation.goBack();
+  });
+
+  async function remove(site: Site) {
+    if (!(await askAndDelete(site))) return;
+    await finish();
+    navigation.goBack();
+  }
+
+  const footer = (
+    <ButtonRow>
+      {seen && <Button variant="danger" label={t('common.delete')} onPress={() => remove(seen)} />}
+      <Button label={t('common.save')} onPress={save} />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <SiteSection form={form} seen={seen} restored={work.values !== untouched} />
+      <PositionSection form={form} finders={finders} />
+      <AddressSection form={form} finders={finders} />
+    </Screen>
+  );
+}

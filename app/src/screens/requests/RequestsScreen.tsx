@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { RequestRow } from '../../components/requests/RequestRow';
+import { SiteSwitcher } from '../../components/SiteSwitcher';
+import { Card, Chip, EmptyState, Loaded, Screen, TabHeader, Text } from '../../components/ui';
+import { spacing } from '../../constants';
+import { useOpenRequests } from '../../hooks/useOpenRequests';
+import { usePullToSync } from '../../hooks/usePullToSync';
+import type { TabProps } from '../../navigation/types';
+import { changeFilter, useSelectedSiteId } from '../../stores/inventoryFilter';
+
+export function RequestsScreen({ route, navigation }: TabProps<'Requests'>) {
+  const { t } = useTranslation();
+  const beyondStock = route.params?.beyondStock ?? false;
+  const filtered = useSelectedSiteId() !== null || beyondStock;
+  const query = useOpenRequests({ beyondStock });
+  const refreshControl = usePullToSync();
+  const count = query.data?.length ?? 0;
+
+  function showAll() {
+    changeFilter({ siteId: null });
+    navigation.setParams({ beyondStock: false });
+  }
+  const empty = filtered ? (
+    <EmptyState
+      icon="funnel-outline"
+      title={t('requests.noMatches')}
+      action={{ label: t('requests.showAll'), variant: 'tinted', onPress: showAll }}
+    />
+  ) : (
+    <EmptyState
+      icon="reader-outline"
+      title={t('requests.empty')}
+      message={t('requests.emptyHint')}
+    />
+  );
+
+  return (
+    <Screen scroll={false} header={<TabHeader title={t('tab.Requests')} />}>
+      <Card style={styles.panel}>
+        <View>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.chips}
+          >
+            <SiteSwitcher />
+            <Chip
+              role="checkbox"
+              label={t('requests.beyondStock')}
+              selected={beyondStock}
+              onPress={() => navigation.setParams({ beyondStock: !beyondStock })}
+            />
+          </ScrollView>
+        </View>
+        {count > 0 && (
+          <View style={styles.summary}>
+            <Text variant="caption" color="muted">
+              {t('requests.count', { count })}
+            </Text>
+            <Text variant="caption" color="muted">
+              {t('requests.soonestFirst')}
+            </Text>
+          </View>
+        )}
+        <Loaded query={query}>
+          {(requests) =>
+            count === 0 ? (
+              empty
+            ) : (
+              <FlashList
+                data={requests}
+                keyExtractor={({ id }) => id}
+                maintainVisibleContentPosition={{ disabled: true }}
+                refreshControl={refreshControl}
+                renderItem={({ item }) => (
+                  <RequestRow
+                    request={item}
+                    onPress={() => navigation.navigate('ListingDetail', { id: item.listingId })}
+                  />
+                )}
+              />
+            )
+          }
+        </Loaded>
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flex: 1,
+    marginHorizontal: spacing.gap,
+    marginTop: spacing.xs,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: 2 },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    padding: spacing.gap,
+  },
+});
