@@ -1,5 +1,5 @@
 import { LISTING_STATUSES, searchTerms, type ListingStatus } from '@stockbed/domain';
-import { and, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { records } from '../database/schema';
 import { isAmong } from '../database/statements';
 import { bedOrderOf } from '../outbox/listingColumns';
@@ -11,6 +11,7 @@ export interface ListingFilter {
   statuses?: readonly ListingStatus[];
   lowStock?: boolean;
   soldOut?: boolean;
+  inStock?: boolean;
   /** Words to find, in any order, in the names, size, SKU, barcode or bed. */
   search?: string;
   /** Null matches the listings that have no bed. */
@@ -24,13 +25,14 @@ const inBed = (bed: string | null) =>
   bed === null ? isNull(records.bedOrder) : eq(records.bedOrder, bedOrderOf(bed));
 
 export function matching(filter: ListingFilter): SQL | undefined {
-  const { siteId, statuses, lowStock, soldOut, search = '', bed, ids } = filter;
+  const { siteId, statuses, lowStock, soldOut, inStock, search = '', bed, ids } = filter;
   return and(
     isNotNull(records.status),
     siteId ? eq(records.siteId, siteId) : undefined,
     statuses?.length ? inArray(records.status, statuses) : undefined,
     lowStock ? eq(records.lowStock, true) : undefined,
     soldOut ? eq(records.quantity, 0) : undefined,
+    inStock ? gt(records.quantity, 0) : undefined,
     bed === undefined ? undefined : inBed(bed),
     ids && isAmong(records.id, ids),
     ...searchTerms(search).map((term) => sql`instr(${records.search}, ${term})`),
