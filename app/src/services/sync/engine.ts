@@ -80,18 +80,21 @@ export function createSyncEngine(
   function onPage(page: SyncPage) {
     const { reachable } = status.getState();
     status.setState({ reachable: true });
+    pulling.noteProgress();
     if (reachable === false) restartSending();
     if (!reachable || page.listings.length > 0) fetchingThumbnails.nudge();
     if (pushAwaitsPull && !page.hasMore) sending.nudge();
   }
 
   const sending = laneFor(async (signal) => {
-    pushAwaitsPull = (await pusher.push(signal).catch(checkServer)) === 'restored';
+    const outcome = await pusher.push(signal, sending.noteProgress).catch(checkServer);
+    pushAwaitsPull = outcome === 'restored';
     if (pushAwaitsPull) pulling.nudge();
   });
 
   const uploading = laneFor((signal) =>
     upload(signal, () => {
+      uploading.noteProgress();
       sending.nudge();
       fetchingThumbnails.nudge();
     }).catch(checkServer),

@@ -77,6 +77,11 @@ export function createLane({ task, waitAfter, onChange }: LaneOptions) {
       return run('now');
     },
 
+    /** Part of the task went through, so a failure of the rest counts as a first one. */
+    noteProgress() {
+      failures = 0;
+    },
+
     idle: () => running ?? Promise.resolve(),
 
     cancelTimer,

@@ -44,7 +44,7 @@ export function createPusher({ database, api, platform, exchange }: SyncContext)
     return 'more';
   }
 
-  async function pushBatch(signal: AbortSignal): Promise<Progress> {
+  async function pushBatch(signal: AbortSignal, onStored: () => void): Promise<Progress> {
     const { epoch, recovering } = await database.read(readState);
     if (recovering) return 'restored';
     const size = pace.size();
@@ -60,6 +60,7 @@ export function createPusher({ database, api, platform, exchange }: SyncContext)
           // The server keeps these outcomes, so they can be asked for again after the comparison.
           if (reply.epoch !== (epoch ?? reply.epoch)) return 'restored';
           await database.write((db) => storeResults(db, ops, reply));
+          onStored();
           return 'more';
         },
         (error: unknown) => afterFailure(ops, error),
@@ -78,9 +79,9 @@ export function createPusher({ database, api, platform, exchange }: SyncContext)
   return {
     resetPace: pace.reset,
     /** Sends all that can be sent. */
-    async push(signal: AbortSignal): Promise<Exclude<Progress, 'more'>> {
+    async push(signal: AbortSignal, onBatch: () => void): Promise<Exclude<Progress, 'more'>> {
       let progress: Progress;
-      do progress = await exchange.runExclusive(() => pushBatch(signal));
+      do progress = await exchange.runExclusive(() => pushBatch(signal, onBatch));
       while (progress === 'more');
       await pushReadMarks(signal);
       return progress;
