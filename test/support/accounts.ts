@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
-import { eq } from 'drizzle-orm';
 import { startSession } from '../../server/src/accounts/sessions';
-import { accounts, organizations, sessions, suppliers } from '../../server/src/accounts/tables';
+import { accounts, organizations, suppliers } from '../../server/src/accounts/tables';
 import type { Database } from '../../server/src/database/connect';
 import type { Fetch } from './client';
 import { peopleOf, type NewNursery, type NewPerson } from './people';
+import { expireAccessTokens, expireSessions } from './sessions';
 
 /** Hashing is slow by design, so the accounts of one test file share a random password. */
 const password = randomUUID();
@@ -33,14 +33,7 @@ export function accountMakers(db: Database, server: { url: string; fetch?: Fetch
 
   return {
     ...peopleOf({ ...server, createSupplier, signUp }),
-    async expireAccessTokens({ accountId }: { accountId: string }) {
-      await db
-        .update(sessions)
-        .set({ accessExpiresAt: new Date(0) })
-        .where(eq(sessions.accountId, accountId));
-    },
-    async endSessions({ accountId }: { accountId: string }) {
-      await db.delete(sessions).where(eq(sessions.accountId, accountId));
-    },
+    expireAccessTokens: ({ accountId }: { accountId: string }) => expireAccessTokens(db, accountId),
+    endSessions: ({ accountId }: { accountId: string }) => expireSessions(db, accountId),
   };
 }

@@ -49,3 +49,14 @@ export const addRequest = (buyer: Client, listing: { id: string }, changes = {})
       ...changes,
     }),
   );
+
+/** Every item of a paged list. `path` already has a query. */
+export async function readPages(client: Client, path: string) {
+  const items = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await bodyOf(client.get(`${path}&cursor=${cursor}`));
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return items;
+}

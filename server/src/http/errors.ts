@@ -1,5 +1,5 @@
 import { describeFields, describeRefusal, type ApiError, type ErrorCode } from '@stockbed/domain';
-import type { ErrorHandler } from 'hono';
+import type { Context, ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { Log } from '../log';
@@ -54,8 +54,10 @@ export const invalidFields = (fields: Record<string, string>) =>
 export const notFound = () =>
   new HttpError('not_found', describeRefusal({ code: 'not_found' }).message);
 
-function recognize(error: Error): HttpError | undefined {
+function recognize(error: Error, c: Context): HttpError | undefined {
   if (error instanceof HttpError) return error;
+  if (c.env?.incoming?.readableAborted)
+    return new HttpError('malformed', 'The request was cut off.');
   const code = error instanceof HTTPException ? HONO_CODES[error.status] : undefined;
   return code && new HttpError(code, error.message || 'The request was refused.');
 }
@@ -63,7 +65,7 @@ function recognize(error: Error): HttpError | undefined {
 export const handleErrors =
   (log: Log): ErrorHandler =>
   (err, c) => {
-    const known = recognize(err);
+    const known = recognize(err, c);
     if (!known) log.error({ err }, 'A request failed');
     const { code, message, details, status } =
       known ?? new HttpError('internal', 'Something went wrong on the server. Try again.');

@@ -1,4 +1,5 @@
 import { applyBatch, type Ledger, type OutboxOp, type OutboxReply } from '@stockbed/domain';
+import pg from 'pg';
 import type { Database } from '../database/connect';
 import { addHistory } from '../history/history';
 import { stockEventsOf } from '../history/stockEvents';
@@ -6,6 +7,8 @@ import type { SupplierCaller } from '../http/access';
 import { changeSupplier } from './changeSupplier';
 import { loadLedger } from './loadLedger';
 import { storeLedger } from './storeLedger';
+
+const UNIQUE_VIOLATION = '23505';
 
 const workingCopy = (ledger: Ledger): Ledger => ({
   ...ledger,
@@ -15,8 +18,7 @@ const workingCopy = (ledger: Ledger): Ledger => ({
   outcomes: new Map(ledger.outcomes),
 });
 
-/** Applies a batch. Its effects, outcomes and history commit together or not at all. */
-export const push = (db: Database, caller: SupplierCaller, ops: OutboxOp[]): Promise<OutboxReply> =>
+const commitBatch = (db: Database, caller: SupplierCaller, ops: OutboxOp[]): Promise<OutboxReply> =>
   changeSupplier(db, caller.supplierId, async (change) => {
     const before = await loadLedger(change, ops);
     const after = workingCopy(before);
@@ -30,4 +32,13 @@ export const push = (db: Database, caller: SupplierCaller, ops: OutboxOp[]): Pro
       events.filter(({ listingId }) => after.listings.has(listingId)),
     );
     return { results, supplier: after.supplier, epoch: change.epoch };
+  });
+
+/** Applies a batch. Its effects, outcomes and history commit together or not at all. */
+export const push: typeof commitBatch = (db, caller, ops) =>
+  commitBatch(db, caller, ops).catch((error: Error) => {
+    const { cause } = error;
+    if (!(cause instanceof pg.DatabaseError && cause.code === UNIQUE_VIOLATION)) throw error;
+    // Another supplier took one of the ids in the meantime, which a second try sees and refuses.
+    return commitBatch(db, caller, ops);
   });
