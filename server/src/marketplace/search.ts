@@ -1,5 +1,5 @@
 import { idSchema, isStorable, listingSchema, searchTerms, type Listing } from '@stockbed/domain';
-import { and, eq, gte, like, sql } from 'drizzle-orm';
+import { and, eq, gte, like, sql, type Column } from 'drizzle-orm';
 import { z } from 'zod';
 import { suppliers } from '../accounts/tables';
 import type { Queryable } from '../database/connect';
@@ -41,6 +41,7 @@ export const offerSchema = listingSchema
   .meta({ id: 'Offer' });
 
 const positionSchema = z.object({ name: z.string().refine(isStorable), id: idSchema });
+type Position = z.infer<typeof positionSchema>;
 
 const containing = (term: string) => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
 
@@ -50,6 +51,30 @@ export async function makeSearchable(db: Queryable, approved: Listing[]): Promis
   await db.insert(plantNames).values(rows).onConflictDoNothing();
 }
 
+/** Sorted here, so that listings are read for only as many names as fill the page. */
+function namesMatching(db: Queryable, q: string, from: Position) {
+  const { name } = plantNames;
+  const holdsWords = searchTerms(q).map((term) => like(name, containing(term)));
+  return db
+    .select()
+    .from(plantNames)
+    .where(and(gte(name, from.name), ...holdsWords))
+    .orderBy(name)
+    .as('names');
+}
+
+function listingsNamed(db: Queryable, name: Column, from: Position, count: number) {
+  const { id, supplierId, locationId, record, status, searchName } = listings;
+  const firstId = sql`(case ${name} when ${from.name} then ${from.id} else ${FIRST_ID} end)::uuid`;
+  return db
+    .select({ id, supplierId, locationId, record })
+    .from(listings)
+    .where(and(eq(status, 'approved'), eq(searchName, name), gte(id, firstId)))
+    .orderBy(id)
+    .limit(count)
+    .as('offers');
+}
+
 /** Approved listings whose names hold every word of `q`, in the order of their names. */
 export async function searchOffers(
   db: Queryable,
@@ -57,48 +82,31 @@ export async function searchOffers(
   { q, cursor, limit }: PageQuery & { q: string },
 ) {
   const from = readCursor(positionSchema, cursor) ?? { name: '', id: FIRST_ID };
-  const { name } = plantNames;
-  const offersOfName = db
-    .select({
-      id: listings.id,
-      supplierId: listings.supplierId,
-      siteId: listings.locationId,
-      record: listings.record,
-    })
-    .from(listings)
-    .where(
-      and(
-        eq(listings.status, 'approved'),
-        eq(listings.searchName, name),
-        gte(
-          listings.id,
-          sql`(case ${name} when ${from.name} then ${from.id} else ${FIRST_ID} end)::uuid`,
-        ),
-      ),
-    )
-    .orderBy(listings.id)
-    .limit(limit + 1)
-    .as('offers');
-
+  const names = namesMatching(db, q, from);
+  const offers = listingsNamed(db, names.name, from, limit + 1);
+  const nurseryName = db
+    .select({ name: suppliers.name })
+    .from(suppliers)
+    .where(eq(suppliers.id, offers.supplierId));
+  const site = db
+    .select({ record: sites.record })
+    .from(sites)
+    .where(eq(sites.id, offers.locationId));
   const rows = await db
     .select({
-      name,
-      id: offersOfName.id,
-      record: offersOfName.record,
-      nurseryName: suppliers.name,
-      location: sites.record,
+      name: names.name,
+      id: offers.id,
+      record: offers.record,
+      nurseryName: sql`${nurseryName}`,
+      location: sql`${site}`,
     })
-    .from(plantNames)
-    .crossJoinLateral(offersOfName)
-    .innerJoin(suppliers, eq(suppliers.id, offersOfName.supplierId))
-    .innerJoin(sites, eq(sites.id, offersOfName.siteId))
-    .where(and(gte(name, from.name), ...searchTerms(q).map((term) => like(name, containing(term)))))
-    .orderBy(name, offersOfName.id)
+    .from(names)
+    .crossJoinLateral(offers)
+    .orderBy(names.name, offers.id)
     .limit(limit + 1);
 
   return toPage(rows, limit, {
-    item: ({ record, nurseryName, location }) =>
-      offerSchema.parse({ ...parseListing(record, publicUrl), nurseryName, location }),
-    position: (row) => ({ name: row.name, id: row.id }),
+    item: (row) => offerSchema.parse({ ...row, ...parseListing(row.record, publicUrl) }),
+    position: ({ name, id }): Position => ({ name, id }),
   });
 }
