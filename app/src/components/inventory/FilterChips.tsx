@@ -1,0 +1,65 @@
+import { LISTING_STATUSES, type ListingStatus } from '@stockbed/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors, spacing } from '../../constants';
+import type { ListingFilter } from '../../services';
+import { Chip } from '../ui';
+
+interface FilterChipsProps {
+  filter: ListingFilter;
+  onChange(changes: Pick<ListingFilter, 'statuses' | 'lowStock' | 'soldOut'>): void;
+  /** Chips that come first, such as the one for the site. */
+  children?: ReactNode;
+}
+
+export function FilterChips({ filter, onChange, children }: FilterChipsProps) {
+  const { t } = useTranslation();
+  const { statuses = [], lowStock = false, soldOut } = filter;
+  const toggle = (status: ListingStatus) =>
+    onChange({
+      statuses: statuses.includes(status)
+        ? statuses.filter((other) => other !== status)
+        : [...statuses, status],
+    });
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+      {soldOut && (
+        <Chip
+          role="checkbox"
+          label={t('inventory.soldOut')}
+          selected
+          onPress={() => onChange({ soldOut: false })}
+        />
+      )}
+      <Chip
+        role="checkbox"
+        label={t('inventory.lowStock')}
+        selected={lowStock}
+        onPress={() => onChange({ lowStock: !lowStock })}
+      />
+      {LISTING_STATUSES.map((status) => (
+        <Chip
+          key={status}
+          role="checkbox"
+          label={t(`status.${status}`)}
+          selected={statuses.includes(status)}
+          onPress={() => toggle(status)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.border },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: 2 },
+});

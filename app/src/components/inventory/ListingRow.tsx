@@ -1,0 +1,166 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { colors, radius, sizes, spacing, statusTones, tones } from '../../constants';
+import { useFormat } from '../../hooks/useFormat';
+import type { LocalListing } from '../../services';
+import { BotanicalName, Icon, Photo, StatusChip, SyncBadge, Text, Touchable } from '../ui';
+import { StockBadge } from './StockBadge';
+
+const ROW_HEIGHT = 92;
+const THUMBNAIL = 56;
+const PILL_HEIGHT = 30;
+const DIGIT_WIDTH = 9;
+const UNKNOWN = '—';
+
+interface ListingRowProps {
+  listing: LocalListing;
+  onPress(listing: LocalListing): void;
+  /** Makes the quantity a button of its own. */
+  onPressQuantity?(listing: LocalListing): void;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
+  /** Takes the quantity's place. */
+  trailing?: ReactNode;
+}
+
+const pillWidth = (text: string) =>
+  Math.max(sizes.touch, text.length * DIGIT_WIDTH * PixelRatio.getFontScale() + spacing.md);
+
+export const ListingRow = memo(function ListingRow(props: ListingRowProps) {
+  const { listing, onPress, onPressQuantity, checked, trailing } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const quantity = listing.quantity === null ? UNKNOWN : format.number(listing.quantity);
+  const width = pillWidth(quantity);
+
+  return (
+    <View>
+      <Touchable
+        role={checked === undefined ? 'button' : 'checkbox'}
+        aria-checked={checked}
+        feedback="tint"
+        onPress={() => onPress(listing)}
+        style={styles.row}
+      >
+        <View
+          style={[styles.stripe, { backgroundColor: tones[statusTones[listing.status]].stripe }]}
+        />
+        {checked === true && <Icon name="checkbox" size={24} color="accent" />}
+        {checked === false && <Icon name="square-outline" size={24} color="muted" />}
+        <Photo photo={listing.photos[0]} />
+        <View style={styles.fill}>
+          <View style={styles.line}>
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+              {listing.commonName}
+            </Text>
+            {listing.unitPrice !== null && (
+              <Text variant="calloutStrong" color="accent" tabular>
+                {format.money(listing.unitPrice)}
+              </Text>
+            )}
+          </View>
+          <View style={styles.line}>
+            <BotanicalName
+              name={listing.botanicalName ?? ''}
+              numberOfLines={1}
+              style={styles.fill}
+            />
+            <Text variant="caption" color="muted" numberOfLines={1} style={styles.size}>
+              {format.size(listing)}
+            </Text>
+          </View>
+          <View style={[styles.line, styles.lastLine]}>
+            <View style={styles.badges}>
+              <StatusChip status={listing.status} />
+              <StockBadge listing={listing} plain />
+              <SyncBadge state={listing.syncState} compact />
+            </View>
+            {onPressQuantity ? (
+              <View style={{ width }} />
+            ) : (
+              (trailing ?? (
+                <Text variant="calloutStrong" tabular>
+                  {quantity}
+                </Text>
+              ))
+            )}
+          </View>
+        </View>
+      </Touchable>
+      {/* It lies over the row and not inside it, where a screen reader could not reach it. */}
+      {onPressQuantity && (
+        <Touchable
+          aria-label={t('inventory.adjustQuantity', { name: listing.commonName, quantity })}
+          onPress={() => onPressQuantity(listing)}
+          style={styles.quantity}
+        >
+          <View style={[styles.pill, { minWidth: width }]}>
+            <Text variant="calloutStrong" tabular>
+              {quantity}
+            </Text>
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+});
+
+/** Stands in for a row that a fast scroll reaches before it has been read. */
+export function ListingRowPlaceholder() {
+  return (
+    <View style={styles.row}>
+      <View style={[styles.thumbnail, styles.blank]} />
+      <View style={styles.bars}>
+        <View style={[styles.bar, styles.blank]} />
+        <View style={[styles.bar, styles.blank, styles.shortBar]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3 },
+  thumbnail: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: radius.control },
+  fill: { flex: 1, minWidth: 0 },
+  line: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  lastLine: { minHeight: PILL_HEIGHT, marginTop: spacing.xs, gap: spacing.xs },
+  size: { maxWidth: '55%' },
+  badges: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  quantity: {
+    position: 'absolute',
+    right: 0,
+    bottom: 1,
+    padding: spacing.gap,
+    paddingBottom: spacing.sm,
+  },
+  pill: {
+    minHeight: PILL_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: colors.outline,
+    backgroundColor: colors.well,
+  },
+  blank: { backgroundColor: colors.page },
+  bars: { flex: 1, gap: spacing.gap },
+  bar: { width: '70%', height: spacing.gap, borderRadius: radius.pill },
+  shortBar: { width: '40%' },
+});

@@ -1,0 +1,99 @@
+import type { Photo as ListingPhoto } from '@stockbed/domain';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radius, sizes, spacing } from '../../constants';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useSyncStatus } from '../../stores/syncStatus';
+import { Badge, Icon, Photo, Text, Touchable } from '../ui';
+
+const UPLOAD_LOOKS = {
+  local: { icon: 'phone-portrait-outline', tone: 'neutral' },
+  uploading: { icon: 'cloud-upload-outline', tone: 'info' },
+  failed: { icon: 'refresh', tone: 'warning' },
+} as const;
+
+export function Gallery({ photos }: { photos: ListingPhoto[] }) {
+  const { t } = useTranslation();
+  const pages = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [page, setPage] = useState(0);
+  const uploadingKey = useSyncStatus((status) => status.uploadingKey);
+  const uploads = useLocalQuery(
+    ['uploadStates', uploadingKey],
+    ({ outbox }) => outbox.uploadStates(uploadingKey),
+    { keepPrevious: true },
+  );
+  const nameOf = (index: number) =>
+    t('listing.photos.position', { position: index + 1, total: photos.length });
+
+  if (photos.length === 0) {
+    return (
+      <View style={styles.none}>
+        <Icon name="camera-outline" size={28} color="muted" />
+        <Text variant="callout" color="muted">
+          {t('listing.photos.none')}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <ScrollView
+        ref={pages}
+        horizontal
+        pagingEnabled
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
+        style={styles.pages}
+      >
+        {photos.map((photo, index) => {
+          const state = uploads.data?.[photo.key] ?? 'done';
+          return (
+            <View key={index} style={[styles.page, { width }]}>
+              <Photo photo={photo} size="full" label={nameOf(index)} style={styles.fill} />
+              {state !== 'done' && (
+                <View style={styles.upload}>
+                  <Badge {...UPLOAD_LOOKS[state]} label={t(`listing.photos.upload.${state}`)} />
+                </View>
+              )}
+            </View>
+          );
+        })}
+      </ScrollView>
+      {photos.length > 1 && (
+        <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.thumbnails}>
+          {photos.map((photo, index) => (
+            <Touchable
+              key={index}
+              aria-label={nameOf(index)}
+              onPress={() => pages.current?.scrollTo({ x: index * width })}
+              style={[styles.thumbnail, index === page && styles.current]}
+            >
+              <Photo photo={photo} style={styles.small} />
+            </Touchable>
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  none: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },
+  pages: { width: '100%', aspectRatio: 3 / 2, maxHeight: 400 },
+  page: { height: '100%' },
+  fill: { flex: 1 },
+  upload: { position: 'absolute', left: spacing.md, bottom: spacing.sm },
+  strip: { backgroundColor: colors.surface },
+  thumbnails: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  thumbnail: {
+    borderWidth: 2,
+    borderRadius: radius.control,
+    borderColor: colors.surface,
+  },
+  small: { width: sizes.touch, height: sizes.touch, borderRadius: radius.badge },
+  current: { borderColor: colors.accent },
+});

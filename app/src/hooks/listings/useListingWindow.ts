@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import type { ListingFilter, ListingSort } from '../../services';
+import { useLocalQuery } from '../useLocalQuery';
+
+/** The window moves once per this many rows scrolled. */
+const STEP = 15;
+const ROWS_BEHIND = 30;
+const ROWS_AHEAD = 50;
+
+/** Counts the matching listings, and reads only those around the first visible row. */
+export function useListingWindow(filter: ListingFilter, sort: ListingSort) {
+  const view = JSON.stringify([filter, sort]);
+  const [place, setPlace] = useState({ view, anchor: 0 });
+  if (place.view !== view) setPlace({ view, anchor: 0 });
+
+  const { anchor } = place;
+  const query = useLocalQuery(
+    ['listingWindow', view, anchor],
+    async ({ listings }) => {
+      const offset = Math.max(0, anchor - ROWS_BEHIND);
+      const limit = anchor + ROWS_AHEAD - offset;
+      const rows = await listings.find(filter, { sort, offset, limit });
+      const holdsEveryMatch = offset === 0 && rows.length < limit;
+      const total = holdsEveryMatch ? rows.length : await listings.count(filter);
+      return { view, offset, rows, total };
+    },
+    { keepPrevious: true },
+  );
+
+  function moveTo(firstVisible: number) {
+    const next = firstVisible - (firstVisible % STEP);
+    if (next !== anchor) setPlace({ view, anchor: next });
+  }
+  return { query, moveTo };
+}

@@ -1,0 +1,70 @@
+import {
+  differIn,
+  hasProblems,
+  type ListingEdit,
+  type ListingFields,
+  type Problems,
+} from '@stockbed/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LocalListing } from '../../services';
+import { editOf, type Adjustment } from '../../utils/listings/adjustment';
+import { useLocalWrite } from '../useLocalWrite';
+import { useOneAtATime } from '../useOneAtATime';
+import { useListingActions } from './useListingActions';
+
+/** A box that holds no number must not erase what a draft has. */
+const unreadable = ({ amount, cents }: Adjustment): Problems => ({
+  ...(amount === null && { quantity: 'not_whole_number' }),
+  ...(cents === null && { unitPrice: 'not_a_price' }),
+});
+
+export function useQuickAdjust(seen: LocalListing, onSaved: () => void) {
+  const { t } = useTranslation();
+  const write = useLocalWrite();
+  const { report, offerTakeDown } = useListingActions();
+  const [adjustment, setAdjustment] = useState<Adjustment>({ mode: 'set' });
+  const [problems, setProblems] = useState<Problems>({});
+  const edit = editOf(seen, adjustment);
+
+  async function undo(saved: LocalListing) {
+    const back: ListingEdit = {
+      quantity: seen.quantity,
+      unitPrice: seen.unitPrice,
+      quantityMode: edit.quantityMode,
+      stockReason: 'undo',
+    };
+    const result = await write(({ listings }) => listings.update(saved, back));
+    if (result.ok) report(result.value, t('listing.adjust.undone'));
+  }
+
+  function messageFor({ commonName: name, quantity }: LocalListing) {
+    return quantity === seen.quantity
+      ? t('listing.adjust.priceSaved')
+      : t('listing.adjust.saved', { name, quantity });
+  }
+
+  async function save() {
+    if (hasProblems(unreadable(adjustment))) return setProblems(unreadable(adjustment));
+    if (!differIn<ListingFields>(seen, { ...seen, ...edit }, ['quantity', 'unitPrice'])) {
+      return onSaved();
+    }
+    const result = await write(({ listings }) => listings.update(seen, edit), {
+      onProblems: setProblems,
+    });
+    if (!result.ok) return;
+    onSaved();
+    const saved = result.value;
+    if (!saved) return;
+    // The old price would not bring an approval back, so that change has no Undo.
+    report(saved, messageFor(saved), saved.status === seen.status ? () => undo(saved) : undefined);
+    await offerTakeDown(seen, saved);
+  }
+
+  function change(next: Adjustment) {
+    setAdjustment(next);
+    setProblems({});
+  }
+
+  return { adjustment, edit, problems, change, save: useOneAtATime(save) };
+}

@@ -1,0 +1,5 @@
+import { useLocalQuery } from '../useLocalQuery';
+
+/** Names by id, deleted sites included. */
+export const useSiteNames = () =>
+  useLocalQuery(['siteNames'], ({ sites }) => sites.names()).data ?? {};
