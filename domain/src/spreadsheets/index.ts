@@ -2,3 +2,4 @@ export * from './baseline';
 export * from './columns';
 export * from './inventoryExport';
 export * from './preview';
+export * from './text';

@@ -8,7 +8,7 @@ const TASKS = {
     (await import('../exports/availability/writeAvailability')).writeAvailability,
   writeInventory: async () => (await import('../exports/inventory')).writeInventory,
   writeLabels: async () => (await import('../exports/labels')).writeLabels,
-  fold: async () => (await import('@stockbed/domain')).fold,
+  previewSpreadsheet: async () => (await import('../imports/readSpreadsheet')).previewSpreadsheet,
 };
 
 export type Tasks = { [Name in keyof typeof TASKS]: Awaited<ReturnType<(typeof TASKS)[Name]>> };

@@ -1,0 +1,57 @@
+import { fold } from '@stockbed/domain';
+import { splitContainer } from './containers';
+import { findMeasures, withoutMeasures } from './measures';
+
+const LATIN_GENUS = /^[a-z]{2,}(?:a|us|um|is|ys|[aeioy]x|[^l]es|os|as|ops|[dmgpt]on|dron)$/;
+/** Much-grown genera whose endings do not give them away. */
+const OTHER_GENERA = new Set(
+  `acer agastache agave aloe amelanchier anemone aster bulbine chaenomeles chelone cordyline
+  cotoneaster cyclamen daphne erigeron hebe juglans leucothoe liquidambar liriope muscari papaver
+  silene`.split(/\s+/),
+);
+const LATIN_EPITHET =
+  /^[a-z-]{2,}(?:a|us|um|is|ii?|ens|ans|oides|or|ex|ox|ale|are|ense|on|os|as)$|^spp?\.?$/;
+const QUOTED_CULTIVAR = /\s['‘"“].+['’"”]/;
+
+export function startsWithGenus(text: string): boolean {
+  const [word = ''] = fold(text).split(/[ ,]/);
+  return LATIN_GENUS.test(word) || OTHER_GENERA.has(word);
+}
+
+/** A genus with its species, or any name with a cultivar: surely a plant, not a heading. */
+export const isFullPlantName = (text: string) =>
+  QUOTED_CULTIVAR.test(text) ||
+  (startsWithGenus(text) && LATIN_EPITHET.test(fold(text).split(' ')[1] ?? ''));
+
+const SIZE_WORDS =
+  /\b(?:tf|ms|std|stnd|standard|esp|espal\w*|stk|staked|multi\w*|single|stem|clump|heavy|lb|cal|caliper|ht|tall|high|wide|pot|[chw])\b/gi;
+
+/** Whether the text names a pot or a length, and nothing but size wording besides. */
+export function isOnlySize(text: string): boolean {
+  if (text.length > 60) return false;
+  const { container, rest } = splitContainer(text);
+  if (/\p{L}/u.test(withoutMeasures(rest).replace(SIZE_WORDS, ''))) return false;
+  return container !== undefined || findMeasures(rest).some(({ unit }) => unit);
+}
+
+const SIZE_START =
+  /(?<=[\s,(])(?:[#\d]|(?:c|p|pb)\d|(?:b ?[&/] ?b|br|rb|bare[ -]?root|qt|quart|gal)\b)/gi;
+const LEADING_POT = /^(#\d+|\d[\d.]* ?(?:g|gal|gallon|qt|l))\.?[\s-]+(\p{L}{3}.*)$/iu;
+
+/** An opened quote, as before the number in `Rosa 'Route 66'`. */
+const INSIDE_CULTIVAR = /(?:^|\s)['‘"“](?:[^'’"”]|['’](?=\p{L}))*$/u;
+
+/** Parts `Salvia apiana 1G` into its name and its size. Either may be empty. */
+export function splitSizeFromName(text: string): { name: string; size: string } {
+  if (/\d/.test(text) && isOnlySize(text)) return { name: '', size: text };
+  for (const { index } of text.matchAll(SIZE_START)) {
+    const [head, tail] = [text.slice(0, index), text.slice(index)];
+    if (!isOnlySize(tail) || INSIDE_CULTIVAR.test(head)) continue;
+    return {
+      name: head.replace(/[\s,;:(–—-]+$/, ''),
+      size: head.endsWith('(') ? tail.replace(')', '') : tail,
+    };
+  }
+  const [, size = '', name = text] = LEADING_POT.exec(text) ?? [];
+  return { name, size };
+}

@@ -1,0 +1,53 @@
+import type { ColumnRole, LengthUnit } from '@stockbed/domain';
+import { filledCells, type Cell } from '../files/sheet';
+import type { Section } from './sections';
+import { meaningOfTitle, type TitleMeaning } from './titles';
+
+export interface Column {
+  index: number;
+  title: string;
+  meaning?: TitleMeaning;
+  /** Filled cells from all along the column, by which its content is judged. */
+  sample: Cell[];
+  /** Absent while undecided. */
+  role?: ColumnRole;
+  unit?: LengthUnit;
+}
+
+const SAMPLE_SIZE = 200;
+
+/** The section's columns that have a title or any content, with no role yet. */
+export function columnsOf({ titles, lines }: Section): Column[] {
+  const width = Math.max(titles.length, ...lines.map(({ cells }) => cells.length));
+  // Headings and footnotes stand alone on their lines, and say nothing about a column.
+  const fullLines = lines.filter(({ cells }) => filledCells(cells).length > 1);
+  const judged = fullLines.length > 0 ? fullLines : lines;
+
+  return Array.from({ length: width }, (_, index) => {
+    const title = titles[index] ?? '';
+    const cells = filledCells(judged.map((line) => line.cells[index]));
+    const step = Math.ceil(cells.length / SAMPLE_SIZE);
+    const sample = cells.filter((_, position) => position < 5 || position % step === 0);
+    return { index, title, meaning: meaningOfTitle(title), sample };
+  }).filter(({ title, sample }) => title !== '' || sample.length > 0);
+}
+
+/** The part of a column's cells, from 0 to 1, that pass the test. */
+export const shareOf = ({ sample }: Column, test: (cell: Cell) => unknown) =>
+  sample.filter(test).length / Math.max(1, sample.length);
+
+export const isMostly = (column: Column, test: (cell: Cell) => unknown) =>
+  shareOf(column, test) >= 0.5;
+
+export const undecided = (columns: Column[], ...kinds: (TitleMeaning['kind'] | undefined)[]) =>
+  columns.filter(({ role, meaning }) => !role && kinds.includes(meaning?.kind));
+
+export const withRole = (columns: Column[], ...roles: ColumnRole[]) =>
+  columns.filter(({ role }) => role && roles.includes(role));
+
+export const hasRole = (columns: Column[], ...roles: ColumnRole[]) =>
+  withRole(columns, ...roles).length > 0;
+
+export function assign(column: Column | undefined, role: ColumnRole) {
+  if (column) column.role = role;
+}

@@ -1,0 +1,64 @@
+import { fold, type Category } from '@stockbed/domain';
+import { categoryOf } from '../cells/categories';
+import { splitSizeFromName } from '../cells/names';
+import type { Line } from '../files/sheet';
+import { wordingsAt, type Table } from './table';
+
+/** What a line says about which plant it is. Text that it lacks is ''. */
+export interface Plant {
+  botanical: string;
+  common: string;
+  /** The species or cultivar, where it has a column of its own. */
+  variety: string;
+  /** A size that was written inside a name. */
+  size: string;
+  category?: Category;
+}
+
+export function plantOn(table: Table, line: Line): Plant {
+  const [botanical, common, variety] = (['botanicalName', 'commonName', 'variety'] as const).map(
+    (role) => splitSizeFromName(wordingsAt(table, line, role).join(' ')),
+  );
+  return {
+    botanical: botanical?.name ?? '',
+    common: common?.name ?? '',
+    variety: variety?.name ?? '',
+    size: botanical?.size || common?.size || variety?.size || '',
+    category: table.byRole.category && categoryOf(wordingsAt(table, line, 'category').join(' ')),
+  };
+}
+
+export const nameOf = (plant: Plant) => plant.botanical || plant.common || plant.variety;
+
+/** Fills in what a line leaves out because the line above has said it. */
+export function continuing(above: Plant, plant: Plant): Plant {
+  const category = plant.category ?? above.category;
+  if (!nameOf(plant)) return { ...above, size: plant.size, category };
+  if (plant.variety && !plant.botanical) {
+    const common = plant.common || (above.botanical ? '' : above.common);
+    return { ...plant, botanical: above.botanical, common, category };
+  }
+  const isSame = (part: 'botanical' | 'common') => !plant[part] || plant[part] === above[part];
+  return isSame('botanical') && isSame('common') && plant.variety === above.variety
+    ? { ...above, size: plant.size, category }
+    : plant;
+}
+
+/** Under the heading `Acer`, `rubrum` and `'Bloodgood'` are the rest of a name. */
+export function underGenus(genus: string, plant: Plant): Plant {
+  const name = plant.botanical || plant.common;
+  const isRest = /^['‘"“]/.test(name) || (/^\p{Ll}/u.test(name) && /^\p{Lu}/u.test(genus));
+  if (!isRest || fold(name).startsWith(fold(genus))) return plant;
+  return { ...plant, botanical: `${genus} ${name}`, common: plant.botanical && plant.common };
+}
+
+function withVariety(name: string, variety: string): string {
+  if (!variety || fold(name).includes(fold(variety))) return name;
+  return fold(variety).startsWith(fold(name)) ? variety : `${name} ${variety}`;
+}
+
+export function namesOf({ botanical, common, variety }: Plant) {
+  return botanical
+    ? { botanicalName: withVariety(botanical, variety), commonName: common }
+    : { botanicalName: '', commonName: withVariety(common, variety) };
+}

@@ -1,0 +1,179 @@
+import {
+  FIELD_LIMITS,
+  idSchema,
+  SHEET_FIELDS,
+  shorten,
+  standInName,
+  type Category,
+  type ImportRow,
+  type SheetField,
+} from '@stockbed/domain';
+import { rangeBehindDate } from '../cells/dates';
+import { readPrice, readQuantity } from '../cells/numbers';
+import { DIMENSIONS, readContainer, readDimension, readSize, type Size } from '../cells/sizes';
+import type { Line } from '../files/sheet';
+import type { Column } from '../layout/column';
+import { namesOf, type Plant } from './plants';
+import { flag, put } from './rowDraft';
+import { isFormulaError, wordingOf, wordingsAt, type SizeColumns, type Table } from './table';
+
+/** The longest wording that is searched for sizes. */
+const SIZE_LENGTH = 200;
+
+function usableCell(line: Line, column: Column | undefined) {
+  const cell = column && line.cells[column.index];
+  return cell && !isFormulaError(cell) ? cell : undefined;
+}
+
+function readGrade(text: string): Size {
+  const range = rangeBehindDate(text);
+  return range ? { grade: range, doubt: 'date_for_size' } : { grade: text };
+}
+
+/** A column of its own outranks a size column, which outranks a size in a name or title. */
+function putSizes(
+  row: ImportRow,
+  table: Table,
+  line: Line,
+  elsewhere: string[],
+  category?: Category,
+) {
+  const sizes: Size[] = [];
+  const container = () => sizes.find((size) => size.containerSize)?.containerSize;
+  const add = (text: string, field: SheetField, read: (text: string) => Size) => {
+    if (text === '') return;
+    const size = read(shorten(text, SIZE_LENGTH));
+    flag(row, size.doubt, text, field);
+    sizes.push(size);
+  };
+  const textAt = ({ index }: Column) => wordingOf(line.cells[index]);
+
+  for (const column of table.byRole.containerSize ?? []) {
+    add(textAt(column), 'containerSize', (text) => readContainer(text, { category }));
+  }
+  for (const dimension of DIMENSIONS) {
+    for (const column of table.byRole[dimension] ?? []) {
+      add(textAt(column), dimension, (text) => readDimension(dimension, text, column.unit));
+    }
+  }
+  for (const column of table.byRole.size ?? []) {
+    const hints = { category, container: container(), unit: column.unit };
+    add(textAt(column), 'grade', (text) => readSize(text, hints));
+  }
+  for (const size of elsewhere) {
+    add(size, 'grade', (text) => readSize(text, { category, container: container() }));
+  }
+  for (const column of table.byRole.grade ?? []) add(textAt(column), 'grade', readGrade);
+
+  const [pot, ...otherPots] = new Set(sizes.flatMap((size) => size.containerSize ?? []));
+  const wordings = new Set([...sizes.flatMap((size) => size.grade ?? []), ...otherPots]);
+  put(row, 'containerSize', pot);
+  put(row, 'grade', [...wordings].join(', '));
+  for (const dimension of DIMENSIONS) {
+    put(row, dimension, sizes.find((size) => size[dimension] !== undefined)?.[dimension]);
+  }
+}
+
+function putFigures(row: ImportRow, table: Table, line: Line, size?: SizeColumns) {
+  const { byRole, decimalMark, currency } = table;
+  const putCount = (
+    field: 'quantity' | 'reserved' | 'lowStockThreshold',
+    column?: Column,
+    less = 0,
+  ) => {
+    const cell = usableCell(line, column);
+    // A count that is merged over several lines is not each line's own.
+    if (!cell || cell.merged) return;
+    const { value, doubt } = readQuantity(cell, decimalMark);
+    flag(row, doubt, cell.text, field);
+    if (value !== undefined)
+      put(row, field, value - less, less ? `${cell.text} − ${less}` : cell.text);
+  };
+  putCount('reserved', byRole.reserved?.[0]);
+  putCount('lowStockThreshold', byRole.lowStockThreshold?.[0]);
+  const available = size?.quantityOfSize ?? byRole.quantity?.[0];
+  if (available) putCount('quantity', available);
+  else putCount('quantity', byRole.onHand?.[0], row.fields.reserved ?? 0);
+
+  const cell = usableCell(line, size?.priceOfSize ?? byRole.unitPrice?.[0]);
+  if (!cell) return;
+  const price = readPrice(cell, currency, decimalMark);
+  flag(row, price.doubt, cell.text, 'unitPrice');
+  put(row, 'unitPrice', price.value, cell.text);
+}
+
+function putWording(row: ImportRow, table: Table, line: Line, plant: Plant) {
+  const { botanicalName, commonName } = namesOf(plant);
+  const hasCommonName = commonName.length >= FIELD_LIMITS.commonName.min;
+  put(row, 'commonName', hasCommonName ? commonName : standInName(botanicalName));
+  put(row, 'botanicalName', botanicalName);
+  put(row, 'notes', wordingsAt(table, line, 'notes').join('; '));
+  put(row, 'bed', wordingsAt(table, line, 'bed').join(' '));
+  for (const field of ['sku', 'barcode'] as const) {
+    const [code = ''] = wordingsAt(table, line, field);
+    if (/^\d([.,]\d+)?E\+\d+$/i.test(code)) flag(row, 'rounded_code', code, field);
+    else put(row, field, code.replace(/^'(?=\d)/, ''));
+  }
+}
+
+const TEXT_FIELDS = [
+  'commonName',
+  'botanicalName',
+  'containerSize',
+  'grade',
+  'notes',
+  'bed',
+  'sku',
+  'barcode',
+] as const;
+
+/** Stockbed's own export holds each field as the listing has it, so nothing is interpreted. */
+function putExportedText(row: ImportRow, table: Table, line: Line) {
+  for (const field of TEXT_FIELDS) {
+    const text = usableCell(line, table.byRole[field]?.[0])?.text ?? '';
+    if (text.length >= FIELD_LIMITS[field].min) put(row, field, text);
+  }
+  for (const dimension of DIMENSIONS) {
+    const [column] = table.byRole[dimension] ?? [];
+    const text = shorten(wordingOf(usableCell(line, column)), SIZE_LENGTH);
+    if (text === '') continue;
+    const size = readDimension(dimension, text, column?.unit);
+    flag(row, size.doubt, text, dimension);
+    put(row, dimension, size[dimension], text);
+  }
+}
+
+export const listingIdOn = (table: Table, line: Line) =>
+  table.byRole.listingId && idSchema.safeParse(wordingsAt(table, line, 'listingId')[0]).data;
+
+/** Reads a line as one row: of the given size, where the table has sizes as columns. */
+export function readRow(table: Table, line: Line, plant: Plant, size?: SizeColumns): ImportRow {
+  const row: ImportRow = {
+    line: line.number,
+    fields: {},
+    problems: [],
+    location: wordingsAt(table, line, 'location')[0],
+    listingId: listingIdOn(table, line),
+    stamp: wordingsAt(table, line, 'stamp')[0],
+  };
+  if (row.listingId) {
+    putExportedText(row, table, line);
+  } else {
+    putWording(row, table, line, plant);
+    putSizes(row, table, line, [size?.size ?? '', plant.size], plant.category);
+  }
+  put(row, 'category', plant.category);
+  putFigures(row, table, line, size);
+
+  for (const { index, role = 'ignore' } of table.columns) {
+    const cell = line.cells[index];
+    if (!cell || role === 'ignore' || !isFormulaError(cell)) continue;
+    flag(
+      row,
+      'cell_error',
+      cell.text,
+      SHEET_FIELDS.find((field) => field === role),
+    );
+  }
+  return row;
+}

@@ -1,0 +1,53 @@
+import type { ColumnRole } from '@stockbed/domain';
+import { decimalMarkOf, type DecimalMark } from '../cells/numbers';
+import { textOf, type Cell, type Line } from '../files/sheet';
+import { withRole, type Column } from '../layout/column';
+import { sizeInTitle } from '../layout/titles';
+
+/** A size that titles columns, with the columns of its price and quantity. */
+export interface SizeColumns {
+  size: string;
+  priceOfSize?: Column;
+  quantityOfSize?: Column;
+}
+
+/** One table's columns, arranged for reading line after line. */
+export interface Table {
+  columns: Column[];
+  byRole: Partial<Record<ColumnRole, Column[]>>;
+  sizes: SizeColumns[];
+  decimalMark?: DecimalMark;
+  currency: string;
+}
+
+function sizesOf(columns: Column[]): SizeColumns[] {
+  const sizes = new Map<string, SizeColumns>();
+  for (const role of ['priceOfSize', 'quantityOfSize'] as const) {
+    for (const column of withRole(columns, role)) {
+      const size = sizeInTitle(column.title) ?? column.title;
+      sizes.set(size.toLowerCase(), { size, [role]: column, ...sizes.get(size.toLowerCase()) });
+    }
+  }
+  return [...sizes.values()];
+}
+
+export function tableOf(columns: Column[], currency: string): Table {
+  const byRole: Table['byRole'] = {};
+  for (const column of columns) (byRole[column.role ?? 'ignore'] ??= []).push(column);
+  const figures = withRole(columns, 'unitPrice', 'priceOfSize', 'quantity', 'onHand');
+  const decimalMark = decimalMarkOf(figures.flatMap(({ sample }) => sample));
+  return { columns, byRole, sizes: sizesOf(columns), decimalMark, currency };
+}
+
+export const isFormulaError = ({ text }: Cell) => /^#(N\/A|[A-Z/0]+[!?]|#{2,})$/i.test(text);
+
+/** Dashes and ditto marks, which stand for an empty cell. */
+const FILLER = /^(?:[-–—_.]+|["”“〃]|''|,,|ditto|idem|n\/a|null)$/i;
+
+/** A cell's wording on one line, or '' when it says nothing. */
+export const wordingOf = (cell: Cell | undefined) =>
+  !cell || FILLER.test(cell.text) || isFormulaError(cell) ? '' : textOf(cell);
+
+/** The wording of each filled cell that has this role. */
+export const wordingsAt = (table: Table, line: Line, role: ColumnRole) =>
+  table.byRole[role]?.map(({ index }) => wordingOf(line.cells[index])).filter(Boolean) ?? [];

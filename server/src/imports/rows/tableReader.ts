@@ -1,0 +1,119 @@
+import { FIELD_LIMITS, type Category, type ImportRow, type SkipCode } from '@stockbed/domain';
+import { categoryOf, isGroupName } from '../cells/categories';
+import { startsWithGenus } from '../cells/names';
+import { textOf, type Line } from '../files/sheet';
+import { withRole, type Column } from '../layout/column';
+import { isNote, isTotal, isUpperCase, kindOfLoneText } from './otherLines';
+import { continuing, nameOf, plantOn, underGenus, type Plant } from './plants';
+import { listingIdOn, readRow } from './readRow';
+import { wordingOf, wordingsAt, type Table } from './table';
+
+const filledOn = (line: Line, columns: (Column | undefined)[]) =>
+  columns
+    .filter((column) => column !== undefined)
+    .filter(({ index }) => wordingOf(line.cells[index]));
+
+/** Reads one table from top to bottom, remembering what headings and earlier lines have said. */
+export class TableReader {
+  private readonly nameColumns: Column[];
+  private readonly sizeColumns: Column[];
+  private readonly stockColumns: Column[];
+  private heading: { category?: Category; isUpperCase?: boolean };
+  private genus?: string;
+  private above?: Plant;
+
+  /** `usualCategory` is the whole sheet's, which holds wherever no heading names another. */
+  constructor(
+    private readonly table: Table,
+    private readonly usualCategory?: Category,
+  ) {
+    const { columns } = table;
+    this.heading = { category: usualCategory };
+    this.nameColumns = withRole(columns, 'botanicalName', 'commonName', 'variety');
+    this.sizeColumns = withRole(
+      columns,
+      'size',
+      'containerSize',
+      'grade',
+      'heightCm',
+      'spreadCm',
+      'caliperMm',
+    );
+    this.stockColumns = [
+      ...this.sizeColumns,
+      ...withRole(columns, 'quantity', 'onHand', 'unitPrice', 'priceOfSize', 'quantityOfSize'),
+    ];
+  }
+
+  /** Applies a heading to the lines that follow. */
+  enter(text: string) {
+    const isGroup = isGroupName(text);
+    this.above = undefined;
+    this.genus = !isGroup && startsWithGenus(text) ? text : undefined;
+    const isLesser =
+      this.genus || text.length === 1 || (this.heading.isUpperCase && !isUpperCase(text));
+    const category = categoryOf(text);
+    if (category || !isLesser) {
+      this.heading = { category: category ?? this.usualCategory, isUpperCase: isUpperCase(text) };
+    }
+  }
+
+  /** The line's rows, or why it has none. Undefined when it is blank in this table. */
+  read(line: Line, next?: Line): ImportRow[] | SkipCode | undefined {
+    if (listingIdOn(this.table, line))
+      return [readRow(this.table, line, plantOn(this.table, line))];
+    const [first, second] = filledOn(line, this.table.columns);
+    if (!first) return undefined;
+
+    const plant = plantOn(this.table, line);
+    const text = textOf(line.cells[first.index]);
+    const hasSize = this.hasSize(line, plant);
+    if ((isTotal(text) && (!hasSize || !nameOf(plant))) || (isTotal(nameOf(plant)) && !hasSize)) {
+      this.above = undefined;
+      return 'total';
+    }
+
+    const isBare = plant.size === '' && filledOn(line, this.stockColumns).length === 0;
+    const mayHeadSizes = isBare && nameOf(plant) && !isGroupName(text) && !isNote(text);
+    if (mayHeadSizes && next && this.isSizeOnly(next)) {
+      this.above = this.complete(plant);
+      return 'heading';
+    }
+    const standsAlone = second
+      ? isBare && isGroupName(text) && first.role !== 'category'
+      : plant.size === '';
+    if (standsAlone && !(hasSize && /\d/.test(text) && this.above)) {
+      const isNameList = this.nameColumns.length === this.table.columns.length;
+      const kind = kindOfLoneText(text, first, isNameList);
+      if (kind === 'heading') this.enter(text);
+      if (kind) return kind;
+    }
+    return nameOf(plant) || hasSize ? this.rowsOf(line, this.complete(plant)) : 'no_name';
+  }
+
+  private hasSize(line: Line, plant: Plant): boolean {
+    return plant.size !== '' || filledOn(line, this.sizeColumns).length > 0;
+  }
+
+  private isSizeOnly(line: Line): boolean {
+    const plant = plantOn(this.table, line);
+    return !nameOf(plant) && this.hasSize(line, plant);
+  }
+
+  private complete(plant: Plant): Plant {
+    const named = this.genus ? underGenus(this.genus, plant) : plant;
+    return this.above ? continuing(this.above, named) : named;
+  }
+
+  private rowsOf(line: Line, plant: Plant): ImportRow[] | SkipCode {
+    if (nameOf(plant).length < FIELD_LIMITS.commonName.min) return 'no_name';
+    this.above = plant;
+    const hasOwnCategory = wordingsAt(this.table, line, 'category').length > 0;
+    const category = plant.category ?? (hasOwnCategory ? undefined : this.heading.category);
+    const offered = this.table.sizes.filter(
+      ({ priceOfSize, quantityOfSize }) => filledOn(line, [priceOfSize, quantityOfSize]).length > 0,
+    );
+    const sizes = offered.length > 0 ? offered : [undefined];
+    return sizes.map((size) => readRow(this.table, line, { ...plant, category }, size));
+  }
+}

@@ -1,0 +1,231 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { expect, test } from 'vitest';
+import { readList, table } from '../support/spreadsheets';
+
+/** Each row as `name / container / quantity / price`, followed by any further fields asked for. */
+const summary = (file: string, ...more: string[]) =>
+  readList(file).rows.map(({ fields }) =>
+    [fields.botanicalName ?? fields.commonName]
+      .concat(
+        ['containerSize', 'quantity', 'unitPrice', ...more].map((name) => fields[name] ?? '?'),
+      )
+      .join(' / '),
+  );
+
+test('joins a header of two rows, and takes the available stock and the first price tier', () => {
+  const file = table(
+    'Botanical | Pot | Quantity | | Price | ',
+    'Name | Size | On hand | Available | 1-9 | 10+',
+    'Acer rubrum | #15 | 40 | 31 | 95.00 | 88.00',
+  );
+  expect(summary(file)).toEqual(['Acer rubrum / #15 / 31 / 95.00']);
+});
+
+test('pairs the quantity and price under each size of a two-row header', () => {
+  const file = table(
+    ' | 1 gal | | 5 gal | ',
+    'Plant | Qty | Price | Qty | Price',
+    'Salvia apiana | 30 | 7.00 | 4 | 21.00',
+    'Ribes aureum | | | 9 | 24.00',
+  );
+  expect(summary(file)).toEqual([
+    'Salvia apiana / 1 gal / 30 / 7.00',
+    'Salvia apiana / 5 gal / 4 / 21.00',
+    'Ribes aureum / 5 gal / 9 / 24.00',
+  ]);
+});
+
+test('takes whole numbers under sizes as stock, unless the sheet calls itself a price list', () => {
+  const lines = ['Name | #1 | 24" box', 'Olea europaea | 12 | 300'];
+  expect(summary(table(...lines))[1]).toBe('Olea europaea / 24" box / 300 / ?');
+  expect(summary(table('Price list', ...lines))[1]).toBe('Olea europaea / 24" box / ? / 300.00');
+});
+
+test('passes over a header repeated on each page, and follows one that changes the columns', () => {
+  const file = table(
+    'SHRUBS',
+    'Name | Size | Qty | Price',
+    'Itea virginica | #3 | 5 | 17.00',
+    'Page 1 of 2',
+    'Name | Size | Qty | Price',
+    ' | #5 | 6 | 27.00',
+    'TREES',
+    'Name | Caliper | Root | Price | Qty',
+    'Acer rubrum | 2" | B&B | 180.00 | 7',
+  );
+  expect(summary(file, 'category', 'caliperMm')).toEqual([
+    'Itea virginica / #3 / 5 / 17.00 / shrub / ?',
+    'Itea virginica / #5 / 6 / 27.00 / shrub / ?',
+    'Acer rubrum / B&B / 7 / 180.00 / tree / 51',
+  ]);
+});
+
+test('takes a category that stands in for the title of the names', () => {
+  const file = table(
+    'GRASSES | Size | Qty',
+    'Carex pansa | 1G | 5',
+    'VINES | Size | Qty',
+    'Vitis californica | 5G | 2',
+  );
+  expect(summary(file, 'category')).toEqual([
+    'Carex pansa / 1G / 5 / ? / grass',
+    'Vitis californica / 5G / 2 / ? / climber',
+  ]);
+});
+
+test('recognises the columns of a list with no header by what they hold', () => {
+  const file = table(
+    '00417 | Acer rubrum | Red maple | 15 gal | 12 | $95.00',
+    '00418 | Ilex glabra | Inkberry | #3 | 250+ | $21.00',
+  );
+  expect(summary(file, 'commonName', 'sku')).toEqual([
+    'Acer rubrum / 15 gal / 12 / 95.00 / Red maple / 00417',
+    'Ilex glabra / #3 / 250 / 21.00 / Inkberry / 00418',
+  ]);
+});
+
+test('does not guess which of two untitled columns of whole numbers is the stock', () => {
+  expect(summary(table('Acer rubrum | 15 gal | 12 | 95'))).toEqual([
+    'Acer rubrum / 15 gal / ? / ?',
+  ]);
+});
+
+test('reads blocks that stand side by side, each under its own headings', () => {
+  const file = table(
+    'Plant | Size | Qty | | Plant | Size | Qty',
+    'TREES | | | | SHRUBS',
+    'Acer rubrum | #15 | 4 | | Ilex glabra | #3 | 60',
+    ' | | | | | #5 | 20',
+  );
+  expect(summary(file, 'category')).toEqual([
+    'Acer rubrum / #15 / 4 / ? / tree',
+    'Ilex glabra / #3 / 60 / ? / shrub',
+    'Ilex glabra / #5 / 20 / ? / shrub',
+  ]);
+});
+
+test('gives one name to the sizes that follow it across the line', () => {
+  const file = table(
+    'Plant | Size | Price | Size | Price',
+    'Ilex glabra | #3 | 21.00 | #5 | 34.00',
+    'Itea virginica | #3 | 17.00',
+  );
+  expect(summary(file)).toEqual([
+    'Ilex glabra / #3 / ? / 21.00',
+    'Ilex glabra / #5 / ? / 34.00',
+    'Itea virginica / #3 / ? / 17.00',
+  ]);
+});
+
+test('carries a name down from its own line, past ditto marks and to indented sizes', () => {
+  const file = table(
+    'Plant | Size | Qty',
+    'Betula nigra',
+    ' | 7 gal | 25',
+    "'' | 15 gal | 12",
+    '  25 gal | | 3',
+  );
+  expect(summary(file)).toEqual([
+    'Betula nigra / 7 gal / 25 / ?',
+    'Betula nigra / 15 gal / 12 / ?',
+    'Betula nigra / 25 gal / 3 / ?',
+  ]);
+});
+
+test('puts together a name spread over columns, or written under its genus', () => {
+  const columns = table(
+    'Genus | Species | Cultivar | Qty',
+    "Acer | palmatum | 'Bloodgood' | 3",
+    ' | rubrum | | 4',
+  );
+  const headings = table('Variety | Qty', 'Acer', "palmatum 'Bloodgood' | 3", 'rubrum | 4');
+  const expected = ["Acer palmatum 'Bloodgood' / ? / 3 / ?", 'Acer rubrum / ? / 4 / ?'];
+  expect(summary(columns)).toEqual(expected);
+  expect(summary(headings)).toEqual(expected);
+});
+
+test('tells plants with nothing filled in from headings, notes and totals', () => {
+  const { rows, skipped } = readList(
+    table(
+      'Common name | Size | Qty',
+      'ORNAMENTAL GRASSES',
+      'Fountain grass',
+      'EDIBLES',
+      'Total Eclipse tomato | 4" pot | 9',
+      'Subtotal edibles | | 9',
+      ' | | 9',
+      'Prices are subject to change',
+    ),
+  );
+  expect(rows.map(({ fields }) => [fields.commonName, fields.category])).toEqual([
+    ['Fountain grass', 'grass'],
+    ['Total Eclipse tomato', undefined],
+  ]);
+  expect(skipped.map(({ code }) => code).join()).toBe('header,heading,heading,total,no_name,note');
+});
+
+test.each([
+  'Nombre científico | Maceta | Altura (cm) | Existencias | Precio',
+  'Botanische naam | Potmaat | Hoogte in cm | Aantal | Prijs per stuk',
+  'Botanischer Name | Topfgröße | Höhe cm | Stück | Einzelpreis',
+  'Désignation | Conteneur | Hauteur (cm) | Qté | Prix HT',
+  'DESCR | CONT | HT (CM) | Current # | Price 10+',
+  'botanicalName | containerSize | heightCm | quantity | unit_price',
+])('knows the titles %s', (titles) => {
+  const file = table(titles, 'Taxus baccata | C7,5 | 60-80 | 1.250 | 12,50');
+  expect(summary(file, 'heightCm')).toEqual(['Taxus baccata / C7,5 / 1250 / 12.50 / 60']);
+});
+
+test('decides by content what Item and Description hold', () => {
+  const roles = (...lines) => readList(table(...lines)).columns.map(({ role }) => role);
+  expect(roles('Item | Description', 'AR-15 | Acer rubrum')).toEqual(['sku', 'botanicalName']);
+  expect(roles('Item Name | Description', 'Acer rubrum | Red maple')).toEqual([
+    'botanicalName',
+    'commonName',
+  ]);
+  expect(
+    roles('Item | Description', 'Acer rubrum | A fast shade tree with fine fall colour.'),
+  ).toEqual(['botanicalName', 'notes']);
+});
+
+test('sells what is available: not future stock, an order column, or what is on order', () => {
+  const stock = (titles, cells) =>
+    readList(table(`Name | ${titles}`, `Ilex glabra | ${cells}`)).rows[0].fields.quantity;
+  expect(stock('Future Available | Available Spring 2031 | Qty', '900 | 500 | 40')).toBe(40);
+  expect(stock('Order Qty | Qty | On hand', ' | | 40')).toBe(40);
+  expect(stock('Available | Qty', 'Yes | 40')).toBe(40);
+  expect(stock('On hand | On order', '50 | 10')).toBe(40);
+  expect(stock('On hand | Available', '50 | ')).toBeUndefined();
+});
+
+test('follows corrected columns and units', () => {
+  const file = table('Name | Height | Qty | Back field', 'Ilex glabra | 3 | 5 | 70');
+  expect(readList(file).rows[0].problems).toMatchObject([{ field: 'heightCm', code: 'no_unit' }]);
+  const { rows } = readList(file, {
+    columns: [
+      { index: 1, role: 'heightCm', unit: 'ft' },
+      { index: 3, role: 'quantity' },
+    ],
+  });
+  expect(rows).toMatchObject([{ fields: { heightCm: 91, quantity: 70 }, problems: [] }]);
+});
+
+test('leaves the figures unknown when an unquoted comma has shifted the cells', () => {
+  const { rows } = readList('Name,Qty,Price\nIlex glabra,1,200,21.00\nItea virginica,5,17.00');
+  expect(rows.map(({ fields }) => fields.quantity)).toEqual([undefined, 5]);
+  expect(rows[0].problems).toMatchObject([{ code: 'extra_cells' }]);
+});
+
+test('accounts for every line that is not empty, whatever it holds', () => {
+  const words = 'Name,Size,Qty,Price,1 gal,TREES,Total,Acer rubrum,12,4.50,-,call,,,,'.split(',');
+  const cell = fc.oneof({ weight: 5, arbitrary: fc.constantFrom(...words) }, fc.string());
+  const property = fc.property(fc.array(fc.array(cell, { maxLength: 8 })), (rest) => {
+    const lines = [['sep=;'], ...rest];
+    const { rows, skipped } = readList(Papa.unparse(lines, { delimiter: ';' }));
+    const seen = [...new Set(rows.map(({ line }) => line)), ...skipped.map(({ line }) => line)];
+    const filled = lines.flatMap((cells, index) => (cells.join('').trim() ? index + 1 : []));
+    expect(seen.sort((a, b) => a - b)).toEqual(filled);
+  });
+  fc.assert(property, { seed: 6, numRuns: 500 });
+});
