@@ -10,6 +10,9 @@ export type SheetField = keyof SheetFields;
 
 export const SHEET_FIELDS = sheetFieldsSchema.keyof().options;
 
+/** The fields that hold a length, so that their columns have a unit. */
+export const DIMENSIONS = ['heightCm', 'spreadCm', 'caliperMm'] as const;
+
 /** What a column can be read as. */
 export const COLUMN_ROLES = [
   ...SHEET_FIELDS,

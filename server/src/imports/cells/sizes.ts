@@ -1,10 +1,9 @@
-import type { Category, Doubt, LengthUnit } from '@stockbed/domain';
+import { DIMENSIONS, type Category, type Doubt, type LengthUnit } from '@stockbed/domain';
 import { isMetricPot, isRootForm, splitContainer } from './containers';
 import { rangeBehindDate } from './dates';
 import { convert, findMeasures, type Measure } from './measures';
 
-export const DIMENSIONS = ['heightCm', 'spreadCm', 'caliperMm'] as const;
-export type Dimension = (typeof DIMENSIONS)[number];
+type Dimension = (typeof DIMENSIONS)[number];
 
 export interface Size extends Partial<Record<Dimension, number>> {
   containerSize?: string;

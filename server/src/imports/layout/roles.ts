@@ -1,4 +1,10 @@
-import { idSchema, INVENTORY_COLUMNS, type ColumnRole, type LengthUnit } from '@stockbed/domain';
+import {
+  DIMENSIONS,
+  idSchema,
+  INVENTORY_COLUMNS,
+  type ColumnRole,
+  type LengthUnit,
+} from '@stockbed/domain';
 import { isGroupName } from '../cells/categories';
 import { findMeasures } from '../cells/measures';
 import { isOnlySize } from '../cells/names';
@@ -141,7 +147,7 @@ function unitOfCells({ role, sample }: Column): LengthUnit | undefined {
 /** Finds the unit of the lengths that name none: the title's, or the one their neighbours use. */
 export function assignUnits(columns: Column[]) {
   for (const column of withRole(columns, 'size')) column.unit ??= unitInTitle(column.title);
-  for (const column of withRole(columns, 'heightCm', 'spreadCm', 'caliperMm')) {
+  for (const column of withRole(columns, ...DIMENSIONS)) {
     column.unit ??= unitInTitle(column.title) ?? unitOfCells(column);
   }
 }

@@ -1,4 +1,5 @@
 import {
+  DIMENSIONS,
   FIELD_LIMITS,
   idSchema,
   SHEET_FIELDS,
@@ -10,7 +11,7 @@ import {
 } from '@stockbed/domain';
 import { rangeBehindDate } from '../cells/dates';
 import { readPrice, readQuantity } from '../cells/numbers';
-import { DIMENSIONS, readContainer, readDimension, readSize, type Size } from '../cells/sizes';
+import { readContainer, readDimension, readSize, type Size } from '../cells/sizes';
 import type { Line } from '../files/sheet';
 import type { Column } from '../layout/column';
 import { namesOf, type Plant } from './plants';

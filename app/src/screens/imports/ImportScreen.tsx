@@ -1,0 +1,57 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import type { ScreenProps } from '../../navigation/types';
+import type { ImportOutcome } from '../../services/imports/importing';
+import type { Reading } from '../../services/imports/reading';
+import type { Comparison } from '../../services/imports/types';
+import { ColumnsStep } from './ColumnsStep';
+import { DoneStep } from './DoneStep';
+import { FileStep } from './FileStep';
+import { PreviewStep } from './PreviewStep';
+
+type Step =
+  | { name: 'file' }
+  | { name: 'columns'; reading: Reading }
+  | { name: 'preview'; reading: Reading; comparison: Comparison }
+  | { name: 'done'; reading: Reading; outcome: ImportOutcome };
+
+/** Four steps in one route, since a picked file cannot travel as a route's parameter. */
+export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
+  const [step, setStep] = useState<Step>({ name: 'file' });
+  const showColumns = (reading: Reading) => setStep({ name: 'columns', reading });
+
+  usePreventRemove(step.name === 'columns' || step.name === 'preview', ({ data }) => {
+    if (!['GO_BACK', 'POP'].includes(data.action.type)) navigation.dispatch(data.action);
+    else if (step.name === 'preview') showColumns(step.reading);
+    else setStep({ name: 'file' });
+  });
+
+  switch (step.name) {
+    case 'file':
+      return <FileStep onRead={showColumns} />;
+    case 'columns':
+      return (
+        <ColumnsStep
+          reading={step.reading}
+          onChange={showColumns}
+          onCompared={(reading, comparison) => setStep({ name: 'preview', reading, comparison })}
+        />
+      );
+    case 'preview':
+      return (
+        <PreviewStep
+          reading={step.reading}
+          comparison={step.comparison}
+          onApplied={(outcome) => setStep({ name: 'done', reading: step.reading, outcome })}
+        />
+      );
+    case 'done':
+      return (
+        <DoneStep
+          reading={step.reading}
+          outcome={step.outcome}
+          onAnotherSheet={() => showColumns(step.reading)}
+        />
+      );
+  }
+}
