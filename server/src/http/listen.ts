@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 
 const DRAIN_LIMIT_MS = 20_000;
@@ -25,12 +25,23 @@ export async function listen(
     { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_LIMIT_MS },
     getRequestListener(fetch),
   );
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket) =>
+    sockets.add(socket.once('close', () => sockets.delete(socket))),
+  );
+
+  function closeIdle() {
+    server.closeIdleConnections();
+    // Node does not count as idle a connection that was opened ahead of need and never used.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
   await once(server.listen(port, host), 'listening');
   return {
     port: (server.address() as AddressInfo).port,
     async drain() {
       // `close` ends only the connections that are idle at that moment.
-      const sweep = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_MS);
+      const sweep = setInterval(closeIdle, IDLE_SWEEP_MS);
       const limit = setTimeout(() => server.closeAllConnections(), DRAIN_LIMIT_MS);
       await once(server.close(), 'close');
       clearInterval(sweep);
