@@ -2,6 +2,7 @@ import type { Photo as ListingPhoto } from '@stockbed/domain';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { colors, radius, sizes, spacing } from '../../constants';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSyncStatus } from '../../stores/syncStatus';
@@ -13,10 +14,17 @@ const UPLOAD_LOOKS = {
   failed: { icon: 'refresh', tone: 'warning' },
 } as const;
 
+const SHARE_OF_SCREEN = 0.31;
+
+/** Filling the width with an upright photo would cut off a tree's crown and its pot. */
+const fitOf = ({ width, height }: ListingPhoto) => (width > height ? 'cover' : 'contain');
+
 export function Gallery({ photos }: { photos: ListingPhoto[] }) {
   const { t } = useTranslation();
   const pages = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
+  // On a small phone, a rejection's reason must still show without scrolling.
+  const height = Math.round(useSafeAreaFrame().height * SHARE_OF_SCREEN);
   const [page, setPage] = useState(0);
   const uploadingKey = useSyncStatus((status) => status.uploadingKey);
   const uploads = useLocalQuery(
@@ -47,13 +55,18 @@ export function Gallery({ photos }: { photos: ListingPhoto[] }) {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
-        style={styles.pages}
       >
         {photos.map((photo, index) => {
           const state = uploads.data?.[photo.key] ?? 'done';
           return (
-            <View key={index} style={[styles.page, { width }]}>
-              <Photo photo={photo} size="full" label={nameOf(index)} style={styles.fill} />
+            <View key={index} style={{ width, height }}>
+              <Photo
+                photo={photo}
+                size="full"
+                contentFit={fitOf(photo)}
+                label={nameOf(index)}
+                style={styles.fill}
+              />
               {state !== 'done' && (
                 <View style={styles.upload}>
                   <Badge {...UPLOAD_LOOKS[state]} label={t(`listing.photos.upload.${state}`)} />
@@ -83,8 +96,7 @@ export function Gallery({ photos }: { photos: ListingPhoto[] }) {
 
 const styles = StyleSheet.create({
   none: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },
-  pages: { width: '100%', aspectRatio: 3 / 2, maxHeight: 400 },
-  page: { height: '100%' },
+
   fill: { flex: 1 },
   upload: { position: 'absolute', left: spacing.md, bottom: spacing.sm },
   strip: { backgroundColor: colors.surface },

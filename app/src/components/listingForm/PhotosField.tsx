@@ -115,11 +115,12 @@ const styles = StyleSheet.create({
   sources: { flexGrow: 1, flexBasis: TILE * 2, flexDirection: 'row', gap: spacing.sm },
   add: {
     flex: 1,
-    minHeight: TILE,
+
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.gap,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderRadius: radius.control,
