@@ -6,6 +6,7 @@ import { Icon } from '../components/ui';
 import { colors, fonts, spacing } from '../constants';
 import { useAccountLanguage } from '../hooks/account/useAccountLanguage';
 import { useFilterUpkeep } from '../hooks/useFilterUpkeep';
+import { usePush } from '../hooks/usePush';
 import { useUnreadCount } from '../hooks/useUnreadCount';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { InventoryScreen } from '../screens/inventory/InventoryScreen';
@@ -36,6 +37,7 @@ export function TabNavigator() {
   // The tabs are mounted for exactly as long as someone is signed in.
   useAccountLanguage();
   useFilterUpkeep();
+  usePush();
 
   return (
     <Tab.Navigator

@@ -47,6 +47,22 @@ export interface Documents {
   share(file: SharedFile): Promise<void>;
 }
 
+export type PhotoSource = 'camera' | 'gallery';
+
+/** Its size is that of the upright picture. */
+export interface PickedImage {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface PhotoPicker {
+  /** Gives up to `limit` images, and none when the user cancels. */
+  pick(source: PhotoSource, limit: number): Promise<PickedImage[] | 'denied'>;
+  /** What was picked while Android killed the app behind the picker. */
+  recover(): Promise<PickedImage[]>;
+}
+
 /** Everything that an entry point hands to the app. */
 export interface DeviceServices extends Pick<Platform, 'photoFiles' | 'thumbnails'> {
   /** Opens the services once. The app and the background task share what it gives. */
@@ -55,6 +71,9 @@ export interface DeviceServices extends Pick<Platform, 'photoFiles' | 'thumbnail
   onConnectivity(listener: (online: boolean) => void): () => void;
   notificationCenter: NotificationCenter;
   documents: Documents;
+  photoPicker: PhotoPicker;
+  /** Opens Stockbed's page in the system's settings. */
+  openSettings(): void;
   /** Both fill the view that holds them. */
   PinMap: ComponentType<PinMapProps>;
   CodeScanner: ComponentType<CodeScannerProps>;
