@@ -3,8 +3,10 @@ import { createConnectivity } from '../../app/src/services/device/connectivity';
 import { openSqlConnection } from '../../app/src/services/device/sqlConnection';
 import type { Platform } from '../../app/src/services/platform';
 import type { DeviceServices } from '../../app/src/types/device';
+import { openPermissions } from './frame/Controls';
 import { fetchOverRadio, startAirplaneMode, withAirplaneMode } from './standIns/airplaneMode';
 import { CodeScanner } from './standIns/CodeScanner';
+import { deniablePicker } from './standIns/deniablePicker';
 import { documents } from './standIns/documents';
 import { notificationCenter } from './standIns/notificationCenter';
 import { openPhotoFiles, openThumbnails } from './standIns/photos';
@@ -35,6 +37,8 @@ export async function openBrowserDevice(): Promise<DeviceServices> {
     thumbnails,
     notificationCenter,
     documents,
+    photoPicker: deniablePicker,
+    openSettings: openPermissions,
     PinMap,
     CodeScanner,
   };

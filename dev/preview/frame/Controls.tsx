@@ -1,6 +1,13 @@
-import { useSwitches, type Switches } from '../switches';
+import { createRef } from 'react';
+import { useSwitches, type SwitchName } from '../switches';
 
-function Switch({ name, label }: { name: keyof Switches; label: string }) {
+const permissions = createRef<HTMLDetailsElement>();
+
+export function openPermissions() {
+  permissions.current?.setAttribute('open', '');
+}
+
+function Switch({ name, label }: { name: SwitchName; label: string }) {
   const isOn = useSwitches((switches) => switches[name]);
   return (
     <label>
@@ -20,11 +27,13 @@ export function Controls() {
   return (
     <>
       <Switch name="airplaneMode" label="Airplane mode" />
-      <details>
+      <details ref={permissions}>
         <summary>Permissions</summary>
         <div>
-          <Switch name="allowNotifications" label="Allow system banners" />
-          <Switch name="allowScanner" label="Allow the scanner" />
+          <Switch name="camera" label="Allow the camera" />
+          <Switch name="gallery" label="Allow the gallery" />
+          <Switch name="notifications" label="Allow system banners" />
+          <Switch name="scanner" label="Allow the scanner" />
         </div>
       </details>
     </>

@@ -4,7 +4,7 @@ import { useSwitches } from '../switches';
 
 /** Takes a code from the keyboard where a phone would read it with its camera. */
 export function CodeScanner({ onCode, onDenied }: CodeScannerProps) {
-  const isAllowed = useSwitches((switches) => switches.allowScanner);
+  const isAllowed = useSwitches((switches) => switches.scanner);
 
   useEffect(() => {
     if (!isAllowed) onDenied();

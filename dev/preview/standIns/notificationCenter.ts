@@ -20,7 +20,7 @@ export function openNotification(target: NotificationTarget) {
   listeners.forEach((listener) => listener(target));
 }
 
-const isAllowed = () => useSwitches.getState().allowNotifications;
+const isAllowed = () => useSwitches.getState().notifications;
 const permissionState = async (): Promise<PermissionState> => (isAllowed() ? 'granted' : 'denied');
 
 export const notificationCenter: NotificationCenter = {

@@ -2,6 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import type { Credentials } from '@stockbed/domain';
 
 const PERMISSION_SWITCHES = {
+  camera: 'Allow the camera',
+  gallery: 'Allow the gallery',
   notifications: 'Allow system banners',
   scanner: 'Allow the scanner',
 };
@@ -10,7 +12,9 @@ const PERMISSION_SWITCHES = {
 export function holdPhone(page: Page, owner: Credentials) {
   /** Screens further down the stack stay in the page, so these find only what shows. */
   const text = (words: string | RegExp) =>
-    page.getByText(words, { exact: true }).filter({ visible: true });
+    page
+      .getByText(words, { exact: true })
+      .and(page.locator(':visible:not([aria-hidden="true"] *)'));
   const field = (name: string | RegExp) => page.getByRole('textbox', { name, exact: true });
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
   const tab = (name: string) => page.getByRole('tab', { name });
@@ -55,6 +59,15 @@ export function holdPhone(page: Page, owner: Credentials) {
     async pickFile(open: () => Promise<void>, file: Parameters<Page['setInputFiles']>[1]) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), open()]);
       await chooser.setFiles(file);
+    },
+
+    async countStoredThumbnails() {
+      return page.evaluate(async () => {
+        const resultOf = <Result>(request: IDBRequest<Result>) =>
+          new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
+        const folder = await resultOf(indexedDB.open('preview.thumbnails'));
+        return resultOf(folder.transaction('files').objectStore('files').count());
+      });
     },
 
     /** How many times `job` pressed the screen. Typing does not count. */
