@@ -24,7 +24,7 @@ export function AppProvider({ services, device, children }: AppProviderProps) {
   return (
     <AppContext value={app}>
       <SupplierContext value={supplier.data ?? null}>
-        {!supplier.isPending && children}
+        {supplier.isFetched && children}
       </SupplierContext>
     </AppContext>
   );

@@ -1,5 +1,4 @@
 import { problemsOf, type Problems } from '@stockbed/domain';
-import { useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -9,6 +8,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { problemMessage } from '../utils/messages';
+import { useOneAtATime } from './useOneAtATime';
 
 interface CheckedForm<Values, Output> {
   /** List them in the order of the screen: that is how the first error is found. */
@@ -25,7 +25,6 @@ export function useCheckedForm<Values extends FieldValues, Output>({
   parse,
   describe = problemMessage,
 }: CheckedForm<Values, Output>) {
-  const submitting = useRef(false);
   const names = Object.keys(defaultValues) as Path<Values>[];
   const errorsOf = (problems: Problems) =>
     Object.fromEntries(
@@ -50,19 +49,14 @@ export function useCheckedForm<Values extends FieldValues, Output>({
     if (first) form.setFocus(first);
   };
 
+  const submitOnce = useOneAtATime((onValid: (output: Output) => unknown) =>
+    form.handleSubmit((output) => onValid(output), goToFirst)(),
+  );
+
   return {
     form,
     /** Makes a button's handler: runs `onValid`, or scrolls to the first error. */
-    submit: (onValid: (output: Output) => unknown) => async () => {
-      // A gloved double tap must not save twice.
-      if (submitting.current) return;
-      submitting.current = true;
-      try {
-        await form.handleSubmit((output) => onValid(output), goToFirst)();
-      } finally {
-        submitting.current = false;
-      }
-    },
+    submit: (onValid: (output: Output) => unknown) => () => submitOnce(onValid),
     /** Shows what the rules or the server found, and scrolls to the first. */
     showProblems(problems: Problems) {
       const errors = errorsOf(problems);

@@ -47,7 +47,7 @@ const theme: Theme = {
     card: colors.surface,
     text: colors.ink,
     border: colors.border,
-    notification: colors.accent,
+    notification: colors.danger,
   },
 };
 

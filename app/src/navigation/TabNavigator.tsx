@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/ui';
+import { clearOverlays, Icon } from '../components/ui';
 import { colors, fonts, spacing } from '../constants';
 import { useAccountLanguage } from '../hooks/account/useAccountLanguage';
 import { useFilterUpkeep } from '../hooks/useFilterUpkeep';
@@ -13,6 +14,7 @@ import { InventoryScreen } from '../screens/inventory/InventoryScreen';
 import { LocationsScreen } from '../screens/locations/LocationsScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { shortCount } from '../utils/numbers';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -38,6 +40,7 @@ export function TabNavigator() {
   useAccountLanguage();
   useFilterUpkeep();
   usePush();
+  useEffect(() => clearOverlays, []);
 
   return (
     <Tab.Navigator
@@ -70,7 +73,7 @@ export function TabNavigator() {
       <Tab.Screen
         name="Dashboard"
         component={DashboardScreen}
-        options={{ tabBarBadge: unread || undefined }}
+        options={{ tabBarBadge: unread > 0 ? shortCount(unread) : undefined }}
       />
       <Tab.Screen name="Inventory" component={InventoryScreen} />
       <Tab.Screen name="Requests" component={RequestsScreen} />
@@ -91,5 +94,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.xs,
   },
   narrowLabel: { fontSize: 10 },
-  badge: { fontFamily: fonts.semiBold, fontSize: 11 },
+  badge: { end: -spacing.sm, fontFamily: fonts.semiBold, fontSize: 11 },
 });

@@ -13,7 +13,7 @@ export function countryOptions(language: Language) {
   return Object.entries(NAMES[language])
     .map(([code, names]) => {
       const [label = code, ...others] = [names].flat();
-      return { value: code, label, detail: others.join(', ') };
+      return { value: code, label, keywords: others.join(' ') };
     })
     .sort((a, b) => collator.compare(a.label, b.label));
 }

@@ -39,3 +39,6 @@ export function parseCents(typed: string): number | null {
   if (text === null) return null;
   return /^\d+(\.\d{1,2})?$/.test(text) ? toCents(text) : NaN;
 }
+
+/** A count that fits a badge. */
+export const shortCount = (count: number) => (count > 99 ? '99+' : String(count));

@@ -15,6 +15,7 @@ export { ProgressBar } from './feedback/ProgressBar';
 export { CheckboxRow, RadioRow } from './forms/ChoiceRow';
 export { Field, FieldRow } from './forms/Field';
 export { FormTextField, type FormTextFieldProps } from './forms/FormTextField';
+export { Input } from './forms/Input';
 export { Select } from './forms/Select';
 export { SwitchRow } from './forms/SwitchRow';
 export { TextField } from './forms/TextField';
@@ -24,6 +25,14 @@ export { Screen } from './layout/Screen';
 export { StackHeader } from './layout/StackHeader';
 export { TabHeader } from './layout/TabHeader';
 export { OverlayLayer } from './overlays/OverlayLayer';
-export { confirm, showDialog, showMenu, showToast, type MenuItem } from './overlays/prompts';
+export {
+  clearOverlays,
+  confirm,
+  hideToast,
+  showDialog,
+  showMenu,
+  showToast,
+  type MenuItem,
+} from './overlays/prompts';
 export { SelectSheet, type SelectOption } from './overlays/SelectSheet';
 export { Sheet } from './overlays/Sheet';

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginTop: -spacing.md,
+
     marginBottom: -spacing.sm,
   },
   rule: { width: 40, height: 2, backgroundColor: colors.accent },

@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   panel: {
     flex: 1,
     marginHorizontal: spacing.gap,
-    marginTop: spacing.xs,
+
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, spacing, type ColorName } from '../../../constants';
+import { shortCount } from '../../../utils/numbers';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
@@ -46,7 +47,7 @@ export function IconButton({
       {count > 0 && (
         <View aria-hidden style={styles.count}>
           <Text variant="badge" color="onAccent" align="center" allowFontScaling={false}>
-            {count > 99 ? '99+' : count}
+            {shortCount(count)}
           </Text>
         </View>
       )}

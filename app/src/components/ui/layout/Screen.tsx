@@ -55,7 +55,12 @@ export function Screen({
     <View
       ref={content}
       collapsable={false}
-      style={[contentColumn, scroll ? styles.grow : styles.fill, padded && styles.padded]}
+      style={[
+        contentColumn,
+        scroll ? styles.grow : styles.fill,
+        padded && styles.padded,
+        aboveTabBar && styles.underTitle,
+      ]}
     >
       {children}
     </View>
@@ -117,6 +122,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   padded: { gap: spacing.md, padding: spacing.md },
+  underTitle: { paddingTop: 0 },
   footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   actions: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.gap },
 });

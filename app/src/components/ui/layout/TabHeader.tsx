@@ -5,6 +5,9 @@ import { sizes, spacing } from '../../../constants';
 import { Text } from '../display/Text';
 import { contentColumn } from './Screen';
 
+/** A nursery's name of more characters than this is set smaller. */
+const LONG_TITLE = 22;
+
 interface TabHeaderProps {
   title: string;
   /** A line of small capitals above the title. */
@@ -24,7 +27,12 @@ export function TabHeader({ title, kicker, actions }: TabHeaderProps) {
             {kicker}
           </Text>
         ) : null}
-        <Text role="heading" variant="headline" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text
+          role="heading"
+          variant={title.length > LONG_TITLE ? 'title' : 'headline'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Text>
       </View>
@@ -38,7 +46,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingLeft: spacing.md,
     paddingRight: spacing.gap,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   titles: { flex: 1, minHeight: sizes.touch, justifyContent: 'center' },
 });

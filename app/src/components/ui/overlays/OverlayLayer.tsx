@@ -16,7 +16,8 @@ export function OverlayLayer({ children }: { children: ReactNode }) {
   const toast = useOverlays((overlays) => (onTop ? overlays.toast : null));
 
   useLayoutEffect(() => {
-    useOverlays.setState(({ layers }) => ({ layers: [...layers, id] }));
+    // An earlier toast would cover the foot of a sheet that opens.
+    useOverlays.setState(({ layers }) => ({ layers: [...layers, id], toast: null }));
     return () =>
       useOverlays.setState(({ layers }) => ({ layers: layers.filter((each) => each !== id) }));
   }, [id]);
@@ -43,6 +44,7 @@ export function OverlayLayer({ children }: { children: ReactNode }) {
           role="dialog"
           aria-modal
           aria-label={prompt.title}
+          onAccessibilityEscape={dismissPrompt}
           style={StyleSheet.absoluteFill}
         >
           {prompt.kind === 'dialog' ? <DialogView {...prompt} /> : <MenuView {...prompt} />}

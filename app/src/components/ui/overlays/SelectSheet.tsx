@@ -16,6 +16,8 @@ export interface SelectOption<Value> {
   value: Value;
   label: string;
   detail?: string;
+  /** Further words that a search finds it by. */
+  keywords?: string;
 }
 
 interface SelectSheetProps<Value> {
@@ -42,8 +44,8 @@ function OpenSelectSheet<Value>({
   const [query, setQuery] = useState('');
   const searchable = options.length > SHORT_LIST;
   const terms = searchTerms(query);
-  const matches = options.filter(({ label, detail = '' }) => {
-    const text = fold(`${label} ${detail}`);
+  const matches = options.filter(({ label, detail = '', keywords = '' }) => {
+    const text = fold(`${label} ${detail} ${keywords}`);
     return terms.every((term) => text.includes(term));
   });
 

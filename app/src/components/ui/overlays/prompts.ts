@@ -57,6 +57,7 @@ let lastId = 0;
 
 function ask<Value>(question: Question, choices: Choice<Value>[]): Promise<Value | null> {
   Keyboard.dismiss();
+  AccessibilityInfo.announceForAccessibility(question.title);
   const id = ++lastId;
   return new Promise((resolve) => {
     const answer = (index = -1) => {
@@ -105,3 +106,9 @@ export function showToast(message: string, options?: Omit<Toast, 'message'>) {
 }
 
 export const hideToast = () => useOverlays.setState({ toast: null });
+
+/** Backs out of every question, and withdraws the toast with its offer to undo. */
+export function clearOverlays() {
+  for (const prompt of useOverlays.getState().prompts) prompt.answer();
+  hideToast();
+}
