@@ -1,7 +1,6 @@
 import type { Address, Geocoded, Position } from '@stockbed/domain';
-import { runInWorker } from '../workers/pool';
 import { regionKey, townKey } from './placeKey';
-import type { Country } from './readCountry';
+import { readCountry, type Country } from './readCountry';
 
 /** Entries of one name within about 5 km are a town and its old centre, or its municipality. */
 const SAME_PLACE_DEGREES = 0.05;
@@ -11,7 +10,7 @@ const SHORTEST_ABBREVIATION = 3;
 const countries = new Map<string, Promise<Country>>();
 
 function loadCountry(code: string): Promise<Country> {
-  const country = countries.get(code) ?? runInWorker('readCountry', code);
+  const country = countries.get(code) ?? readCountry(code);
   countries.set(code, country);
   country.catch(() => countries.delete(code));
   return country;

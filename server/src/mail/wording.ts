@@ -40,7 +40,7 @@ const es: typeof en = {
       `Sirve una sola vez y vence en ${minutes} minutos. Si no lo pidió, no tiene que hacer nada.`,
   },
   whereToEnter: {
-    supplier: () => 'Abra la aplicación Stockbed y toque «Crear o restablecer su contraseña».',
+    supplier: () => 'Abra la aplicación Stockbed y toque «Cree o restablezca su contraseña».',
     admin: (publicUrl) => `Escríbalo en ${publicUrl}/admin/password`,
     buyer: () => 'Escríbalo donde inicia sesión en el mercado.',
   },

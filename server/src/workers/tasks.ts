@@ -3,7 +3,6 @@
  * both must survive `structuredClone`. Each is loaded when a thread first needs it.
  */
 const TASKS = {
-  readCountry: async () => (await import('../geocoding/readCountry')).readCountry,
   writeAvailability: async () =>
     (await import('../exports/availability/writeAvailability')).writeAvailability,
   writeInventory: async () => (await import('../exports/inventory')).writeInventory,
