@@ -1,8 +1,8 @@
-import { setInterval, setTimeout } from 'node:timers/promises';
+import { setInterval } from 'node:timers/promises';
 import pg from 'pg';
 import type { ServerContext } from '../context';
+import { keepRunning } from '../jobs/keepRunning';
 
-const RECONNECT_MS = 500;
 const PROBE_MS = 15_000;
 
 interface Subscription {
@@ -12,10 +12,9 @@ interface Subscription {
 }
 
 /** Listens on a connection of its own, which it replaces when cut. Resolves once it first listens. */
-export function subscribe(
-  { db, log, stopping, onClose }: ServerContext,
-  { channels, onListening }: Subscription,
-) {
+export function subscribe(context: ServerContext, { channels, onListening }: Subscription) {
+  const { db, log, stopping } = context;
+
   async function handle({ channel, payload = '' }: pg.Notification) {
     try {
       await channels[channel]?.(payload);
@@ -42,18 +41,5 @@ export function subscribe(
     }
   }
 
-  async function keepListening(onReady: () => void) {
-    while (!stopping.aborted) {
-      await listenUntilCut(onReady).catch(async (err: unknown) => {
-        if (stopping.aborted) return;
-        log.warn({ err }, 'Live events lost their database connection');
-        await setTimeout(RECONNECT_MS);
-      });
-    }
-  }
-
-  return new Promise<void>((resolve) => {
-    const listening = keepListening(resolve);
-    onClose(() => listening);
-  });
+  return keepRunning(context, 'live events', listenUntilCut);
 }

@@ -1,4 +1,6 @@
-import { Logger, run, type TaskList } from 'graphile-worker';
+import { EventEmitter, once } from 'node:events';
+import { sql } from 'drizzle-orm';
+import { Logger, run, type TaskList, type WorkerEvents } from 'graphile-worker';
 import { forgetOldAttempts } from '../accounts/attempts';
 import { forgetExpiredCodes, mailCode } from '../accounts/passwordCodes';
 import { endExpiredSessions } from '../accounts/sessions';
@@ -6,6 +8,7 @@ import type { ServerContext } from '../context';
 import type { Log } from '../log';
 import { removeUnusedPhotos } from '../media/unusedPhotos';
 import { mailDigest, queueDigests } from '../notifications/digest';
+import { keepRunning } from './keepRunning';
 import type { JobPayloads } from './queue';
 
 /** In UTC. However many processes there are, one of them runs each entry. */
@@ -36,14 +39,30 @@ const loggerOn = (log: Log) =>
     log[LEVELS[level]]({ job, err }, err ? 'Background work failed' : message);
   });
 
-export async function runJobs(context: ServerContext): Promise<void> {
-  const runner = await run({
-    pgPool: context.db.$client,
-    taskList: tasksOf(context),
-    crontab: CRONTAB,
-    concurrency: 3,
-    noHandleSignals: true,
-    logger: loggerOn(context.log),
+export function runJobs(context: ServerContext): Promise<void> {
+  const { db, log, stopping } = context;
+  let lastPoolId: string | undefined;
+
+  return keepRunning(context, 'jobs', async (onReady) => {
+    // Otherwise the jobs of a runner that gave up would stay locked for four hours.
+    if (lastPoolId)
+      await db.execute(sql`select graphile_worker.force_unlock_workers(array[${lastPoolId}])`);
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({ workerPool }) => (lastPoolId = workerPool.id));
+
+    const runner = await run({
+      pgPool: db.$client,
+      taskList: tasksOf(context),
+      crontab: CRONTAB,
+      concurrency: 3,
+      noHandleSignals: true,
+      logger: loggerOn(log),
+      events,
+      // Unbatched, a failure to record a job's outcome ends the process. Batched, only the runner.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+    onReady();
+    if (!stopping.aborted) await Promise.race([runner.promise, once(stopping, 'abort')]);
+    if (stopping.aborted) await runner.stop();
   });
-  context.onClose(() => runner.stop());
 }
