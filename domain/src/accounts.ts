@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FIELD_LIMITS } from './limits';
-import { asProblem, idSchema, requiredText, timestampSchema } from './values';
+import { asProblem, idSchema, isStorable, requiredText, timestampSchema } from './values';
 
 export const ROLES = ['supplier', 'admin', 'buyer'] as const;
 export type Role = (typeof ROLES)[number];
@@ -48,7 +48,8 @@ export const emailSchema = requiredText(FIELD_LIMITS.email.max)
 const passwordSchema = z
   .string(asProblem('required'))
   .min(1, asProblem('required'))
-  .max(FIELD_LIMITS.password.max, asProblem('too_long'));
+  .max(FIELD_LIMITS.password.max, asProblem('too_long'))
+  .refine(isStorable, asProblem('bad_characters'));
 
 export const newPasswordSchema = passwordSchema.min(
   FIELD_LIMITS.password.min,
