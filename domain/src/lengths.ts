@@ -6,19 +6,25 @@ export type Units = (typeof UNITS)[number];
 export const CM_PER_INCH = 2.54;
 export const INCHES_PER_FOOT = 12;
 
+export const toInches = (cm: number) => Math.max(1, Math.round(cm / CM_PER_INCH));
+
+/** To the nearest quarter inch. */
+export const toCaliperInches = (mm: number) =>
+  Math.max(1, Math.round((mm / 10 / CM_PER_INCH) * 4)) / 4;
+
 /** A height or spread: `175 cm`, or `5' 9"`. */
 export function formatLength(cm: number, units: Units): string {
   if (units === 'metric') return `${cm} cm`;
-  const total = Math.max(1, Math.round(cm / CM_PER_INCH));
+  const total = toInches(cm);
   const feet = Math.floor(total / INCHES_PER_FOOT);
   const inches = total % INCHES_PER_FOOT;
   return [feet && `${feet}'`, inches && `${inches}"`].filter(Boolean).join(' ');
 }
 
-/** A trunk caliper: `64 mm`, or `2.5"` to the nearest quarter inch. */
+/** A trunk caliper: `64 mm`, or `2.5"`. */
 export function formatCaliper(mm: number, units: Units): string {
   if (units === 'metric') return `${mm} mm`;
-  return `${Math.max(1, Math.round((mm / 10 / CM_PER_INCH) * 4)) / 4}"`;
+  return `${toCaliperInches(mm)}"`;
 }
 
 /** The short size by which growers tell a plant's listings apart, such as `45L · 175 cm`. */

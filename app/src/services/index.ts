@@ -28,6 +28,7 @@ export {
   type ListingFilter,
   type ListingSort,
 } from './inventory/listingFilter';
+export type { PlantName } from './inventory/listingReads';
 export type { OpenRequest } from './inventory/requestReads';
 export { RefusedError } from './outbox/enqueue';
 export type { LocalListing, LocalSite, SyncState } from './outbox/types';
