@@ -10,6 +10,7 @@ export async function createPhone(server: { url: string; fetch?: Fetch }, databa
   const { services, ...hardware } = createHardware(databaseFile);
   const deliver = async (request: Request) => (server.fetch ?? fetch)(request);
   let life = { stepsLeft: 0 };
+  let takeBackFetch: () => void;
 
   async function launch() {
     const own = (life = { stepsLeft: Infinity });
@@ -31,9 +32,12 @@ export async function createPhone(server: { url: string; fetch?: Fetch }, databa
       },
     });
     const devices = services(radio.fetch);
+    // axios keeps every fetch that it is given, and with it would keep thousands of phones.
+    const lent = Proxy.revocable(radio.fetch, {});
+    takeBackFetch = lent.revoke;
     phone.app = await openServices({
       apiUrl: server.url,
-      fetch: radio.fetch,
+      fetch: lent.proxy,
       openDatabase: async () => mortal(devices.connection),
       secureStore: mortal(devices.secureStore),
       photoFiles: mortal(devices.photoFiles),
@@ -44,6 +48,7 @@ export async function createPhone(server: { url: string; fetch?: Fetch }, databa
 
   function kill() {
     life.stepsLeft = -1;
+    takeBackFetch();
     phone.app.sync.setForeground(false);
     if (hardware.database.inTransaction) hardware.database.exec('rollback');
   }

@@ -1,0 +1,97 @@
+import { canAct, LISTING_ACTIONS } from '@stockbed/domain';
+import { listingFields, siteFields } from '../support/ops';
+import { uniqueJpeg } from './world';
+
+export const pick = (items, n: number) => items[n % items.length];
+
+const allListings = (app) => app.listings.find({}, { sort: 'name' });
+
+/** A step on one listing or site, which does nothing on a phone that has none. */
+const onOne =
+  (list) =>
+  (act) =>
+  async (user, { which, how }) => {
+    const subject = pick(await list(user.phone.app), which);
+    if (subject) await act(user.phone.app, subject, how, user);
+  };
+const onListing = onOne(allListings);
+const onSite = onOne((app) => app.sites.list());
+
+/** Marks the draft's ops as dealt with if the user's decision went through. */
+const onReview = (act) =>
+  onOne((app) => app.reviews.list())(async (app, review, how, { phone, settledOps }) => {
+    const heldOps = () =>
+      phone.database.all('select id from outbox where held').map(({ id }) => id);
+    const before = heldOps();
+    await act(app, review, how);
+    const after = heldOps();
+    settledOps.push(...before.filter((id) => !after.includes(id)));
+  });
+
+const someSiteId = async (app, n: number) => pick(await app.sites.list(), n)?.id ?? null;
+
+/** All that a grower can do. `which` picks the subject and `how` varies the step. */
+export const GROWER_STEPS = {
+  async addListing({ phone }, { which, how }) {
+    const fields = listingFields({
+      commonName: `Plant ${which}`,
+      locationId: await someSiteId(phone.app, which),
+      photos: [await phone.takePhoto(uniqueJpeg())],
+      action: how % 2 ? 'submit' : undefined,
+    });
+    await phone.app.listings.create(fields);
+  },
+  duplicate: onListing((app, { photos, locationId }, how) =>
+    app.listings.create(listingFields({ commonName: `Copy ${how}`, photos, locationId })),
+  ),
+  sell: onListing((app, seen) =>
+    app.listings.update(seen, { quantity: seen.quantity - 1, quantityMode: 'adjust' }),
+  ),
+  reprice: onListing((app, seen, how) => app.listings.update(seen, { unitPrice: `${how + 1}` })),
+  addPhoto: onListing(async (app, seen, _, { phone }) =>
+    app.listings.update(seen, { photos: [await phone.takePhoto(uniqueJpeg()), ...seen.photos] }),
+  ),
+  changeStatus: onListing((app, seen) =>
+    app.listings.update(seen, {
+      action: LISTING_ACTIONS.find((name) => canAct(seen.status, name)),
+    }),
+  ),
+  deleteListing: onListing((app, seen, _, { deleted }) =>
+    app.listings.delete(seen).then(() => deleted.push(seen.id)),
+  ),
+  openEditor: onListing((_app, seen, _how, user) => (user.inEditor = seen)),
+  async saveEditor({ phone, inEditor: seen }, { how }) {
+    if (seen) await phone.app.listings.update(seen, { notes: `Note ${how}`, photos: seen.photos });
+  },
+
+  async countEverything({ phone: { app } }, { how }) {
+    const edit = { quantity: how, reserved: how % 3, stockReason: 'recount' };
+    await app.listings.write(
+      (await allListings(app)).map((seen) => ({ kind: 'update', seen, edit })),
+    );
+  },
+  moveEverything: onSite(async (app, site) => {
+    const edit = { locationId: site.id };
+    await app.listings.write(
+      (await allListings(app)).map((seen) => ({ kind: 'update', seen, edit })),
+    );
+  }),
+
+  addSite: ({ phone }, { which, how }) =>
+    phone.app.sites.create(siteFields({ name: `Field ${which}`, isPrimary: how % 2 === 0 })),
+  editSite: onSite((app, seen, how) =>
+    app.sites.update(seen, how % 2 ? { isPrimary: true } : { city: `Town ${how}` }),
+  ),
+  deleteSite: onSite((app, seen, _, { deleted }) =>
+    app.sites.delete(seen).then(() => deleted.push(seen.id)),
+  ),
+
+  applyReview: onReview((app, review, how) => {
+    const side = pick(['mine', 'theirs'], how);
+    const sides = review.choices.map(({ field, suggested }) => [field, suggested ?? side]);
+    return app.reviews.apply(review, { sides: Object.fromEntries(sides) });
+  }),
+  applyAllReviews: onReview((app) => app.reviews.applyStraightforward()),
+  discardReview: onReview((app, review) => app.reviews.discard(review)),
+  readNotifications: ({ phone }) => phone.app.notifications.markRead(),
+};
