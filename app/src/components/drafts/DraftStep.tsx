@@ -10,22 +10,12 @@ import {
 } from '../../hooks/listings/useListingForm';
 import { useSiteNames } from '../../hooks/listings/useSiteNames';
 import { useFormat } from '../../hooks/useFormat';
+import { ActionBar } from '../listing/ActionBar';
 import { LengthField } from '../listingForm/LengthField';
 import { ListingTextField } from '../listingForm/ListingTextField';
 import { PhotosField } from '../listingForm/PhotosField';
 import { SiteField } from '../listingForm/SiteField';
-import {
-  Banner,
-  BotanicalName,
-  Button,
-  ButtonRow,
-  Card,
-  Photo,
-  Row,
-  Screen,
-  Section,
-  Text,
-} from '../ui';
+import { Banner, BotanicalName, Card, Photo, Row, Screen, Section, Text } from '../ui';
 import { PhotoOffer } from './PhotoOffer';
 
 interface DraftStepProps {
@@ -99,14 +89,9 @@ function Actions({ editor, onNext }: Pick<DraftStepProps, 'onNext'> & { editor: 
     onNext(submitted);
   });
 
-  return (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        label={changed ? t('inventory.drafts.saveAndSkip') : t('listing.skip')}
-        onPress={() => (changed ? save() : onNext(false))}
-      />
-      <Button label={t('action.submit')} onPress={() => save('submit')} />
-    </ButtonRow>
-  );
+  const skip = changed
+    ? { label: t('inventory.drafts.saveAndSkip'), onPress: () => save() }
+    : { label: t('listing.skip'), onPress: () => onNext(false) };
+  const submit = { label: t('action.submit'), onPress: () => save('submit') };
+  return <ActionBar actions={[{ ...skip, variant: 'secondary' }, submit]} />;
 }

@@ -1,12 +1,12 @@
 import type { Photo as ListingPhoto } from '@stockbed/domain';
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { colors, radius, sizes, spacing } from '../../constants';
+import { radius, sizes, spacing } from '../../constants';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSyncStatus } from '../../stores/syncStatus';
-import { Badge, Icon, Photo, Text, Touchable } from '../ui';
+import { fitInside } from '../../utils/listings/crop';
+import { Badge, Icon, Photo, Text } from '../ui';
 
 const UPLOAD_LOOKS = {
   local: { icon: 'phone-portrait-outline', tone: 'neutral' },
@@ -14,26 +14,23 @@ const UPLOAD_LOOKS = {
   failed: { icon: 'refresh', tone: 'warning' },
 } as const;
 
-const SHARE_OF_SCREEN = 0.31;
+/** Leaves room on a small phone for a rejection's reason to show without scrolling. */
+const SHARE_OF_HEIGHT = 0.29;
 
-/** Filling the width with an upright photo would cut off a tree's crown and its pot. */
-const fitOf = ({ width, height }: ListingPhoto) => (width > height ? 'cover' : 'contain');
-
+/** Each photo whole, as a reviewer sees it. The next one peeps in from the edge. */
 export function Gallery({ photos }: { photos: ListingPhoto[] }) {
   const { t } = useTranslation();
-  const pages = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(0);
-  // On a small phone, a rejection's reason must still show without scrolling.
-  const height = Math.round(useSafeAreaFrame().height * SHARE_OF_SCREEN);
-  const [page, setPage] = useState(0);
+  const screen = useSafeAreaFrame();
+  const room = {
+    width: Math.min(screen.width, sizes.content) - 2 * spacing.xl,
+    height: screen.height * SHARE_OF_HEIGHT,
+  };
   const uploadingKey = useSyncStatus((status) => status.uploadingKey);
   const uploads = useLocalQuery(
     ['uploadStates', uploadingKey],
     ({ outbox }) => outbox.uploadStates(uploadingKey),
     { keepPrevious: true },
   );
-  const nameOf = (index: number) =>
-    t('listing.photos.position', { position: index + 1, total: photos.length });
 
   if (photos.length === 0) {
     return (
@@ -46,66 +43,46 @@ export function Gallery({ photos }: { photos: ListingPhoto[] }) {
     );
   }
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <ScrollView
-        ref={pages}
-        horizontal
-        pagingEnabled
-        tabIndex={0}
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
-      >
-        {photos.map((photo, index) => {
-          const state = uploads.data?.[photo.key] ?? 'done';
-          return (
-            <View key={index} style={{ width, height }}>
-              <Photo
-                photo={photo}
-                size="full"
-                contentFit={fitOf(photo)}
-                label={nameOf(index)}
-                style={styles.fill}
-              />
-              {state !== 'done' && (
-                <View style={styles.upload}>
-                  <Badge {...UPLOAD_LOOKS[state]} label={t(`listing.photos.upload.${state}`)} />
-                </View>
-              )}
-            </View>
-          );
-        })}
-      </ScrollView>
-      {photos.length > 1 && (
-        <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.thumbnails}>
-          {photos.map((photo, index) => (
-            <Touchable
-              key={index}
-              aria-label={nameOf(index)}
-              onPress={() => pages.current?.scrollTo({ x: index * width })}
-              style={[styles.thumbnail, index === page && styles.current]}
-            >
-              <Photo photo={photo} style={styles.small} />
-            </Touchable>
-          ))}
-        </ScrollView>
-      )}
-    </View>
+    <ScrollView horizontal tabIndex={0} style={styles.strip} contentContainerStyle={styles.photos}>
+      {photos.map((photo, index) => {
+        const state = uploads.data?.[photo.key] ?? 'done';
+        return (
+          <View key={index}>
+            <Photo
+              photo={photo}
+              size="full"
+              label={t('listing.photos.position', { position: index + 1, total: photos.length })}
+              style={[styles.photo, fitInside(room, photo.width / photo.height)]}
+            />
+            {state !== 'done' && (
+              <View style={styles.upload}>
+                <Badge {...UPLOAD_LOOKS[state]} label={t(`listing.photos.upload.${state}`)} />
+              </View>
+            )}
+          </View>
+        );
+      })}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   none: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },
-
-  fill: { flex: 1 },
-  upload: { position: 'absolute', left: spacing.md, bottom: spacing.sm },
-  strip: { backgroundColor: colors.surface },
-  thumbnails: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
-  thumbnail: {
-    borderWidth: 2,
-    borderRadius: radius.control,
-    borderColor: colors.surface,
+  strip: { flexGrow: 0 },
+  photos: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.gap,
   },
-  small: { width: sizes.touch, height: sizes.touch, borderRadius: radius.badge },
-  current: { borderColor: colors.accent },
+  photo: { borderRadius: radius.card },
+  upload: {
+    position: 'absolute',
+    left: spacing.xs,
+    right: spacing.xs,
+    bottom: spacing.sm,
+    alignItems: 'center',
+  },
 });

@@ -5,8 +5,9 @@ import { useListingSave, type ListingForm } from '../../hooks/listings/useListin
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LocalListing } from '../../services';
 import { parseValues } from '../../utils/listings/formValues';
+import { ActionBar } from '../listing/ActionBar';
 import { BackToReviewNote } from '../listing/BackToReviewNote';
-import { Button, ButtonRow } from '../ui';
+import { Button } from '../ui';
 
 export function EditorActions({ editor }: { editor: ListingForm }) {
   const { seen } = editor.opening;
@@ -29,10 +30,12 @@ export function EditorActions({ editor }: { editor: ListingForm }) {
 
   if (canAct(status, 'submit')) {
     return (
-      <ButtonRow>
-        <Button variant="secondary" label={t('listing.form.saveDraft')} onPress={() => save()} />
-        <Button label={t('action.submit')} onPress={() => save('submit')} />
-      </ButtonRow>
+      <ActionBar
+        actions={[
+          { variant: 'secondary', label: t('listing.form.saveDraft'), onPress: () => save() },
+          { label: t('action.submit'), onPress: () => save('submit') },
+        ]}
+      />
     );
   }
   const fields = parseValues(values, editor.opening).data;
