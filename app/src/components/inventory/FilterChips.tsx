@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { colors, spacing } from '../../constants';
-import type { ListingFilter } from '../../services';
+import { ACTIVE_STATUSES, type ListingFilter } from '../../services';
 import { Chip } from '../ui';
 
 interface FilterChipsProps {
@@ -15,7 +15,10 @@ interface FilterChipsProps {
 
 export function FilterChips({ filter, onChange, children }: FilterChipsProps) {
   const { t } = useTranslation();
-  const { statuses = [], lowStock = false, soldOut } = filter;
+  const { lowStock = false, soldOut } = filter;
+  // The Dashboard's "all but withdrawn" shows as one chip, so that a tap on a status narrows it.
+  const allActive = filter.statuses === ACTIVE_STATUSES;
+  const statuses = allActive ? [] : (filter.statuses ?? []);
   const toggle = (status: ListingStatus) =>
     onChange({
       statuses: statuses.includes(status)
@@ -46,6 +49,14 @@ export function FilterChips({ filter, onChange, children }: FilterChipsProps) {
         selected={lowStock}
         onPress={() => onChange({ lowStock: !lowStock })}
       />
+      {allActive && (
+        <Chip
+          role="checkbox"
+          label={t('inventory.active')}
+          selected
+          onPress={() => onChange({ statuses: [] })}
+        />
+      )}
       {LISTING_STATUSES.map((status) => (
         <Chip
           key={status}

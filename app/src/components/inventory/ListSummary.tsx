@@ -11,6 +11,9 @@ import { Icon, ProgressBar, SelectSheet, Text, Touchable } from '../ui';
 export function ListSummary({ total }: { total: number }) {
   const { t } = useTranslation();
   const sort = useInventoryFilter((state) => state.sort);
+  const statuses = useInventoryFilter((state) => state.filter.statuses);
+  // Its chip may have scrolled out of sight.
+  const onlyStatus = statuses?.length === 1 ? statuses[0] : undefined;
   const progress = useSyncStatus(({ pullProgress }) => pullProgress);
   const [choosing, setChoosing] = useState(false);
   const order = t(`inventory.sort.${sort}`);
@@ -20,6 +23,9 @@ export function ListSummary({ total }: { total: number }) {
       <Text aria-live="polite" variant="caption" color="muted">
         {t('common.listings', { count: total })}
       </Text>
+      {onlyStatus && (
+        <Text variant="captionStrong" color="muted">{` · ${t(`status.${onlyStatus}`)}`}</Text>
+      )}
       <View style={styles.progress}>
         {progress !== null && (
           <ProgressBar label={t('inventory.firstSync')} done={progress} total={1} />
