@@ -6,8 +6,10 @@ import { healthy, pathOf } from './faults';
 import { createHardware } from './hardware';
 
 /** The app's real services on real SQLite, in a phone whose network and life a test controls. */
-export async function createPhone(server: { url: string; fetch?: Fetch }, databaseFile?: string) {
-  const { services, ...hardware } = createHardware(databaseFile);
+export async function createPhone(
+  server: { url: string; fetch?: Fetch },
+  { services, ...hardware } = createHardware(),
+) {
   const deliver = async (request: Request) => (server.fetch ?? fetch)(request);
   let life = { stepsLeft: 0 };
   let takeBackFetch: () => void;
