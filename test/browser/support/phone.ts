@@ -28,12 +28,14 @@ export function holdPhone(page: Page, owner: Credentials) {
     openTab: (name: string) => tab(name).click(),
     banner: page.getByRole('region', { name: 'System notification' }),
 
+    /** Resolves once the first sync has brought the nursery's data. */
     async signIn({ email, password } = owner) {
       if (page.url() === 'about:blank') await page.goto('/');
       await field('Email').fill(email);
       await field('Password').fill(password);
       await button('Sign in').click();
       await expect(page.getByRole('tablist')).toBeVisible();
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
     },
 
     /** Kills the app and opens it again. */
