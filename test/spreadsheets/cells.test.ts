@@ -106,6 +106,8 @@ describe('a size', () => {
   test.each([
     ['Salvia apiana (1G)', 'Salvia apiana', '1G'],
     ["Acer rubrum 'Sun Valley' - #15 6-8'", "Acer rubrum 'Sun Valley'", '#15'],
+    ['Rosa Iceberg 5G Patio', 'Rosa Iceberg 5G Patio', '5G'],
+    ['Rosa Radrazz PP #11,836', 'Rosa Radrazz PP #11,836', undefined],
     ['#3 Ilex glabra', 'Ilex glabra', '#3'],
     ["Coreopsis 'Route 66'", "Coreopsis 'Route 66'", undefined],
     ["Ajuga 'Catlin's Giant' Qt", "Ajuga 'Catlin's Giant'", 'Qt'],

@@ -199,6 +199,46 @@ test('sells what is available: not future stock, an order column, or what is on 
   expect(stock('On hand | Available', '50 | ')).toBeUndefined();
 });
 
+test('reads the price of one plant, and stock on hand before stock on a purchase order', () => {
+  const read = (titles, cells) => summary(table(`Name | ${titles}`, `Ilex glabra | ${cells}`))[0];
+  expect(
+    read('Qty on PO | Qty On Hand | Price per flat | Price each', '90 | 12 | 62.50 | 1.25'),
+  ).toBe('Ilex glabra / ? / 12 / 1.25');
+  expect(read('Available to order | Price/100', '12 | 85.00')).toBe('Ilex glabra / ? / 12 / ?');
+  expect(read('Stock | 1+ | 10+', '12 | 85 | 80')).toBe('Ilex glabra / ? / 12 / 85.00');
+});
+
+test('gives the size in a heading to the plants under it', () => {
+  const file = table(
+    'Plant | Qty',
+    '4" PERENNIALS',
+    'Salvia nemorosa | 30',
+    '1 Gallon',
+    'Hosta',
+    'SHRUBS',
+    'Ilex glabra | 2',
+  );
+  expect(summary(file, 'category')).toEqual([
+    'Salvia nemorosa / 4" / 30 / ? / perennial',
+    'Hosta / 1 Gallon / ? / ? / perennial',
+    'Ilex glabra / ? / 2 / ? / shrub',
+  ]);
+});
+
+test('does not take a plant with no figures for a header, nor a header with figures for a plant', () => {
+  const file = table(
+    'Name | Type | Size | Qty | 14 | 15',
+    'Common lilac | Plant | #3 | Available',
+    'Ice plant | Plant | #1 | 4',
+  );
+  expect(summary(file)).toEqual(['Common lilac / #3 / ? / ?', 'Ice plant / #1 / 4 / ?']);
+});
+
+test('does not take the height of the grown plant for the height sold', () => {
+  const file = table('Name | Size | Height | Sun', "Asclepias tuberosa | LP50 | 2-3' | Full");
+  expect(summary(file, 'heightCm')).toEqual(['Asclepias tuberosa / LP50 / ? / ? / ?']);
+});
+
 test('follows corrected columns and units', () => {
   const file = table('Name | Height | Qty | Back field', 'Ilex glabra | 3 | 5 | 70');
   expect(readList(file).rows[0].problems).toMatchObject([{ field: 'heightCm', code: 'no_unit' }]);

@@ -1,8 +1,8 @@
 import { BLANK_LISTING, CATEGORIES, type BaselineField, type SheetFields } from '@stockbed/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSiteNames } from '../listings/useSiteNames';
 import { useFormat } from '../useFormat';
-import { useLocalQuery } from '../useLocalQuery';
 
 type Value = string | number;
 
@@ -10,7 +10,7 @@ type Value = string | number;
 export function usePlanWording() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { data: siteNames } = useLocalQuery(['siteNames'], ({ sites }) => sites.names());
+  const siteNames = useSiteNames();
 
   return useMemo(() => {
     const writers: Partial<Record<BaselineField, (value: Value) => string | undefined>> = {
@@ -21,9 +21,9 @@ export function usePlanWording() {
       spreadCm: (value) => format.length(Number(value)),
       caliperMm: (value) => format.caliper(Number(value)),
       category: (value) => t(`category.${CATEGORIES.find((each) => each === value) ?? 'other'}`),
-      locationId: (value) => siteNames?.[value] ?? '',
+      locationId: (value) => siteNames[value] ?? '',
     };
-    const hasSeveralSites = Object.keys(siteNames ?? {}).length > 1;
+    const hasSeveralSites = Object.keys(siteNames).length > 1;
     const join = (parts: (string | false | null | undefined)[]) =>
       parts.filter(Boolean).join(' · ');
 
@@ -35,7 +35,7 @@ export function usePlanWording() {
         join([
           format.size({ ...BLANK_LISTING, ...fields }),
           fields.sku,
-          hasSeveralSites && siteNames?.[siteId ?? ''],
+          hasSeveralSites && siteNames[siteId ?? ''],
         ]),
       stock: ({ quantity, unitPrice, bed }: SheetFields) =>
         join([

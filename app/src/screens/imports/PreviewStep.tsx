@@ -13,6 +13,7 @@ import {
 } from '../../components/ui';
 import { useImportPlan } from '../../hooks/imports/useImportPlan';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { applyImport, type ImportOutcome } from '../../services/imports/importing';
 import type { Reading } from '../../services/imports/reading';
 import type { Comparison } from '../../services/imports/types';
@@ -34,12 +35,12 @@ export function PreviewStep({ reading, comparison, onApplied }: PreviewStepProps
   const scopes = OPTIONAL_SCOPES.filter((scope) => offered[scope] > 0);
   const unanswered = [...groups.unsure, ...groups.clash].filter(({ answer }) => !answer).length;
 
-  async function apply() {
+  const apply = useOneAtATime(async () => {
     setProgress(0);
     const written = await write((services) => applyImport(services, reading, plan, setProgress));
     if (written.ok) onApplied(written.value);
     else setProgress(null);
-  }
+  });
 
   const actions = (
     <>

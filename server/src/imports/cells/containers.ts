@@ -1,15 +1,15 @@
 import { INCH } from './measures';
 
-const AMOUNT = String.raw`(?:\d+(?:[.,]\d+)?|\.\d+|1/2|½)`;
+const AMOUNT = String.raw`(?:\d{1,4}(?:[.,]\d\d?)?|\.\d+|1/2|½)`;
 const VESSEL = String.raw`(?:pots?|cont(?:ainer)?|cans?|box(?:ed)?|bx|(?:grow |root )?bags?|tubs?|deco|hb|(?:hanging )?baskets?|liners?|plugs?|tubes?|air-?pot|maceta|topf)`;
 const TRAY = String.raw`(?:trays?|flats?|cells?|packs?|pk|plugs?)`;
 const COUNTED_TRAY = String.raw`(?:${AMOUNT}[ -]?(?:ct\.? |count )?)?${TRAY}(?: (?:of )?\d+(?![\d./'"-]))?(?: ${TRAY})?`;
 
-const METRIC = String.raw`(?:c|co|clt|p|pb|m-?)${AMOUNT}(?: ?l)?|c ${AMOUNT}(?: ?l)?(?![-/.])|${AMOUNT}[ -]?(?:l|lts?|ltrs?|lit(?:re|er|ro)s?)`;
+const METRIC = String.raw`(?:c|co|clt|p|pb|m-?|[dlst]p|d-?|styro ?)${AMOUNT}(?: ?l)?|c ${AMOUNT}(?: ?l)?(?![-/.])|${AMOUNT}[ -]?(?:l|lts?|ltrs?|lit(?:re|er|ro)s?)`;
 const ROOT_FORM = String.raw`b ?[&/+] ?b|bb|bnb|balled (?:and|&) burlapped|b/?r|bare[ -]?root(?:ed)?|w?r/?b|root[ -]?ball(?:ed)?|wire basket|(?:draad)?kluit|m?db|mb|cepell[oó]n|ra[ií]z desnuda|motte|racines nues`;
 
 const whole = (pattern: string) =>
-  new RegExp(String.raw`(?<![\p{L}\d]|\d[.,])(?:${pattern})(?![\p{L}\d])`, 'iu');
+  new RegExp(String.raw`(?<![\p{L}\d]|\d[.,])(?:${pattern})(?![\p{L}\d]|,\d{3})`, 'iu');
 
 /** Pots come before root forms, since `15 gal RB` is sold by its pot. */
 const CONTAINERS = [

@@ -1,4 +1,5 @@
 import { fold } from '@stockbed/domain';
+import { isGroupName } from './categories';
 import { splitContainer } from './containers';
 import { findMeasures, withoutMeasures } from './measures';
 
@@ -24,7 +25,7 @@ export const isFullPlantName = (text: string) =>
   (startsWithGenus(text) && LATIN_EPITHET.test(fold(text).split(' ')[1] ?? ''));
 
 const SIZE_WORDS =
-  /\b(?:tf|ms|std|stnd|standard|esp|espal\w*|stk|staked|multi\w*|single|stem|clump|heavy|lb|cal|caliper|ht|tall|high|wide|pot|[chw])\b/gi;
+  /\b(?:tf|ms|std|stnd|standard|esp|espal\w*|stk|staked|multi\w*|single|stem|clump|heavy|lb|cal|caliper|ht|tall|high|wide|pot|ct|oa|[chwx])\b/gi;
 
 /** Whether the text names a pot or a length, and nothing but size wording besides. */
 export function isOnlySize(text: string): boolean {
@@ -36,7 +37,9 @@ export function isOnlySize(text: string): boolean {
 
 const SIZE_START =
   /(?<=[\s,(])(?:[#\d]|(?:c|p|pb)\d|(?:b ?[&/] ?b|br|rb|bare[ -]?root|qt|quart|gal)\b)/gi;
-const LEADING_POT = /^(#\d+|\d[\d.]* ?(?:g|gal|gallon|qt|l))\.?[\s-]+(\p{L}{3}.*)$/iu;
+const PLAIN_POT = String.raw`#\d\d?|\d[\d.]* ?(?:g|gal|gallon|qt|l)`;
+const LEADING_POT = new RegExp(String.raw`^(${PLAIN_POT})\.?[\s-]+(\p{L}{3}.*)$`, 'iu');
+const INNER_POT = new RegExp(String.raw`(?<=[\s(])(?:${PLAIN_POT})(?=[\s)]|, )`, 'i');
 
 /** An opened quote, as before the number in `Rosa 'Route 66'`. */
 const INSIDE_CULTIVAR = /(?:^|\s)['‘"“](?:[^'’"”]|['’](?=\p{L}))*$/u;
@@ -52,6 +55,17 @@ export function splitSizeFromName(text: string): { name: string; size: string } 
       size: head.endsWith('(') ? tail.replace(')', '') : tail,
     };
   }
-  const [, size = '', name = text] = LEADING_POT.exec(text) ?? [];
-  return { name, size };
+  const [, size, name = text] = LEADING_POT.exec(text) ?? [];
+  // What follows a pot in the middle may be more of the name, so the name stays whole.
+  return { name, size: size ?? INNER_POT.exec(text)?.[0] ?? '' };
+}
+
+/** The size in a heading such as `1 Gallon` or `4" Perennials`. */
+export function sizeInHeading(text: string): string | undefined {
+  const size = text
+    .split(' ')
+    .filter((word) => !isGroupName(word))
+    .join(' ')
+    .replace(/^[\s:–-]+|[\s:–-]+$/g, '');
+  return isOnlySize(size) ? size : undefined;
 }

@@ -37,8 +37,11 @@ export function linesOf(rows: Line['cells'][]): Line[] {
 /** Control characters other than tabs and line ends, zero-width spaces, and broken Unicode. */
 const INVISIBLE = /[^\P{Cc}\t\r\n]|[\u200b\ufeff\p{Cs}]/gu;
 
+/** Twice what any field holds. It bounds the work that one cell can cause. */
+const LONGEST_CELL = 1_000;
+
 export function cellOf(raw: string, number?: number): Cell | undefined {
-  const text = raw.replace(INVISIBLE, '').trim();
+  const text = raw.slice(0, LONGEST_CELL).replace(INVISIBLE, '').trim();
   return text === '' ? undefined : { text, number };
 }
 

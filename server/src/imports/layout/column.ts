@@ -1,7 +1,9 @@
 import type { ColumnRole, LengthUnit } from '@stockbed/domain';
+import { isTotal } from '../cells/remarks';
 import { filledCells, type Cell } from '../files/sheet';
 import type { Section } from './sections';
-import { meaningOfTitle, type TitleMeaning } from './titles';
+import type { TitleMeaning } from './titleRules';
+import { meaningOfTitle } from './titles';
 
 export interface Column {
   index: number;
@@ -19,8 +21,11 @@ const SAMPLE_SIZE = 200;
 /** The section's columns that have a title or any content, with no role yet. */
 export function columnsOf({ titles, lines }: Section): Column[] {
   const width = Math.max(titles.length, ...lines.map(({ cells }) => cells.length));
-  // Headings and footnotes stand alone on their lines, and say nothing about a column.
-  const fullLines = lines.filter(({ cells }) => filledCells(cells).length > 1);
+  // Headings, footnotes and totals say nothing about a column.
+  const fullLines = lines.filter(({ cells }) => {
+    const [first, second] = filledCells(cells);
+    return first && second && !isTotal(first.text);
+  });
   const judged = fullLines.length > 0 ? fullLines : lines;
 
   return Array.from({ length: width }, (_, index) => {

@@ -12,7 +12,7 @@ import { isAmount, isCount, isMoney } from '../cells/numbers';
 import type { Cell } from '../files/sheet';
 import { assign, hasRole, isMostly, undecided, withRole, type Column } from './column';
 import { assignNames, isCode } from './nameRoles';
-import { sizeInTitle, titleWords, unitInTitle } from './titles';
+import { isPriceTier, sizeInTitle, titleWords, unitInTitle } from './titles';
 
 /** Of the columns in each group, one is read. */
 const RIVALS: ColumnRole[][] = [
@@ -35,6 +35,8 @@ const RIVALS: ColumnRole[][] = [
 ];
 /** Every column of these kinds is read, and their cells are joined. */
 const JOINED: ColumnRole[] = ['size', 'grade', 'notes', 'bed', 'ignore'];
+
+const GROWING_ADVICE = /\b(sun|light|exposure|soil|moisture|water|bloom (time|season))\b/;
 
 const isSize = ({ text }: Cell) => isOnlySize(text);
 const isFigure = (cell: Cell) => isAmount(cell) || isCount(cell);
@@ -66,8 +68,13 @@ function assignSizesAsColumns(columns: Column[], isPriceList: boolean) {
   for (const column of bare) assign(column, holdPrices ? 'priceOfSize' : 'quantityOfSize');
 }
 
-/** Some titles are used for two things, which their cells tell apart. */
+/** Some titles are used for two things, which cells or neighbours tell apart. */
 function correctByContent(columns: Column[]) {
+  // Among growing advice, and beside the size sold, a height is that of the grown plant.
+  const advises = columns.some(({ title }) => GROWING_ADVICE.test(titleWords(title)));
+  if (advises && undecided(columns, 'size', 'containerSize').length > 0) {
+    for (const column of undecided(columns, 'heightCm', 'spreadCm')) assign(column, 'ignore');
+  }
   for (const column of undecided(columns, 'sku')) {
     if (isMostly(column, ({ text }) => idSchema.safeParse(text).success))
       assign(column, 'listingId');
@@ -115,8 +122,11 @@ function assignByContent(columns: Column[]) {
     undecided(columns, undefined).filter((column) => isMostly(column, test));
   const lacks = (...roles: ColumnRole[]) => !hasRole(columns, ...roles);
 
-  if (lacks('size')) holding(isSize).forEach((column) => assign(column, 'size'));
-  if (lacks('unitPrice', 'priceOfSize')) assign(holding(isMoney)[0], 'unitPrice');
+  const ranges = holding(({ text }) => /^\d+[-/]\d+$/.test(text)).filter(({ title }) => !title);
+  if (lacks('size')) [...holding(isSize), ...ranges].forEach((column) => assign(column, 'size'));
+  const tiers = holding(isAmount).filter(({ title }) => isPriceTier(title));
+  const prices = tiers.some(({ title }) => title.endsWith('+')) ? tiers : holding(isMoney);
+  if (lacks('unitPrice', 'priceOfSize')) assign(prices[0], 'unitPrice');
   if (lacks('category')) assign(holding(({ text }) => isGroupName(text))[0], 'category');
   if (lacks('sku')) {
     assign(holding((cell) => isCode(cell) && /^0\d+$|^[a-z]/i.test(cell.text))[0], 'sku');
@@ -138,8 +148,9 @@ export function assignRoles(columns: Column[], isPriceList: boolean) {
 
 function unitOfCells({ role, sample }: Column): LengthUnit | undefined {
   const measures = sample.flatMap(({ text }) => findMeasures(text));
-  const [unit, other] = new Set(measures.flatMap((measure) => measure.unit ?? []));
-  if (unit) return other ? undefined : unit;
+  const units = measures.flatMap((measure) => measure.unit ?? []);
+  const [unit, other] = new Set(units);
+  if (unit) return !other && units.length > measures.length / 2 ? unit : undefined;
   // No tree is sold by a trunk of a few millimetres.
   return role === 'caliperMm' && measures.every(({ low }) => low <= 8) ? 'in' : undefined;
 }

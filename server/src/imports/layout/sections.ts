@@ -1,7 +1,7 @@
 import { isFullPlantName, isOnlySize } from '../cells/names';
 import { isAmount, isCount } from '../cells/numbers';
 import { filledCells, textOf, type Cell, type Line } from '../files/sheet';
-import { meaningOfTitle, sizeInTitle, titleWords, unitInTitle } from './titles';
+import { isPriceTier, meaningOfTitle, sizeInTitle, titleWords, unitInTitle } from './titles';
 
 /** Lines that stand under one set of column titles. */
 export interface Section {
@@ -15,11 +15,13 @@ const HEADER_WITHIN_LINES = 100;
 const NAME_KINDS = ['botanicalName', 'commonName', 'name', 'description', 'variety'];
 
 /** A year may title a column of future stock. Any other number is data. */
-const isData = (cell: Cell) =>
-  (isAmount(cell) && !/^20[2-9]\d$/.test(cell.text)) ||
-  (isFullPlantName(cell.text) && !meaningOfTitle(cell.text));
+const isFigure = (cell: Cell) => isAmount(cell) && !/^20[2-9]\d$/.test(cell.text);
 
-const holdsData = (line: Line) => filledCells(line.cells).some(isData);
+const namesAPlant = (line: Line) =>
+  filledCells(line.cells).some(({ text }) => isFullPlantName(text) && !meaningOfTitle(text));
+
+const holdsData = (line: Line) =>
+  filledCells(line.cells).findLast(isFigure) !== undefined || namesAPlant(line);
 
 const kindsOf = (line: Line) =>
   filledCells(line.cells).flatMap(({ text }) =>
@@ -40,7 +42,8 @@ function countSizeTitles(line: Line, below: Line[]): number {
 /** How many different things the line at this position gives titles to. 0 for data. */
 function headerScore(lines: Line[], position: number): number {
   const line = lines[position];
-  if (!line || holdsData(line)) return 0;
+  // Beside a title for the names, numbers are titles too: of weeks, say.
+  if (!line || (holdsData(line) && (namesAPlant(line) || !titlesAName(line)))) return 0;
   const kinds = new Set(kindsOf(line).filter((kind) => kind !== 'ignore'));
   const score = kinds.size + countSizeTitles(line, lines.slice(position + 1, position + 20));
   return score > 1 || titlesAName(line) ? score : 0;
@@ -62,18 +65,20 @@ const textsOf = (line: Line) => Array.from(line.cells, textOf);
 /** Stricter than the first, since `Ice plant | Pot | Available` could be a plant. */
 function isLaterHeader(lines: Line[], position: number, section: Section): boolean {
   const line = lines[position];
-  if (!line || headerScore(lines, position) === 0) return false;
+  if (!line) return false;
+  if (section.headerLines[0]?.cells.every((cell, at) => cell?.text === line.cells[at]?.text))
+    return true;
+  if (holdsData(line) || headerScore(lines, position) === 0) return false;
+
   const cells = filledCells(line.cells);
   const repeats = (header: Line) =>
     countShared(textsOf(line), textsOf(header)) >= Math.min(2, filledCells(header.cells).length);
   return (
     section.headerLines.slice(0, 2).some(repeats) ||
-    (cells.length > 1 && titlesAName(line)) ||
+    (titlesAName(line) && kindsOf(line).length >= Math.max(2, cells.length * 0.7)) ||
     (section.titles.some(sizeInTitle) && cells.some(({ text }) => sizeInTitle(text)))
   );
 }
-
-const isPriceTier = (text: string) => /^\d+ ?(\+|(-|to) ?\d+)$/.test(text);
 
 const isTitlePart = ({ text }: Cell) =>
   text.split(' ').length <= 3 &&

@@ -45,10 +45,12 @@ export function continuing(above: Plant, plant: Plant): Plant {
 }
 
 /** Under the heading `Acer`, `rubrum` and `'Bloodgood'` are the rest of a name. */
+export const isRestOfName = (genus: string, name: string) =>
+  /^['‘"“]/.test(name) || (/^\p{Ll}/u.test(name) && /^\p{Lu}/u.test(genus));
+
 export function underGenus(genus: string, plant: Plant): Plant {
   const name = plant.botanical || plant.common;
-  const isRest = /^['‘"“]/.test(name) || (/^\p{Ll}/u.test(name) && /^\p{Lu}/u.test(genus));
-  if (!isRest || fold(name).startsWith(fold(genus))) return plant;
+  if (!isRestOfName(genus, name) || fold(name).startsWith(fold(genus))) return plant;
   return { ...plant, botanical: `${genus} ${name}`, common: plant.botanical && plant.common };
 }
 

@@ -1,12 +1,19 @@
-import { FIELD_LIMITS, type Category, type ImportRow, type SkipCode } from '@stockbed/domain';
+import {
+  DIMENSIONS,
+  FIELD_LIMITS,
+  type Category,
+  type ImportRow,
+  type SkipCode,
+} from '@stockbed/domain';
 import { categoryOf, isGroupName } from '../cells/categories';
-import { startsWithGenus } from '../cells/names';
+import { isOnlySize, sizeInHeading, startsWithGenus } from '../cells/names';
+import { isNote, isTotal, isUpperCase } from '../cells/remarks';
 import { textOf, type Line } from '../files/sheet';
 import { withRole, type Column } from '../layout/column';
-import { isNote, isTotal, isUpperCase, kindOfLoneText } from './otherLines';
+import { kindOfLoneText } from './loneText';
 import { continuing, nameOf, plantOn, underGenus, type Plant } from './plants';
 import { listingIdOn, readRow } from './readRow';
-import { wordingOf, wordingsAt, type Table } from './table';
+import { wordingOf, type Table } from './table';
 
 const filledOn = (line: Line, columns: (Column | undefined)[]) =>
   columns
@@ -19,6 +26,7 @@ export class TableReader {
   private readonly sizeColumns: Column[];
   private readonly stockColumns: Column[];
   private heading: { category?: Category; isUpperCase?: boolean };
+  private headingSize?: string;
   private genus?: string;
   private above?: Plant;
 
@@ -30,15 +38,7 @@ export class TableReader {
     const { columns } = table;
     this.heading = { category: usualCategory };
     this.nameColumns = withRole(columns, 'botanicalName', 'commonName', 'variety');
-    this.sizeColumns = withRole(
-      columns,
-      'size',
-      'containerSize',
-      'grade',
-      'heightCm',
-      'spreadCm',
-      'caliperMm',
-    );
+    this.sizeColumns = withRole(columns, 'size', 'containerSize', 'grade', ...DIMENSIONS);
     this.stockColumns = [
       ...this.sizeColumns,
       ...withRole(columns, 'quantity', 'onHand', 'unitPrice', 'priceOfSize', 'quantityOfSize'),
@@ -50,8 +50,10 @@ export class TableReader {
     const isGroup = isGroupName(text);
     this.above = undefined;
     this.genus = !isGroup && startsWithGenus(text) ? text : undefined;
+    const size = sizeInHeading(text);
     const isLesser =
-      this.genus || text.length === 1 || (this.heading.isUpperCase && !isUpperCase(text));
+      this.genus || size || text.length === 1 || (this.heading.isUpperCase && !isUpperCase(text));
+    if (size || !isLesser) this.headingSize = size;
     const category = categoryOf(text);
     if (category || !isLesser) {
       this.heading = { category: category ?? this.usualCategory, isUpperCase: isUpperCase(text) };
@@ -60,35 +62,40 @@ export class TableReader {
 
   /** The line's rows, or why it has none. Undefined when it is blank in this table. */
   read(line: Line, next?: Line): ImportRow[] | SkipCode | undefined {
-    if (listingIdOn(this.table, line))
-      return [readRow(this.table, line, plantOn(this.table, line))];
+    const plant = plantOn(this.table, line);
+    if (listingIdOn(this.table, line)) return [readRow(this.table, line, plant)];
     const [first, second] = filledOn(line, this.table.columns);
     if (!first) return undefined;
 
-    const plant = plantOn(this.table, line);
     const text = textOf(line.cells[first.index]);
+    const name = nameOf(plant);
     const hasSize = this.hasSize(line, plant);
-    if ((isTotal(text) && (!hasSize || !nameOf(plant))) || (isTotal(nameOf(plant)) && !hasSize)) {
+    if (!(name && hasSize) && (isTotal(text) || isTotal(name))) {
       this.above = undefined;
       return 'total';
     }
 
+    // A lone size over plants that have none of their own is theirs.
+    const isLoneSize = !second && !this.sizeColumns.includes(first) && sizeInHeading(text);
+    if (isLoneSize && next && !this.hasSize(next, plantOn(this.table, next))) {
+      this.enter(text);
+      return 'heading';
+    }
+
     const isBare = plant.size === '' && filledOn(line, this.stockColumns).length === 0;
-    const mayHeadSizes = isBare && nameOf(plant) && !isGroupName(text) && !isNote(text);
-    if (mayHeadSizes && next && this.isSizeOnly(next)) {
+    if (isBare && name && !isGroupName(text) && !isNote(text) && next && this.isSizeOnly(next)) {
       this.above = this.complete(plant);
       return 'heading';
     }
+
     const standsAlone = second
       ? isBare && isGroupName(text) && first.role !== 'category'
-      : plant.size === '';
-    if (standsAlone && !(hasSize && /\d/.test(text) && this.above)) {
-      const isNameList = this.nameColumns.length === this.table.columns.length;
-      const kind = kindOfLoneText(text, first, isNameList);
-      if (kind === 'heading') this.enter(text);
-      if (kind) return kind;
-    }
-    return nameOf(plant) || hasSize ? this.rowsOf(line, this.complete(plant)) : 'no_name';
+      : isGroupName(text) || (plant.size === '' && !isOnlySize(text));
+    const kind =
+      standsAlone && kindOfLoneText(text, first, next ? nameOf(plantOn(this.table, next)) : '');
+    if (kind === 'heading') this.enter(text);
+    if (kind) return kind;
+    return name || hasSize ? this.rowsOf(line, this.complete(plant)) : 'no_name';
   }
 
   private hasSize(line: Line, plant: Plant): boolean {
@@ -108,12 +115,13 @@ export class TableReader {
   private rowsOf(line: Line, plant: Plant): ImportRow[] | SkipCode {
     if (nameOf(plant).length < FIELD_LIMITS.commonName.min) return 'no_name';
     this.above = plant;
-    const hasOwnCategory = wordingsAt(this.table, line, 'category').length > 0;
-    const category = plant.category ?? (hasOwnCategory ? undefined : this.heading.category);
+    const category = plant.category ?? this.heading.category;
+    const isSized = this.hasSize(line, plant) || this.table.sizes.length > 0;
+    const headed = { ...plant, category, size: isSized ? plant.size : (this.headingSize ?? '') };
     const offered = this.table.sizes.filter(
       ({ priceOfSize, quantityOfSize }) => filledOn(line, [priceOfSize, quantityOfSize]).length > 0,
     );
     const sizes = offered.length > 0 ? offered : [undefined];
-    return sizes.map((size) => readRow(this.table, line, { ...plant, category }, size));
+    return sizes.map((size) => readRow(this.table, line, headed, size));
   }
 }
