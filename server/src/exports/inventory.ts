@@ -1,15 +1,14 @@
 import { INVENTORY_COLUMNS, inventoryRow, type InventoryExportQuery } from '@stockbed/domain';
 import { parseListing } from '../listings/records';
 import { inCatalogueOrder } from './catalogueOrder';
-import { siteNameLookup, type Settled, type Stock } from './stock';
+import { siteNameLookup, type Job } from './stock';
 import { writeTable } from './table';
 import { WORDING } from './wording';
 
 /** Columns that are there for the importer, not for people. */
 const NARROW_WIDTHS: Partial<Record<string, number>> = { listingId: 14, stamp: 14 };
 
-export function writeInventory(job: { stock: Stock; query: Settled<InventoryExportQuery> }) {
-  const { stock, query } = job;
+export function writeInventory({ stock, request: query }: Job<InventoryExportQuery>) {
   const siteName = siteNameLookup(stock.sites);
   const listings = inCatalogueOrder(stock.records.map((record) => parseListing(record)));
   return writeTable(

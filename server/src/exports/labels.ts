@@ -13,7 +13,7 @@ import { parseListing } from '../listings/records';
 import { writePdf, type Pdf } from './pdf/document';
 import { plantNames } from './pdf/plantNames';
 import { drawText, layOut, plain, type TextStyle } from './pdf/text';
-import type { Settled, Stock } from './stock';
+import type { Job } from './stock';
 import { WORDING } from './wording';
 
 const INCH = 72;
@@ -93,7 +93,7 @@ function drawLabel(pdf: Pdf, listing: Listing, order: LabelOrder, slot: number) 
   drawText(pdf, text, x + code + 2 * QUIET_ZONE, y + (height - text.height) / 2);
 }
 
-export function writeLabels({ stock, order }: { stock: Stock; order: Settled<LabelOrder> }) {
+export function writeLabels({ stock, request: order }: Job<LabelOrder>) {
   const parsed = stock.records.map((record) => parseListing(record));
   const byId = new Map(parsed.map((listing) => [listing.id, listing]));
   const labels = order.listingIds

@@ -7,17 +7,20 @@ import { readSupplierState } from '../sync/supplierState';
 import { sites } from '../sync/tables';
 import type { Stock } from './stock';
 
-interface Selection {
+export interface Selection {
   locationId?: string;
   statuses?: ListingStatus[];
   ids?: string[];
-  /** More listings than this are refused before any is read. */
-  max: number;
 }
 
-/** Reads one supplier's listings and sites as they stood at one moment. */
-export function readStock(db: Database, supplierId: string, selection: Selection): Promise<Stock> {
-  const { locationId, statuses, ids, max } = selection;
+/** Reads listings and sites as they stood at one moment, or refuses more than `max`. */
+export function readStock(
+  db: Database,
+  supplierId: string,
+  selection: Selection,
+  max: number,
+): Promise<Stock> {
+  const { locationId, statuses, ids } = selection;
   const selected = and(
     eq(listings.supplierId, supplierId),
     locationId ? eq(listings.locationId, locationId) : undefined,
@@ -37,6 +40,7 @@ export function readStock(db: Database, supplierId: string, selection: Selection
       }
       const { supplier } = await readSupplierState(tx, supplierId);
       const rows = await tx.select({ record: listings.record }).from(listings).where(selected);
+      if (ids && rows.length < new Set(ids).size) throw notFound();
       return {
         supplier,
         sites: siteRows.map((row) => row.record),

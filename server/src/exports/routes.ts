@@ -3,24 +3,18 @@ import {
   availabilityQuerySchema,
   availableStatuses,
   DOCUMENT_MIME_TYPES,
-  documentFileName,
   INVENTORY_FORMATS,
   inventoryQuerySchema,
   labelOrderSchema,
   MAX_LABELS_PER_FILE,
-  MAX_LISTINGS_PER_FILE,
   type DocumentFormat,
-  type Language,
 } from '@stockbed/domain';
-import type { Context } from 'hono';
 import type { ServerContext } from '../context';
-import type { Caller } from '../http/access';
-import { HttpError, notFound } from '../http/errors';
+import { HttpError } from '../http/errors';
 import { MB } from '../http/limits';
 import { createRouter, jsonBody, route } from '../http/router';
 import { runInWorker } from '../workers/pool';
-import { readStock } from './readStock';
-import type { Settled } from './stock';
+import { createFileSender } from './sendFile';
 
 const BINARY = { schema: { type: 'string', format: 'binary' } } as const;
 
@@ -57,60 +51,34 @@ const labels = route({
   responses: { 200: fileReply(['pdf']) },
 });
 
-function settle<Request extends { language?: Language; date?: string }>(
-  request: Request,
-  { account }: Caller,
-): Settled<Request> {
-  return {
-    ...request,
-    language: request.language ?? account.language,
-    date: request.date ?? new Date().toISOString().slice(0, 10),
-  };
-}
-
-function sendFile(c: Context, bytes: Uint8Array, file: Parameters<typeof documentFileName>[0]) {
-  return c.newResponse(new Uint8Array(bytes), 200, {
-    'Content-Type': DOCUMENT_MIME_TYPES[file.format],
-    'Content-Disposition': `attachment; filename="${documentFileName(file)}"`,
-  });
-}
-
-export const exportRoutes = ({ db, mediaDir }: ServerContext) =>
-  createRouter()
-    .openapi(availability, async (c) => {
-      const query = settle(c.req.valid('query'), c.var.caller);
-      const stock = await readStock(db, c.var.caller.supplierId, {
-        locationId: query.locationId,
-        statuses: availableStatuses(query),
-        max: MAX_LISTINGS_PER_FILE[query.format],
-      });
-      const bytes = await runInWorker('writeAvailability', { stock, query, mediaDir });
-      return sendFile(c, bytes, {
-        ...query,
-        kind: 'availability',
-        nurseryName: stock.supplier.name,
+export function exportRoutes({ db, mediaDir }: ServerContext) {
+  const sendFile = createFileSender(db);
+  return createRouter()
+    .openapi(availability, (c) => {
+      const query = c.req.valid('query');
+      return sendFile(c, c.var.caller, {
+        request: { ...query, kind: 'availability' },
+        selection: { locationId: query.locationId, statuses: availableStatuses(query) },
+        write: (job, signal) => runInWorker('writeAvailability', { ...job, mediaDir }, signal),
       });
     })
-    .openapi(inventory, async (c) => {
-      const query = settle(c.req.valid('query'), c.var.caller);
-      const stock = await readStock(db, c.var.caller.supplierId, {
-        locationId: query.locationId,
-        max: MAX_LISTINGS_PER_FILE[query.format],
+    .openapi(inventory, (c) => {
+      const query = c.req.valid('query');
+      return sendFile(c, c.var.caller, {
+        request: { ...query, kind: 'inventory' },
+        selection: { locationId: query.locationId },
+        write: (job, signal) => runInWorker('writeInventory', job, signal),
       });
-      const bytes = await runInWorker('writeInventory', { stock, query });
-      return sendFile(c, bytes, { ...query, kind: 'inventory', nurseryName: stock.supplier.name });
     })
-    .openapi(labels, async (c) => {
-      const order = settle(c.req.valid('json'), c.var.caller);
+    .openapi(labels, (c) => {
+      const order = c.req.valid('json');
       if (order.listingIds.length * order.copies > MAX_LABELS_PER_FILE) {
         throw new HttpError('too_large', `One file holds at most ${MAX_LABELS_PER_FILE} labels.`);
       }
-      const stock = await readStock(db, c.var.caller.supplierId, {
-        ids: order.listingIds,
-        max: MAX_LABELS_PER_FILE,
+      return sendFile(c, c.var.caller, {
+        request: { ...order, kind: 'labels', format: 'pdf' },
+        selection: { ids: order.listingIds },
+        write: (job, signal) => runInWorker('writeLabels', job, signal),
       });
-      if (stock.records.length < new Set(order.listingIds).size) throw notFound();
-      const bytes = await runInWorker('writeLabels', { stock, order });
-      const nurseryName = stock.supplier.name;
-      return sendFile(c, bytes, { ...order, kind: 'labels', format: 'pdf', nurseryName });
     });
+}

@@ -11,6 +11,12 @@ export interface Stock {
 /** A request with the defaults filled in that depend on who asks, and when. */
 export type Settled<Request> = Request & { language: Language; date: string };
 
+/** What a worker is given to write one file. */
+export interface Job<Request> {
+  stock: Stock;
+  request: Settled<Request>;
+}
+
 /** A withdrawn listing may name a site that has been deleted, and a draft may name none. */
 export function siteNameLookup(sites: Site[]) {
   const names = new Map<string | null, string>(sites.map((site) => [site.id, site.name]));

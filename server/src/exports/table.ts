@@ -30,11 +30,16 @@ function toCsv({ columns, rows }: Table): Uint8Array {
   return Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`);
 }
 
+/** A workbook reads `_x0041_` as the letter A, and SheetJS writes such text unescaped. */
+const escapeCharacterCodes = (text: string) => text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+
 /** The Text format keeps `00417` and `=A1` as they are, even after someone edits the cell. */
 function toWorkbookCell(cell: Cell | undefined, { isPrice }: Column): CellObject | null {
   if (cell == null) return null;
   if (isPrice) return { t: 'n', v: Number(cell), z: '0.00' };
-  return typeof cell === 'number' ? { t: 'n', v: cell } : { t: 's', v: cell, z: '@' };
+  return typeof cell === 'number'
+    ? { t: 'n', v: cell }
+    : { t: 's', v: escapeCharacterCodes(cell), z: '@' };
 }
 
 function fittedWidth(title: string, cells: (Cell | undefined)[]): number {
