@@ -1,5 +1,4 @@
 import { createRequire } from 'node:module';
-import { fileURLToPath } from 'node:url';
 
 /** The colours of printed documents. The review desk's are in its stylesheet. */
 export const PALETTE = {
@@ -19,7 +18,3 @@ export const FONT_FILES = {
   strong: inter('600SemiBold'),
   strongItalic: inter('600SemiBold_Italic'),
 };
-
-/** This file and the bundles in dist/ lie equally deep, so one relative path serves both. */
-export const assetFile = (name: string) =>
-  fileURLToPath(new URL(`../assets/${name}`, import.meta.url));

@@ -1,5 +1,4 @@
 import type { Context } from 'hono';
-import { every } from 'hono/combine';
 import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
 import { csrf } from 'hono/csrf';
 import { createMiddleware } from 'hono/factory';
@@ -31,14 +30,13 @@ const HEADERS = secureHeaders({
 });
 
 /** For every page. Behind a TLS proxy a form's origin is the public one, not the request's. */
-export const protectPage = (publicUrl: string) =>
-  every(
-    HEADERS,
-    csrf({
-      origin: (origin, c) => [publicUrl, c.req.url].some((url) => new URL(url).origin === origin),
-    }),
-    limitBody(),
-  );
+export const protectPage = (publicUrl: string) => [
+  HEADERS,
+  csrf({
+    origin: (origin, c) => [publicUrl, c.req.url].some((url) => new URL(url).origin === origin),
+  }),
+  limitBody(),
+];
 
 export interface SignedIn {
   Variables: ServerEnv['Variables'] & { caller: Caller };

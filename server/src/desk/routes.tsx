@@ -5,7 +5,8 @@ import { HTTPException } from 'hono/http-exception';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { createRouter } from '../http/router';
-import { assetFile, FONT_FILES } from '../look';
+import { FONT_FILES } from '../look';
+import { ASSETS_DIR } from '../paths';
 import { protectPage, requireAdmin } from './guards';
 import { PATHS } from './links';
 import { reviewPages } from './reviewPages';
@@ -27,7 +28,7 @@ export function deskRoutes(context: ServerContext) {
   });
 
   for (const name of ['base.css', 'pages.css', 'logo.svg']) {
-    desk.get(`${PATHS.assets}/${name}`, serveStatic({ path: assetFile(name) }));
+    desk.get(`${PATHS.assets}/${name}`, serveStatic({ root: ASSETS_DIR, path: name }));
   }
   for (const [font, path] of Object.entries(FONT_FILES)) {
     desk.get(`${PATHS.assets}/${font}.ttf`, (c, next) => {
@@ -36,9 +37,9 @@ export function deskRoutes(context: ServerContext) {
     });
   }
 
-  const protect = protectPage(context.settings.publicUrl);
-  for (const path of OPEN_PAGES) desk.use(path, protect);
-  for (const path of ADMIN_PAGES) desk.use(path, protect, requireAdmin);
+  const guards = protectPage(context.settings.publicUrl);
+  for (const path of OPEN_PAGES) desk.use(path, ...guards);
+  for (const path of ADMIN_PAGES) desk.use(path, ...guards, requireAdmin);
   desk.route('/', signInPages(context));
   desk.route('/', reviewPages(context));
   desk.get(`${PATHS.queue}/`, (c) => c.redirect(PATHS.queue));

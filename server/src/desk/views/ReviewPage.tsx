@@ -63,15 +63,18 @@ function reasonError({ typed, refusal }: FormState) {
 }
 
 function DecisionForm({ item, nursery, form }: Pick<Props, 'item' | 'nursery' | 'form'>) {
+  const error = reasonError(form);
+  // While the reason is being mended, a change to the listing must not slip in unannounced.
+  const seen = error ? form.typed : item;
   return (
     <form class="card stack" method="post" action={reviewLink(item.id, { nursery })}>
-      <input type="hidden" name="version" value={item.version} />
-      <input type="hidden" name="epoch" value={item.epoch} />
+      <input type="hidden" name="version" value={seen?.version} />
+      <input type="hidden" name="epoch" value={seen?.epoch} />
       <Field
         name="reason"
         label="Reason for rejection"
         hint="Needed only to reject. The nursery reads it as you write it."
-        error={reasonError(form)}
+        error={error}
         control={(attributes) => (
           <textarea {...attributes} rows={2} maxlength={FIELD_LIMITS.reason.max}>
             {form.typed?.reason}
