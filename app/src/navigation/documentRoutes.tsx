@@ -1,3 +1,6 @@
+import { AvailabilityScreen } from '../screens/documents/AvailabilityScreen';
+import { ExportInventoryScreen } from '../screens/documents/ExportInventoryScreen';
+import { LabelsScreen } from '../screens/documents/LabelsScreen';
 import type { ScreenTable } from './types';
 
 export type DocumentParams = {
@@ -6,4 +9,8 @@ export type DocumentParams = {
   Labels: { listingIds: string[] };
 };
 
-export const documentScreens: ScreenTable<DocumentParams> = {};
+export const documentScreens: ScreenTable<DocumentParams> = {
+  Availability: AvailabilityScreen,
+  ExportInventory: ExportInventoryScreen,
+  Labels: LabelsScreen,
+};
