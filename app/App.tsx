@@ -9,7 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayLayer } from './src/components/ui';
 import { AppProvider } from './src/context/AppProvider';
-import { useStartup } from './src/hooks/useStartup';
+import { useStartup } from './src/hooks/lifecycle/useStartup';
 import { i18n } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { RecoveryScreen } from './src/screens/RecoveryScreen';

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { AppContext, SupplierContext } from '.';
-import { useSyncLifecycle } from '../hooks/useSyncLifecycle';
+import { useSyncLifecycle } from '../hooks/lifecycle/useSyncLifecycle';
 import type { Services } from '../services';
 import type { DeviceServices } from '../types/device';
 import { localQuery, rereadLocalQueries } from '../utils/localQueries';

@@ -1,16 +1,31 @@
+import { useRoute } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useId, useRef } from 'react';
 import { useServices } from '../context';
-import type { ScratchKey } from '../services';
+import type { ScratchKey, Services } from '../services';
 import { useLeaveGuard } from './useLeaveGuard';
 
-/** What `useUnsavedWork` held under this key when the app was killed, or null. Read once. */
-export function useRestoredWork<Work>(key: ScratchKey) {
-  const { scratch } = useServices();
+/** Stored with a form's work, so that the Dashboard can lead back to it. */
+export interface WayBack {
+  route: { name: string; params?: object };
+  /** The name of the plant or site, if one has been typed. */
+  subject?: string;
+}
+
+/** What a form opens on, read once: the work that a killed app left, or else `readFresh`'s. */
+export function useOpeningWork<Work extends object>(
+  key: ScratchKey,
+  readFresh: (services: Services) => Promise<Work | null>,
+) {
+  const services = useServices();
   return useQuery({
-    queryKey: ['restored', key, useId()],
-    queryFn: () => scratch.get<Work>(key),
+    queryKey: ['openingWork', key, useId()],
     staleTime: Infinity,
+    async queryFn() {
+      const left = await services.scratch.get<Work>(key);
+      const work = left ?? (await readFresh(services));
+      return work && { ...work, key, restored: left !== null };
+    },
   });
 }
 
@@ -18,14 +33,16 @@ export function useRestoredWork<Work>(key: ScratchKey) {
  * Keeps a form's unsaved work on disk as it changes, and asks before the user leaves it. `work` is
  * null while nothing is changed. Call what this returns once the work is saved, and then navigate.
  */
-export function useUnsavedWork(key: ScratchKey, work: object | null) {
+export function useUnsavedWork(key: ScratchKey, work: object | null, subject?: string) {
   const { scratch } = useServices();
+  const { name, params } = useRoute();
+  const wayBack: WayBack = { route: { name, params }, subject };
   const finished = useRef(false);
   // This copy is a safety net. When the disk is full, it is the save that says so.
   const store = (value: object | null) => scratch.set(key, value).catch(() => undefined);
 
   const snapshot = JSON.stringify(work);
-  const keep = useEffectEvent(() => store(work));
+  const keep = useEffectEvent(() => store(work && { ...work, wayBack }));
   useEffect(() => {
     if (!finished.current) void keep();
   }, [snapshot]);

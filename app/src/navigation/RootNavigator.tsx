@@ -8,6 +8,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../constants';
+import { useListingLinks } from '../hooks/lifecycle/useListingLinks';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { PasswordScreen } from '../screens/auth/PasswordScreen';
 import { LocationEditorScreen } from '../screens/locations/LocationEditorScreen';
@@ -19,7 +20,6 @@ import { importScreens } from './importRoutes';
 import { listingScreens } from './listingRoutes';
 import { TabNavigator } from './TabNavigator';
 import type { RootParams, ScreenTable } from './types';
-import { useListingLinks } from './useListingLinks';
 
 const Stack = createStackNavigator();
 

@@ -6,7 +6,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { clearOverlays, Icon } from '../components/ui';
 import { colors, fonts, spacing } from '../constants';
 import { useAccountLanguage } from '../hooks/account/useAccountLanguage';
-import { useFilterUpkeep } from '../hooks/useFilterUpkeep';
+import { useFilterUpkeep } from '../hooks/lifecycle/useFilterUpkeep';
 import { usePush } from '../hooks/usePush';
 import { useUnreadCount } from '../hooks/useUnreadCount';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';

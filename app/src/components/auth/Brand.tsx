@@ -1,21 +1,15 @@
-import { LinearGradient } from 'expo-linear-gradient';
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { gradients, radius, spacing } from '../../constants';
-import { Icon, Text } from '../ui';
+import icon from '../../../assets/icon.png';
+import { radius, spacing } from '../../constants';
+import { Text } from '../ui';
 
 export function Brand() {
   const { t } = useTranslation();
   return (
     <View style={styles.brand}>
-      <LinearGradient
-        colors={gradients.logo}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.mark}
-      >
-        <Icon name="leaf" size={40} color="onAccent" />
-      </LinearGradient>
+      <Image source={icon} accessibilityLabel="" style={styles.mark} />
       <Text role="heading" variant="figure">
         {t('common.appName')}
       </Text>
@@ -28,12 +22,5 @@ export function Brand() {
 
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.md },
-  mark: {
-    width: 72,
-    height: 72,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.sm,
-    borderRadius: radius.dialog,
-  },
+  mark: { width: 72, height: 72, marginBottom: spacing.sm, borderRadius: radius.dialog },
 });

@@ -1,21 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOutboxCounts } from '../../hooks/useOutboxCounts';
+import { useLeftForms } from '../../hooks/dashboard/useLeftForms';
+import { useOpenCounted } from '../../hooks/dashboard/useOpenCounted';
 import type { DashboardCounts } from '../../services';
 import { useOpenRequests } from '../../hooks/useOpenRequests';
 import { Row, Section } from '../ui';
-import { useOpenCounted } from './useOpenCounted';
 
 export function AttentionSection({ counts }: { counts: DashboardCounts }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const open = useOpenCounted();
   const { toReview } = useOutboxCounts();
+  const leftForms = useLeftForms();
   const { rejected, requestsBeyondStock, soldOut, lowStock } = counts;
-  if (toReview + rejected + requestsBeyondStock + lowStock === 0) return null;
+  if (leftForms.length + toReview + rejected + requestsBeyondStock + lowStock === 0) return null;
 
   return (
     <Section title={t('dashboard.attention.title')}>
+      {leftForms.map(({ key, title, offer }) => (
+        <Row
+          key={key}
+          icon="create-outline"
+          title={title}
+          subtitle={t('dashboard.left.hint')}
+          onPress={offer}
+        />
+      ))}
       {toReview > 0 && (
         <Row
           icon="git-compare-outline"

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, spacing } from '../../constants';
 import { useFormat } from '../../hooks/useFormat';
+import { useOpenCounted } from '../../hooks/dashboard/useOpenCounted';
 import type { DashboardCounts } from '../../services';
 import { Icon, Text, Touchable } from '../ui';
-import { useOpenCounted } from './useOpenCounted';
 
 const ICONS = {
   total: 'leaf-outline',

@@ -1,6 +1,6 @@
 import { differIn, SITE_FIELDS, type Site } from '@stockbed/domain';
 import { getLocales } from 'expo-localization';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AddressSection } from '../../components/locations/AddressSection';
@@ -19,9 +19,8 @@ import { useDeleteSite } from '../../hooks/locations/useDeleteSite';
 import { usePinFinders } from '../../hooks/locations/usePinFinders';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
-import { useUnsavedWork } from '../../hooks/useUnsavedWork';
+import { useOpeningWork, useUnsavedWork } from '../../hooks/useUnsavedWork';
 import type { ScreenProps } from '../../navigation/types';
 import type { ScratchKey, Services } from '../../services';
 import { parseSiteForm, toSiteForm, type SiteFormValues } from '../../utils/sites';
@@ -33,13 +32,8 @@ interface SiteWork {
   values: SiteFormValues;
 }
 
-const keyOf = (id = 'new'): ScratchKey => `form:site:${id}`;
-
-/** Unsaved work if there is any, else a fresh form. Null when the site has been deleted. */
-async function readWork(services: Services, id?: string): Promise<SiteWork | null> {
-  const restored = await services.scratch.get<SiteWork>(keyOf(id));
-  if (restored) return restored;
-
+/** Null when the site has been deleted. */
+async function freshWork(services: Services, id?: string): Promise<SiteWork | null> {
   const sites = await services.sites.list();
   const seen = sites.find((site) => site.id === id) ?? null;
   if (id && !seen) return null;
@@ -51,29 +45,30 @@ async function readWork(services: Services, id?: string): Promise<SiteWork | nul
 export function LocationEditorScreen({ route }: ScreenProps<'LocationEditor'>) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const query = useLocalQuery(['siteWork', id], (services) => readWork(services, id));
-  // The form keeps what it opened with, whatever a pull brings meanwhile.
-  const [work, setWork] = useState<SiteWork>();
-  if (query.data && !work) setWork(query.data);
+  const opening = useOpeningWork(`form:site:${id ?? 'new'}`, (services) => freshWork(services, id));
 
   const header = <StackHeader title={t(id ? 'locations.editTitle' : 'locations.newTitle')} />;
-  if (work) return <SiteEditor header={header} work={work} />;
+  if (opening.data) return <SiteEditor header={header} opening={opening.data} />;
   return (
     <Screen header={header}>
-      <Loaded query={query}>
+      <Loaded query={opening}>
         {() => <EmptyState icon="location-outline" title={t('locations.gone')} />}
       </Loaded>
     </Screen>
   );
 }
 
-function SiteEditor({ header, work }: { header: ReactNode; work: SiteWork }) {
+interface SiteEditorProps {
+  header: ReactNode;
+  opening: SiteWork & { key: ScratchKey; restored: boolean };
+}
+
+function SiteEditor({ header, opening: { key, restored, ...work } }: SiteEditorProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const write = useLocalWrite();
   const askAndDelete = useDeleteSite();
   const { seen, untouched } = work;
-  const key = keyOf(seen?.id);
 
   const { form, submit, showProblems } = useCheckedForm({
     defaultValues: work.values,
@@ -82,7 +77,7 @@ function SiteEditor({ header, work }: { header: ReactNode; work: SiteWork }) {
   const finders = usePinFinders(form);
   const values = useWatch({ control: form.control });
   const changed = differIn(values, untouched, [...SITE_FIELDS, 'isPrimary']);
-  const finish = useUnsavedWork(key, changed ? { ...work, values } : null);
+  const finish = useUnsavedWork(key, changed ? { ...work, values } : null, values.name);
 
   const save = submit(async (edit) => {
     const options = { scratch: { [key]: null } };
@@ -113,7 +108,7 @@ function SiteEditor({ header, work }: { header: ReactNode; work: SiteWork }) {
 
   return (
     <Screen header={header} footer={footer}>
-      <SiteSection form={form} seen={seen} restored={work.values !== untouched} />
+      <SiteSection form={form} seen={seen} restored={restored} />
       <PositionSection form={form} finders={finders} />
       <AddressSection form={form} finders={finders} />
     </Screen>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../../constants';
 import { Text } from '../display/Text';
 import { contentColumn } from './Screen';
 
-/** A nursery's name of more characters than this is set smaller. */
-const LONG_TITLE = 22;
+/** Roughly, in points. A nursery's name that would not fit one line is set smaller. */
+const HEADLINE_LETTER = 14;
 
 interface TabHeaderProps {
   title: string;
@@ -19,6 +19,7 @@ interface TabHeaderProps {
 /** The header of each of the five tabs. */
 export function TabHeader({ title, kicker, actions }: TabHeaderProps) {
   const { top } = useSafeAreaInsets();
+  const room = useSafeAreaFrame().width - sizes.touch - spacing.xl;
   return (
     <View style={[contentColumn, styles.header, { paddingTop: top + spacing.gap }]}>
       <View style={styles.titles}>
@@ -29,7 +30,7 @@ export function TabHeader({ title, kicker, actions }: TabHeaderProps) {
         ) : null}
         <Text
           role="heading"
-          variant={title.length > LONG_TITLE ? 'title' : 'headline'}
+          variant={title.length * HEADLINE_LETTER > room ? 'title' : 'headline'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
         >

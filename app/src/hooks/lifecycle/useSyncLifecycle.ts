@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
-import type { Services } from '../services';
-import type { DeviceServices } from '../types/device';
+import type { Services } from '../../services';
+import type { DeviceServices } from '../../types/device';
 
 /** Tells the sync engine when the app is open, and when the connection has changed. */
 export function useSyncLifecycle({ sync }: Services, device: DeviceServices) {

@@ -2,7 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { listingIdOfLabel } from '@stockbed/domain';
 import * as Linking from 'expo-linking';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { RootParams } from './types';
+import type { RootParams } from '../../navigation/types';
 
 /** Opens the listing that a `stockbed://listing/:id` link names, as soon as `ready` allows. */
 export function useListingLinks(navigation: NavigationContainerRef<RootParams>, ready: boolean) {

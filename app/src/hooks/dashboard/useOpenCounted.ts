@@ -1,4 +1,4 @@
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../useAppNavigation';
 import { DASHBOARD_FILTERS } from '../../services';
 import { replaceFilter, useSelectedSiteId } from '../../stores/inventoryFilter';
 

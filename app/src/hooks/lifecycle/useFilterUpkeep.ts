@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
-import { changeFilter, resetInventoryFilter, useSelectedSiteId } from '../stores/inventoryFilter';
-import { useSites } from './useSites';
+import {
+  changeFilter,
+  resetInventoryFilter,
+  useSelectedSiteId,
+} from '../../stores/inventoryFilter';
+import { useSites } from '../useSites';
 
 /** Falls back to all sites when the selected one is deleted, and forgets filters at sign-out. */
 export function useFilterUpkeep() {

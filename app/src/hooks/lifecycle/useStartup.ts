@@ -7,9 +7,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { fonts } from '../constants';
-import { usePreferences } from '../stores/preferences';
-import type { DeviceServices } from '../types/device';
+import { fonts } from '../../constants';
+import { usePreferences } from '../../stores/preferences';
+import type { DeviceServices } from '../../types/device';
 
 void SplashScreen.preventAutoHideAsync();
 
