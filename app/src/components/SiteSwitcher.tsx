@@ -4,12 +4,30 @@ import { useSites } from '../hooks/useSites';
 import { changeFilter, useSelectedSiteId } from '../stores/inventoryFilter';
 import { Chip, SelectSheet, type SelectOption } from './ui';
 
-/** Chooses the site that counts and lists follow. `prominent` tints it even on "All locations". */
-export function SiteSwitcher({ prominent }: { prominent?: boolean }) {
+interface SiteChipProps {
+  /** Null is every site. */
+  value: string | null;
+  onChange(siteId: string | null): void;
+  /** Tints the chip even on "All locations". */
+  prominent?: boolean;
+}
+
+/** Chooses the site that the Dashboard, Inventory and Requests follow. */
+export function SiteSwitcher({ prominent }: Pick<SiteChipProps, 'prominent'>) {
+  const selected = useSelectedSiteId();
+  return (
+    <SiteChip
+      prominent={prominent}
+      value={selected}
+      onChange={(siteId) => changeFilter({ siteId })}
+    />
+  );
+}
+
+export function SiteChip({ value: siteId, onChange, prominent }: SiteChipProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const { data: sites = [] } = useSites();
-  const siteId = useSelectedSiteId();
 
   const all = t('common.allLocations');
   const shown = sites.find(({ id }) => id === siteId)?.name ?? all;
@@ -37,7 +55,7 @@ export function SiteSwitcher({ prominent }: { prominent?: boolean }) {
         title={t('label.locationId')}
         options={options}
         value={siteId}
-        onChange={(id) => changeFilter({ siteId: id })}
+        onChange={onChange}
         onClose={() => setOpen(false)}
       />
     </>

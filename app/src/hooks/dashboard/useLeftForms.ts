@@ -17,11 +17,12 @@ export function useLeftForms() {
   // Forms are stored without telling screens, so this starts afresh at each return.
   const { data = [], refetch } = useQuery({
     queryKey: ['leftForms', focused],
-    queryFn: () => scratch.forms<{ wayBack: WayBack }>(),
+    queryFn: () => scratch.list<{ wayBack?: WayBack }>('form:'),
     enabled: focused,
   });
 
-  return data.map(({ key, value }) => {
+  return data.flatMap(({ key, value }) => {
+    if (!value.wayBack) return [];
     const { route, subject } = value.wayBack;
     const title = subject ? t('dashboard.left.named', { subject }) : t('dashboard.left.unnamed');
 

@@ -17,10 +17,8 @@ export async function writeScratch(db: Db, changes: ScratchChanges) {
   await upsertAll(db, scratch, scratch.key, stored);
 }
 
-const isForm = like(scratch.key, 'form:%');
-
 export const countUnfinished = (db: Db): Promise<number> =>
-  db.$count(scratch, or(isForm, like(scratch.key, 'count:%')));
+  db.$count(scratch, or(like(scratch.key, 'form:%'), like(scratch.key, 'count:%')));
 
 /** Storage for screens. A photo file is kept for as long as a value here names its key. */
 export function createScratch(database: Database) {
@@ -35,10 +33,11 @@ export function createScratch(database: Database) {
       );
       return row ? (row.value as Value) : null;
     },
-    /** Every half-filled form. `Shared` is what they all hold. */
-    async forms<Shared>() {
-      const rows = await database.read((db) => db.select().from(scratch).where(isForm));
-      return rows as { key: ScratchKey; value: Shared }[];
+    /** Everything whose key starts with `prefix`. */
+    async list<Value>(prefix: ScratchKey) {
+      const hasPrefix = like(scratch.key, `${prefix}%`);
+      const rows = await database.read((db) => db.select().from(scratch).where(hasPrefix));
+      return rows as { key: ScratchKey; value: Value }[];
     },
     set,
     remove: (key: ScratchKey) => set(key, null),
