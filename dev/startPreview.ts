@@ -20,6 +20,10 @@ async function warmBundle() {
   if (!bundle.ok) throw new Error('The app does not build. Mend the error above and reload.');
 }
 
+function* withoutSetupNotice(line: unknown) {
+  if (!String(line).includes('Skipping web setup')) yield line;
+}
+
 // Expo would offer another port, which the server does not expect.
 const probe = await listen(() => new Response(), { host: 'localhost', port }).catch(
   explainTakenPort(port, 'PREVIEW_PORT'),
@@ -36,7 +40,7 @@ console.log('Building the app. The first time takes about a minute.');
 const stopping = stopSignal();
 const expo = inPreview({
   env: { EXPO_PUBLIC_API_URL: apiUrl },
-  stdio: ['ignore', 'ignore', 'inherit'],
+  stdio: ['ignore', 'ignore', [withoutSetupNotice, 'inherit']],
   cancelSignal: stopping,
   reject: false,
 })`expo start --web --localhost --port ${port}`;

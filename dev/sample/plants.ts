@@ -26,7 +26,7 @@ const plantSchema = listingFieldsSchema.partial().extend({
 });
 export type Plant = z.infer<typeof plantSchema>;
 
-/** The sample nursery's stock as it stands at the end of its story. */
+/** The sample nursery's stock, with the quantity and status that its story leads each line to. */
 export async function readPlants(): Promise<Plant[]> {
   const csv = await readFile(new URL('plants.csv', import.meta.url), 'utf8');
   const dynamicTyping = (column: string | number) => column !== 'unitPrice';

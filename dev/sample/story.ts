@@ -20,11 +20,11 @@ type Line = Tracked & { plant: Plant; pictures: Buffer[] };
 
 /** `above` is how far the stock stood over today's after the movement, in tenths of it. */
 const MOVEMENTS: { day: number; above: number; stockReason: StockReason }[] = [
-  { day: 34.2, above: 3, stockReason: 'sold' },
-  { day: 26.1, above: 2, stockReason: 'loss' },
-  { day: 18.3, above: 5, stockReason: 'newStock' },
-  { day: 11.2, above: 4, stockReason: 'recount' },
-  { day: 4.1, above: 0, stockReason: 'sold' },
+  { day: 34, above: 3, stockReason: 'sold' },
+  { day: 26, above: 2, stockReason: 'loss' },
+  { day: 18, above: 5, stockReason: 'newStock' },
+  { day: 11, above: 4, stockReason: 'recount' },
+  { day: 4, above: 0, stockReason: 'sold' },
 ];
 
 const REJECTIONS: Record<string, string> = {
@@ -33,10 +33,12 @@ const REJECTIONS: Record<string, string> = {
   'CEA-VIC-5': 'Please add a photo of this season’s crop.',
 };
 
+const PRICE_RISES: Record<string, string> = { 'THU-GRE-15': '72.00', 'PRU-LUS-10': '61.00' };
+
 const REQUESTS = [
   { sku: 'TAX-HIC-BB', projectName: 'Laurelhurst courtyard', quantity: 45, day: 12, due: -2 },
-  { sku: 'CAL-KAR-2', projectName: 'Transit center planting', quantity: 400, day: 3.2, due: 34 },
-  { sku: 'ACE-BLO-15', projectName: 'Lakeside library garden', quantity: 6, day: 1.1, due: 21 },
+  { sku: 'CAL-KAR-2', projectName: 'Transit center planting', quantity: 400, day: 3, due: 34 },
+  { sku: 'ACE-BLO-15', projectName: 'Lakeside library garden', quantity: 6, day: 1, due: 21 },
   { sku: 'CAR-FAS-BB', projectName: 'Riverside Park avenue', quantity: 60, day: 0.1, due: 9 },
 ];
 
@@ -71,9 +73,9 @@ export async function playStory({ db, grower, colleague, buyerId }: Cast) {
       photos,
       quantity: stockAt(line.plant, above),
       locationId: sites.find(({ grows }) => grows.some((kind) => kind === fields.category))?.id,
-      ...(status !== 'draft' && { action: 'submit' }),
     });
   };
+  const submit = (line: Line) => grower.edit(line, { action: 'submit' });
 
   async function review(line: Line) {
     const reason = REJECTIONS[line.plant.sku];
@@ -85,7 +87,9 @@ export async function playStory({ db, grower, colleague, buyerId }: Cast) {
     await daysAgo(46 - index, () => grower.save('location', site, site.fields));
   }
   await onDay(42, ['approved', 'withdrawn'], list(6));
-  await onDay(41.1, ['approved', 'withdrawn'], review);
+  await onDay(42, ['draft', 'pending', 'rejected'], list(0));
+  await onDay(41, ['approved', 'withdrawn'], submit);
+  await onDay(40, ['approved', 'withdrawn'], review);
   await db.update(notifications).set({ read: true });
   for (const { day, above, stockReason } of MOVEMENTS) {
     const worker = stockReason === 'sold' ? grower : colleague;
@@ -93,9 +97,13 @@ export async function playStory({ db, grower, colleague, buyerId }: Cast) {
       worker.edit(line, { quantity: stockAt(line.plant, above), stockReason }),
     );
   }
-  await onDay(4.1, ['withdrawn'], (line) => grower.edit(line, { action: 'takeDown' }));
-  await onDay(4.1, ['draft', 'pending', 'rejected'], list(0));
-  await onDay(0.8, ['rejected'], review);
+  await onDay(3, ['withdrawn'], (line) => grower.edit(line, { action: 'takeDown' }));
+  await onDay(2, ['pending', 'rejected'], submit);
+  await onDay(1, ['rejected'], review);
+  await onDay(1, ['approved'], async (line) => {
+    const unitPrice = PRICE_RISES[line.plant.sku];
+    if (unitPrice) await grower.edit(line, { unitPrice });
+  });
 
   for (const { sku, day, due, ...request } of REQUESTS) {
     const neededBy = dateInDays(due);
