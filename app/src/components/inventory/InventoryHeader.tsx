@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useInventoryFilter } from '../../stores/inventoryFilter';
@@ -13,7 +12,7 @@ const TOOLS = [
   { route: 'ExportInventory', icon: 'share-outline' },
 ] as const;
 
-export const InventoryHeader = memo(function InventoryHeader() {
+export function InventoryHeader() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
@@ -50,4 +49,4 @@ export const InventoryHeader = memo(function InventoryHeader() {
       }
     />
   );
-});
+}

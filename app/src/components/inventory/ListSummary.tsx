@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../constants';
@@ -8,7 +8,7 @@ import { useSyncStatus } from '../../stores/syncStatus';
 import { Icon, ProgressBar, SelectSheet, Text, Touchable } from '../ui';
 
 /** The line above the rows: how many match, how far a long sync has come, and their order. */
-export function ListSummary({ total }: { total: number }) {
+export const ListSummary = memo(function ListSummary({ total }: { total: number }) {
   const { t } = useTranslation();
   const sort = useInventoryFilter((state) => state.sort);
   const statuses = useInventoryFilter((state) => state.filter.statuses);
@@ -51,7 +51,7 @@ export function ListSummary({ total }: { total: number }) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: {

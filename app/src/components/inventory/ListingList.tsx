@@ -1,11 +1,21 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useListingWindow } from '../../hooks/listings/useListingWindow';
 import type { ListingFilter, ListingSort, LocalListing } from '../../services';
 import { Loaded } from '../ui';
 import { ListingRowPlaceholder } from './ListingRow';
 
+/** Two rows or so past each edge: a search redraws every one of them on each keystroke. */
+const DRAW_DISTANCE = 180;
 const AS_SOON_AS_SEEN = { minimumViewTime: 0, itemVisiblePercentThreshold: 1 };
 
 interface RowsProps extends Pick<FlashListProps<number>, 'refreshControl'> {
@@ -51,7 +61,8 @@ interface WindowProps extends RowsProps {
   onMove(firstVisible: number): void;
 }
 
-function Rows({ window, onMove, renderRow, refreshControl }: WindowProps) {
+/** FlashList measures itself whenever it is drawn, so it is left alone until new rows arrive. */
+const Rows = memo(function Rows({ window, onMove, renderRow, refreshControl }: WindowProps) {
   const { view, offset, rows, total } = window;
   const list = useRef<FlashListRef<number>>(null);
   // FlashList places unseen rows by the heights that it has measured. Given them all before it has
@@ -69,6 +80,7 @@ function Rows({ window, onMove, renderRow, refreshControl }: WindowProps) {
       ref={list}
       data={positions}
       keyExtractor={String}
+      drawDistance={DRAW_DISTANCE}
       renderItem={({ item }) => {
         const listing = rows[item - offset];
         return listing ? renderRow(listing) : <ListingRowPlaceholder />;
@@ -81,7 +93,7 @@ function Rows({ window, onMove, renderRow, refreshControl }: WindowProps) {
       onScrollBeginDrag={Keyboard.dismiss}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1 },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ListingFilter, ListingSort } from '../../services';
 import { useLocalQuery } from '../useLocalQuery';
 
@@ -10,10 +10,13 @@ const ROWS_AHEAD = 50;
 /** Counts the matching listings, and reads only those around the first visible row. */
 export function useListingWindow(filter: ListingFilter, sort: ListingSort) {
   const view = JSON.stringify([filter, sort]);
-  const [place, setPlace] = useState({ view, anchor: 0 });
-  if (place.view !== view) setPlace({ view, anchor: 0 });
+  const [anchor, setAnchor] = useState(0);
+  const [anchoredView, setAnchoredView] = useState(view);
+  if (anchoredView !== view) {
+    setAnchoredView(view);
+    setAnchor(0);
+  }
 
-  const { anchor } = place;
   const query = useLocalQuery(
     ['listingWindow', view, anchor],
     async ({ listings }) => {
@@ -27,9 +30,9 @@ export function useListingWindow(filter: ListingFilter, sort: ListingSort) {
     { keepPrevious: true },
   );
 
-  function moveTo(firstVisible: number) {
-    const next = firstVisible - (firstVisible % STEP);
-    if (next !== anchor) setPlace({ view, anchor: next });
-  }
+  const moveTo = useCallback(
+    (firstVisible: number) => setAnchor(firstVisible - (firstVisible % STEP)),
+    [],
+  );
   return { query, moveTo };
 }

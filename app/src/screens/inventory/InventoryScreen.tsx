@@ -1,67 +1,61 @@
-import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { FilterChips } from '../../components/inventory/FilterChips';
-import { InventoryEmpty } from '../../components/inventory/InventoryEmpty';
 import { InventoryHeader } from '../../components/inventory/InventoryHeader';
-import { ListingList } from '../../components/inventory/ListingList';
-import { ListingRow } from '../../components/inventory/ListingRow';
-import { ListSummary } from '../../components/inventory/ListSummary';
-import { QuickAdjustSheet } from '../../components/listing/QuickAdjustSheet';
+import { InventoryList } from '../../components/inventory/InventoryList';
 import { SiteSwitcher } from '../../components/SiteSwitcher';
 import { IconButton, Screen, SearchBox } from '../../components/ui';
 import { colors, radius, spacing } from '../../constants';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePullToSync } from '../../hooks/usePullToSync';
-import type { LocalListing } from '../../services';
 import { changeFilter, useInventoryFilter } from '../../stores/inventoryFilter';
 
+/** Each part follows only its own share of the filter, so that a keystroke redraws little. */
 export function InventoryScreen() {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const refreshControl = usePullToSync();
-  const { filter, sort } = useInventoryFilter();
-  const [adjusting, setAdjusting] = useState<LocalListing | null>(null);
-
-  const open = useCallback(
-    ({ id }: LocalListing) => navigation.navigate('ListingDetail', { id }),
-    [navigation],
-  );
-
   return (
     <Screen scroll={false} header={<InventoryHeader />}>
       <View style={styles.content}>
-        <SearchBox
-          label={t('inventory.search')}
-          value={filter.search ?? ''}
-          onChangeText={(search) => changeFilter({ search })}
-          trailing={
-            <IconButton
-              icon="scan-outline"
-              variant="accent"
-              label={t('inventory.scan')}
-              onPress={() => navigation.navigate('Scan')}
-            />
-          }
-        />
+        <Search />
         <View style={styles.panel}>
-          <FilterChips filter={filter} onChange={changeFilter}>
-            <SiteSwitcher />
-          </FilterChips>
-          <ListingList
-            filter={filter}
-            sort={sort}
-            renderSummary={(total) => <ListSummary total={total} />}
-            renderRow={(listing) => (
-              <ListingRow listing={listing} onPress={open} onPressQuantity={setAdjusting} />
-            )}
-            empty={<InventoryEmpty />}
-            refreshControl={refreshControl}
-          />
+          <Chips />
+          <InventoryList refreshControl={refreshControl} />
         </View>
       </View>
-      {adjusting && <QuickAdjustSheet listing={adjusting} onClose={() => setAdjusting(null)} />}
     </Screen>
+  );
+}
+
+function Search() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const search = useInventoryFilter(({ filter }) => filter.search ?? '');
+  return (
+    <SearchBox
+      label={t('inventory.search')}
+      value={search}
+      onChangeText={(text) => changeFilter({ search: text })}
+      trailing={
+        <IconButton
+          icon="scan-outline"
+          variant="accent"
+          label={t('inventory.scan')}
+          onPress={() => navigation.navigate('Scan')}
+        />
+      }
+    />
+  );
+}
+
+function Chips() {
+  const filter = useInventoryFilter(
+    useShallow(({ filter: { statuses, lowStock, soldOut } }) => ({ statuses, lowStock, soldOut })),
+  );
+  return (
+    <FilterChips filter={filter} onChange={changeFilter}>
+      <SiteSwitcher />
+    </FilterChips>
   );
 }
 
