@@ -1,3 +1,4 @@
+import type { ListingFields } from '@stockbed/domain';
 import { CropPhotoScreen } from '../screens/inventory/CropPhotoScreen';
 import { FinishDraftsScreen } from '../screens/inventory/FinishDraftsScreen';
 import { ListingDetailScreen } from '../screens/inventory/ListingDetailScreen';
@@ -6,8 +7,14 @@ import type { ScreenTable } from './types';
 
 export type ListingParams = {
   ListingDetail: { id: string };
-  /** With `fromReview`, it starts from the conflict draft of `id`, and saving replaces that. */
-  ListingEditor: { id?: string; duplicateOf?: string; fromReview?: boolean };
+  ListingEditor: {
+    id?: string;
+    duplicateOf?: string;
+    /** Starts from the conflict draft of `id`, and saving replaces that draft. */
+    fromReview?: boolean;
+    /** With `fromReview`, the values that the user chose there, in place of the draft's own. */
+    chosen?: Partial<ListingFields>;
+  };
   CropPhoto: undefined;
   FinishDrafts: undefined;
 };

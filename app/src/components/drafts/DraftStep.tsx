@@ -41,7 +41,7 @@ export function DraftStep({ header, progress, opening, draft, onNext }: DraftSte
         <Section padded title={t('inventory.drafts.needed')}>
           {lacks.photos && <PhotosField {...editor} />}
           {lacks.photos && <PhotoOffer form={form} draft={draft} />}
-          {lacks.heightCm && <LengthField {...editor} name="heightCm" />}
+          {lacks.heightCm && <LengthField form={form} units={opening.units} name="heightCm" />}
           {lacks.unitPrice && <ListingTextField form={form} name="unitPrice" />}
           {lacks.quantity && <ListingTextField form={form} name="quantity" />}
           {lacks.locationId && <SiteField {...editor} />}

@@ -18,9 +18,10 @@ interface EditorFieldsProps {
 
 export function EditorFields({ editor, startAtSize }: EditorFieldsProps) {
   const { t } = useTranslation();
-  const { form, opening } = editor;
+  const { form } = editor;
+  const { units } = editor.opening;
   // Feet and inches take two boxes each, and so a row of their own.
-  const Pair = opening.units === 'metric' ? FieldRow : Fragment;
+  const Pair = units === 'metric' ? FieldRow : Fragment;
   return (
     <>
       <Section flat padded title={t('label.photos')}>
@@ -38,11 +39,11 @@ export function EditorFields({ editor, startAtSize }: EditorFieldsProps) {
             placeholder={t('listing.form.containerExample')}
             autoFocus={startAtSize}
           />
-          <LengthField {...editor} name="heightCm" />
+          <LengthField form={form} units={units} name="heightCm" />
         </Pair>
         <Pair>
-          <LengthField {...editor} name="spreadCm" />
-          <LengthField {...editor} name="caliperMm" />
+          <LengthField form={form} units={units} name="spreadCm" />
+          <LengthField form={form} units={units} name="caliperMm" />
         </Pair>
       </Section>
       <Section flat padded title={t('listing.form.priceAndStock')}>

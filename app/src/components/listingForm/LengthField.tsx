@@ -1,11 +1,11 @@
+import type { Units } from '@stockbed/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
 import type { ListingForm } from '../../hooks/listings/useListingForm';
 import { FEET_MARK, type LengthField as Length } from '../../utils/listings/formValues';
-import { Field } from '../ui';
-import { Input } from '../ui/forms/Input';
+import { Field, Input } from '../ui';
 import { ListingTextField } from './ListingTextField';
 
 const UNIT_OF = {
@@ -13,13 +13,16 @@ const UNIT_OF = {
   imperial: { heightCm: 'feet', spreadCm: 'feet', caliperMm: 'inches' },
 } as const;
 
-type LengthFieldProps = ListingForm & { name: Length };
+interface LengthFieldProps {
+  form: ListingForm['form'];
+  name: Length;
+  units: Units;
+}
 
-/** A length, typed in the units that the form was opened in. */
 export function LengthField(props: LengthFieldProps) {
-  const { form, name, opening } = props;
+  const { form, name, units } = props;
   const { t } = useTranslation();
-  const unit = UNIT_OF[opening.units][name];
+  const unit = UNIT_OF[units][name];
   if (unit === 'feet') return <FeetAndInches {...props} />;
   const label = `${t(`label.${name}`)}, ${t(`listing.unit.${unit}`)}`;
   return <ListingTextField form={form} name={name} label={label} />;

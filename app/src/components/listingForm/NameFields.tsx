@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, spacing } from '../../constants';
 import type { ListingForm } from '../../hooks/listings/useListingForm';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import type { PlantName } from '../../services/inventory/listingReads';
+import type { PlantName } from '../../services';
 import { BotanicalName, Text, Touchable } from '../ui';
 import { ListingTextField } from './ListingTextField';
 

@@ -17,16 +17,14 @@ export function SiteField({ form }: ListingForm) {
   } = useController({ control: form.control, name: 'locationId' });
   const field = { ref, label: t('label.locationId'), error: fieldState.error?.message };
 
-  const [wentToAdd, setWentToAdd] = useState(false);
-  const addedId = wentToAdd ? sites?.find((site) => site.isPrimary)?.id : undefined;
+  const [hadNone, setHadNone] = useState(false);
+  if (sites?.length === 0 && !hadNone) setHadNone(true);
+  const addedId = hadNone ? sites?.find((site) => site.isPrimary)?.id : undefined;
   useEffect(() => {
     if (addedId) onChange(addedId);
   }, [addedId, onChange]);
 
-  function addFirst() {
-    setWentToAdd(true);
-    navigation.navigate('LocationEditor', {});
-  }
+  const addFirst = () => navigation.navigate('LocationEditor', {});
 
   if (sites?.length === 0) {
     return (

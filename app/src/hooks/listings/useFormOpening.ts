@@ -14,6 +14,8 @@ type Purpose = ListingParams['ListingEditor'];
 export interface FormWork extends FormOrigin {
   /** The listing as it was first seen. A save builds on it, whatever a sync has brought since. */
   seen: Listing | null;
+  /** The editor's parameters that open this form again. */
+  purpose: Purpose;
   replacesReviewOf?: string;
   values: ListingValues;
   /** The camera or gallery is open, which is when Android is likeliest to kill the app. */
@@ -26,10 +28,10 @@ export type FormOpening = FormWork & { key: ScratchKey; restored: boolean };
 const OWN_STOCK = { quantity: null, reserved: null, sku: null, barcode: null, bed: null };
 
 async function subjectOf(services: Services, purpose: Purpose, siteId: string | null) {
-  const { id, duplicateOf, fromReview } = purpose;
+  const { id, duplicateOf, fromReview, chosen } = purpose;
   const review = id && fromReview ? await services.reviews.get(id) : null;
   if (review && 'status' in review.subject) {
-    const start: ListingFields = { ...review.subject, ...review.mine };
+    const start: ListingFields = { ...review.subject, ...(chosen ?? review.mine) };
     const seen = review.intent === 'recreate' ? null : review.subject;
     return { seen, start, replacesReviewOf: id };
   }
@@ -62,7 +64,8 @@ export function useFormOpening(key: ScratchKey, purpose: Purpose) {
       if (left) return { ...left, key, restored: true };
       const subject = await subjectOf(services, purpose, siteId);
       if (!subject) return null;
-      return { ...subject, units, values: toValues(subject.start, units), key, restored: false };
+      const values = toValues(subject.start, units);
+      return { ...subject, purpose, units, values, key, restored: false };
     },
   });
 }

@@ -6,7 +6,6 @@ import { problemMessageIn } from '../../utils/listings/formMessages';
 import { parseValues, toValues, type ListingValues } from '../../utils/listings/formValues';
 import { useCheckedForm } from '../useCheckedForm';
 import { useLocalWrite } from '../useLocalWrite';
-import { useOneAtATime } from '../useOneAtATime';
 import { useUnsavedWork } from '../useUnsavedWork';
 import type { FormOpening } from './useFormOpening';
 import { usePhotoPicking } from './usePhotoPicking';
@@ -57,14 +56,13 @@ export function useListingSave(
     );
   }
 
-  const save = useOneAtATime((action?: 'submit') =>
+  const save = (action?: 'submit') =>
     check(action === 'submit' || isOffered(seen?.status ?? 'draft'), async (fields) => {
       const result = await store({ ...fields, action });
       if (!result.ok) return;
       await finish();
       await onSaved(result.value);
-    }),
-  );
+    });
 
   return { values, changed, save };
 }

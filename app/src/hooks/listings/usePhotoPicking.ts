@@ -40,7 +40,7 @@ export function usePhotoPicking(wasPicking: boolean, onCropped: (photo: Photo) =
   async function ask(source: PhotoSource, limit: number) {
     const answer = await photoPicker.pick(source, limit);
     setDenied(answer === 'denied' ? source : null);
-    return answer === 'denied' ? [] : answer.slice(0, limit);
+    return answer === 'denied' ? [] : answer;
   }
 
   function pick(source: PhotoSource, limit: number) {

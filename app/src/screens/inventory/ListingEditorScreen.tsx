@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListingNotFound } from '../../components/listing/ListingNotFound';
 import { EditorActions } from '../../components/listingForm/EditorActions';
 import { EditorFields } from '../../components/listingForm/EditorFields';
 import { EditorNotices } from '../../components/listingForm/EditorNotices';
-import { Loaded, Screen, StackHeader } from '../../components/ui';
+import { hideToast, Loaded, Screen, StackHeader } from '../../components/ui';
 import { useFormOpening, type FormOpening } from '../../hooks/listings/useFormOpening';
 import { useListingForm } from '../../hooks/listings/useListingForm';
 import type { ListingParams } from '../../navigation/listingRoutes';
@@ -46,6 +46,8 @@ interface EditorProps {
 
 function Editor({ header, opening, isDuplicate }: EditorProps) {
   const editor = useListingForm(opening);
+  // An earlier toast would cover the footer's warning, and its Undo would change the listing.
+  useEffect(() => hideToast(), []);
   return (
     <Screen header={header} footer={<EditorActions editor={editor} />}>
       <EditorNotices opening={opening} />

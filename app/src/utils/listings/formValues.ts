@@ -4,6 +4,8 @@ import {
   INCHES_PER_FOOT,
   listingFieldsSchema,
   submissionProblems,
+  toCaliperInches,
+  toInches,
   type ListingField,
   type ListingFields,
   type Units,
@@ -32,7 +34,7 @@ const WHOLE: Notation = { write: String, read: parseCount };
 
 const FEET_AND_INCHES: Notation = {
   write(cm) {
-    const inches = Math.max(1, Math.round(cm / CM_PER_INCH));
+    const inches = toInches(cm);
     return [Math.floor(inches / INCHES_PER_FOOT), inches % INCHES_PER_FOOT].join(FEET_MARK);
   },
   read(text) {
@@ -43,7 +45,7 @@ const FEET_AND_INCHES: Notation = {
 };
 
 const INCHES: Notation = {
-  write: (mm) => String(Math.max(1, Math.round((mm / MM_PER_INCH) * 4)) / 4),
+  write: (mm) => String(toCaliperInches(mm)),
   read(text) {
     const inches = parseDecimal(text);
     return inches === null ? null : Math.round(inches * MM_PER_INCH);
