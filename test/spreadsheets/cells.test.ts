@@ -182,3 +182,13 @@ test('a code that a spreadsheet rounded is left out, and a long note is shortene
   expect(read('Barcode', '8.71235E+12')).toEqual({ doubt: 'rounded_code' });
   expect(read('Notes', 'x'.repeat(501))).toEqual({ notes: 'x'.repeat(500), doubt: 'shortened' });
 });
+
+test('what Excel spoiled in an exported CSV is flagged, not taken for an edit', () => {
+  const file = table(
+    'Common name | Grade | Barcode | Stockbed ID',
+    `Lime | 12-Oct | 8.71235E+12 | ${crypto.randomUUID()}`,
+  );
+  const [{ fields, problems }] = readList(file).rows;
+  expect(fields).toEqual({ commonName: 'Lime' });
+  expect(problems).toMatchObject([{ code: 'date_for_size' }, { code: 'rounded_code' }]);
+});

@@ -100,6 +100,6 @@ export function PlanList({ groups, decide, children }: PlanListProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  header: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
   groups: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingTop: spacing.sm },
 });

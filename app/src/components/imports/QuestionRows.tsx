@@ -10,7 +10,7 @@ export function UnsureRow({ item, wording, decide }: PlanItemProps<'unsure'>) {
   const { t } = useTranslation();
   const { line, candidates, answer } = item;
   const question = t(candidates.length > 0 ? 'imports.whichListing' : 'imports.repeatedLine');
-  const choose = (choice?: string) => decide({ matches: { [line.key]: choice } });
+  const choose = (choice: string) => decide({ matches: { [line.key]: choice } });
 
   return (
     <PlanRow of={line} wording={wording}>
@@ -44,8 +44,8 @@ export function UnsureRow({ item, wording, decide }: PlanItemProps<'unsure'>) {
         />
         <RadioRow
           title={t('imports.leaveOut')}
-          checked={answer === undefined}
-          onPress={() => choose()}
+          checked={answer === 'out'}
+          onPress={() => choose('out')}
         />
       </View>
     </PlanRow>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PlanList } from '../../components/imports/PlanList';
 import {
   Banner,
@@ -11,6 +12,7 @@ import {
   SwitchRow,
   Text,
 } from '../../components/ui';
+import { spacing } from '../../constants';
 import { useImportPlan } from '../../hooks/imports/useImportPlan';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
@@ -81,7 +83,7 @@ export function PreviewStep({ reading, comparison, onApplied }: PreviewStepProps
     >
       <PlanList groups={groups} decide={decide}>
         {scopes.length > 0 && (
-          <Card>
+          <Card style={styles.scopes}>
             {scopes.map((scope) => (
               <SwitchRow
                 key={scope}
@@ -97,3 +99,5 @@ export function PreviewStep({ reading, comparison, onApplied }: PreviewStepProps
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ scopes: { marginTop: spacing.gap } });

@@ -34,6 +34,8 @@ export async function compareWithInventory(
   const ids = new Map<ImportLine, string>();
 
   return {
+    sheet: preview.sheet,
+    sheets: preview.sheets,
     lines,
     skipped: preview.skipped,
     listings,

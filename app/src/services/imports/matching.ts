@@ -3,7 +3,7 @@ import { comparableSize, comparableText, detailKey, groupBy, sizeKey } from './l
 import type { ImportLine, ImportMemory, Matches } from './types';
 
 /** What a line and a listing are compared by, worked out once. '' is unknown. */
-function traitsOf(fields: SheetFields, place: { id?: string; key?: string; site?: string | null }) {
+function traitsOf(fields: SheetFields, place: { id?: string; key?: string; site?: string }) {
   return {
     id: place.id ?? '',
     key: place.key ?? '',
@@ -37,21 +37,21 @@ const RULES: Rule[] = [
   { same: ['key'] },
   { same: ['sku', 'site', 'size', 'detail'], agreeing: ['botanical', 'height'] },
   { same: ['sku', 'site', 'size'] },
-  { same: ['sku'], agreeing: ['site'] },
+  { same: ['sku', 'site'] },
   {
     same: ['common', 'site', 'size', 'detail'],
     agreeing: ['sku', 'botanical', 'height', 'caliper'],
   },
-  { same: ['botanical', 'size'], agreeing: ['site', 'sku', 'height', 'caliper'] },
-  { same: ['common', 'size'], agreeing: ['site', 'sku', 'botanical', 'height', 'caliper'] },
+  { same: ['botanical', 'site', 'size'], agreeing: ['sku', 'height', 'caliper'] },
+  { same: ['common', 'site', 'size'], agreeing: ['sku', 'botanical', 'height', 'caliper'] },
 ];
 
 /** What makes a listing worth asking about, for a line that nothing matched. */
 const NEAR_MISSES: Rule[] = [
   { same: ['id'] },
-  { same: ['sku'], agreeing: ['site'] },
-  { same: ['botanical'], agreeing: ['site', 'sku', 'container', 'grade'] },
-  { same: ['common'], agreeing: ['site', 'sku', 'botanical', 'container', 'grade'] },
+  { same: ['sku', 'site'] },
+  { same: ['botanical', 'site'], agreeing: ['sku', 'container', 'grade'] },
+  { same: ['common', 'site'], agreeing: ['sku', 'botanical', 'container', 'grade'] },
 ];
 
 const MOST_CANDIDATES = 8;
@@ -88,7 +88,9 @@ export function matchLines(
   const openListings = new Map(
     listings.map((listing) => {
       const { id, locationId } = listing;
-      return [listing, traitsOf(listing, { id, key: memory.lines[id]?.key, site: locationId })];
+      // A draft that has no site yet is taken to stand where the file's stock does.
+      const site = locationId ?? lines[0]?.siteId;
+      return [listing, traitsOf(listing, { id, key: memory.lines[id]?.key, site })];
     }),
   );
 

@@ -13,32 +13,39 @@ export const NO_DECISIONS: Decisions = {
   relists: {},
 };
 
-/** The listing that the user says the line is, `new`, or undefined while they have not said. */
-function ask({ plan, comparison, decisions }: Planning, line: ImportLine, claimed: Set<Listing>) {
-  const possible = comparison.matches.candidates.get(line) ?? [];
+/** What the user says that an unmatched line is. Undefined while they have yet to say. */
+function ask(planning: Planning, line: ImportLine, claimed: Set<Listing>, wasLeftOut: boolean) {
+  const possible = planning.comparison.matches.candidates.get(line) ?? [];
   if (possible.length === 0 && !isRepeat(line)) return 'new';
   const candidates = possible.filter((listing) => !claimed.has(listing));
-  const said = decisions.matches[line.key];
-  const choice = said === 'new' ? said : candidates.find(({ id }) => id === said);
-  plan.groups.unsure.push({ line, candidates, answer: choice && said });
+  const said = planning.decisions.matches[line.key] ?? (wasLeftOut ? 'out' : undefined);
+  const choice = said === 'new' || said === 'out' ? said : candidates.find(({ id }) => id === said);
+  planning.plan.groups.unsure.push({ line, candidates, answer: choice && said });
   return choice;
 }
 
+/** The rows of this nursery's own export whose listings have been deleted since. */
+function deletedSinceExport({ lines, listings }: Comparison): Set<ImportLine> {
+  const ids = new Set(listings.map(({ id }) => id));
+  const exported = lines.filter(({ listingId }) => listingId);
+  const gone = exported.filter(({ listingId = '' }) => !ids.has(listingId));
+  return new Set(gone.length < exported.length ? gone : []);
+}
+
+/** A sheet answers for the listings at its own sites, except those that another sheet lists. */
 function planMissing(planning: Planning, claimed: Set<Listing>) {
-  const { lines, listings } = planning.comparison;
-  const sites = new Set(lines.map(({ siteId }) => siteId));
+  const { lines, listings, memory, sheet, sheets } = planning.comparison;
+  const sites = new Set(lines.flatMap(({ siteId }) => siteId ?? []));
   const inQuestion = new Set(
     planning.plan.groups.unsure.flatMap(({ candidates, answer }) => (answer ? [] : candidates)),
   );
-  for (const listing of listings) {
-    const isCovered = listing.locationId !== null && sites.has(listing.locationId);
-    if (
-      !isCovered ||
-      listing.status === 'withdrawn' ||
-      claimed.has(listing) ||
-      inQuestion.has(listing)
-    )
-      continue;
+  const isExpected = ({ id, locationId, status }: Listing) => {
+    const source = memory.lines[id]?.sheet ?? sheet;
+    const isOnOtherSheet = source !== sheet && sheets.includes(source);
+    return status !== 'withdrawn' && sites.has(locationId ?? '') && !isOnOtherSheet;
+  };
+  for (const listing of listings.filter(isExpected)) {
+    if (claimed.has(listing) || inQuestion.has(listing)) continue;
     update(planning, listing, planAbsence(planning, listing, false));
   }
 }
@@ -67,16 +74,17 @@ export function planImport(comparison: Comparison, decisions: Decisions): Import
   const planning = { plan, comparison, decisions };
   const claimed = new Set<Listing>();
   const leftOut = new Set(comparison.memory.leftOut);
+  const deleted = deletedSinceExport(comparison);
 
   for (const line of comparison.lines) {
-    const match = comparison.matches.sure.get(line) ?? ask(planning, line, claimed);
-    if (match === 'new') {
-      const isAdded = decisions.additions[line.key] ?? !leftOut.has(line.key);
-      planAddition(planning, line, isAdded);
-      if (isAdded) leftOut.delete(line.key);
-      else leftOut.add(line.key);
-    }
-    const listing = match === 'new' ? undefined : match;
+    const wasLeftOut = leftOut.delete(line.key) || deleted.has(line);
+    const match = comparison.matches.sure.get(line) ?? ask(planning, line, claimed, wasLeftOut);
+    const isAdded =
+      decisions.additions[line.key] ?? (!wasLeftOut || decisions.matches[line.key] === 'new');
+    if (match === 'new') planAddition(planning, line, isAdded);
+    if (match === 'out' || (match === 'new' && !isAdded)) leftOut.add(line.key);
+
+    const listing = typeof match === 'object' ? match : undefined;
     if (listing) claimed.add(listing);
     const refusal = listing && planMatch(planning, line, listing);
     if (refusal || line.problems.length > 0) plan.groups.problem.push({ line, refusal });

@@ -38,9 +38,14 @@ function settle(clashes: Difference[], answer: ClashAnswer = 'app'): Difference[
   return clashes.flatMap((clash) => (clash.merge ? { ...clash, inFile: clash.merge.result } : []));
 }
 
-function remember({ memory }: ImportPlan, id: string, line: ImportLine, cells: Baseline) {
+function remember(
+  { plan: { memory }, comparison }: Planning,
+  id: string,
+  line: ImportLine,
+  cells: Baseline,
+) {
   if (line.listingId) memory.exports[id] = { stamp: line.stamp, cells };
-  else memory.lines[id] = { key: line.key, cells };
+  else memory.lines[id] = { key: line.key, sheet: comparison.sheet, cells };
 }
 
 function refusalOf({ siteIds }: Comparison, listing: Listing, edit: ListingEdit) {
@@ -112,19 +117,20 @@ export function planMatch(planning: Planning, line: ImportLine, listing: Listing
   const applied = [...wanted.filter((cell) => !isClash(cell)), ...settle(clashes, answer)];
   const edit: ListingEdit = Object.fromEntries(applied.map(({ field, inFile }) => [field, inFile]));
   const putOff = news.filter((cell) => !wanted.includes(cell) || (isClash(cell) && !answer));
-  remember(plan, listing.id, line, advance(baseline, line, putOff));
+  remember(planning, listing.id, line, advance(baseline, line, putOff));
 
   const refusal = update(planning, listing, {
     ...edit,
     ...planStock(planning, line, listing, edit),
   });
-  if (refusal) remember(plan, listing.id, line, baseline);
+  if (refusal) remember(planning, listing.id, line, baseline);
   else if (applied.length > 0) plan.groups.changed.push({ line, listing, differences: applied });
   else if (clashes.length === 0) plan.groups.unchanged.push({ line, listing, differences });
   return refusal;
 }
 
-export function planAddition({ plan, comparison }: Planning, line: ImportLine, isAdded: boolean) {
+export function planAddition(planning: Planning, line: ImportLine, isAdded: boolean) {
+  const { plan, comparison } = planning;
   plan.groups.new.push({ line, isAdded });
   if (!isAdded) return;
   const id = comparison.idFor(line);
@@ -134,5 +140,5 @@ export function planAddition({ plan, comparison }: Planning, line: ImportLine, i
     stockReason: 'import',
   };
   plan.changes.push({ kind: 'create', id, edit });
-  remember(plan, id, line, advance({}, line, []));
+  remember(planning, id, line, advance({}, line, []));
 }

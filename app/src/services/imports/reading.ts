@@ -29,20 +29,23 @@ export interface Reading {
   placement: Placement;
 }
 
-type Habits = Pick<Reading, 'corrections' | 'placement'>;
-
 /** Without its digits a title stays the same from week to week, as `Available 4/15` does not. */
-const signatureOf = (titles: string[]) => fold(titles.join('|')).replace(/\d/g, '');
-
-const columnsKey = ({ columns }: ImportPreview): ScratchKey =>
-  `import:columns:${columns.map(({ index }) => index).join()}:${signatureOf(columns.map(({ title }) => title))}`;
+const layoutOf = ({ columns }: ImportPreview) =>
+  columns.map(({ index, title }) => index + fold(title).replace(/\d/g, '')).join('|');
 
 const sheetKey = ({ sheets }: ImportPreview): ScratchKey => `import:sheet:${sheets.join('|')}`;
 
+const columnsKey = (preview: ImportPreview): ScratchKey => `import:columns:${layoutOf(preview)}`;
+
+/** Sheets of one layout share their columns, but each may be about another site. */
+const placementKey = (preview: ImportPreview): ScratchKey =>
+  `import:placement:${layoutOf(preview)}:${preview.sheets.length > 1 ? preview.sheet : ''}`;
+
 /** What to store so that the next file of this layout is read the same way. */
 export const habitsOf = ({ preview, corrections, placement }: Reading) => ({
-  [columnsKey(preview)]: { corrections, placement } satisfies Habits,
   [sheetKey(preview)]: preview.sheets.length > 1 ? preview.sheet : null,
+  [columnsKey(preview)]: corrections.length > 0 ? corrections : null,
+  [placementKey(preview)]: placement,
 });
 
 /** Why the file itself was turned down, when that is what went wrong. */
@@ -91,14 +94,8 @@ export async function readFile(
   const lastSheet = sheet ?? (await services.scratch.get<string>(sheetKey(preview)));
   if (lastSheet && lastSheet !== preview.sheet) return readFile(services, picked, lastSheet);
 
-  const habits = await services.scratch.get<Habits>(columnsKey(preview));
-  const reading = {
-    picked,
-    preview,
-    corrections: [],
-    placement: habits?.placement ?? { byName: {} },
-  };
-  return habits?.corrections.length
-    ? correctReading(services, reading, habits.corrections)
-    : reading;
+  const corrections = await services.scratch.get<ColumnChoice[]>(columnsKey(preview));
+  const placement = await services.scratch.get<Placement>(placementKey(preview));
+  const reading = { picked, preview, corrections: [], placement: placement ?? { byName: {} } };
+  return corrections ? correctReading(services, reading, corrections) : reading;
 }

@@ -19,7 +19,7 @@ export interface ImportLine extends ImportRow {
 /** What this phone remembers of earlier imports. */
 export interface ImportMemory {
   /** By listing id: its line of the nursery's own file, and what that line last said. */
-  lines: Partial<Record<string, { key: string; cells: Baseline }>>;
+  lines: Partial<Record<string, { key: string; sheet: string; cells: Baseline }>>;
   /**
    * By listing id: what an export with this stamp said when it was last imported. It is kept apart
    * so that importing an export never makes an old figure in the nursery's own file look new.
@@ -52,7 +52,7 @@ export type AbsenceAnswer = (typeof ABSENCE_ANSWERS)[number];
 export interface Decisions {
   prices: boolean;
   details: boolean;
-  /** A listing's id, or `new`. */
+  /** A listing's id, `new`, or `out` to leave the line out. */
   matches: Partial<Record<string, string>>;
   additions: Partial<Record<string, boolean>>;
   clashes: Partial<Record<string, ClashAnswer>>;
@@ -92,6 +92,9 @@ export interface Matches {
 
 /** A file laid beside the inventory. It stays the same while the user decides. */
 export interface Comparison {
+  /** The sheet that was read, and all those in its file. */
+  sheet: string;
+  sheets: string[];
   lines: ImportLine[];
   skipped: SkippedLine[];
   listings: Listing[];

@@ -1,11 +1,14 @@
 import {
+  baselineOfStamp,
   DIMENSIONS,
   FIELD_LIMITS,
+  fingerprint,
   idSchema,
   SHEET_FIELDS,
   shorten,
   standInName,
   type Category,
+  type Doubt,
   type ImportRow,
   type SheetField,
 } from '@stockbed/domain';
@@ -20,6 +23,8 @@ import { isFormulaError, wordingOf, wordingsAt, type SizeColumns, type Table } f
 
 /** The longest wording that is searched for sizes. */
 const SIZE_LENGTH = 200;
+
+const ROUNDED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
 
 function usableCell(line: Line, column: Column | undefined) {
   const cell = column && line.cells[column.index];
@@ -112,7 +117,7 @@ function putWording(row: ImportRow, table: Table, line: Line, plant: Plant) {
   put(row, 'bed', wordingsAt(table, line, 'bed').join(' '));
   for (const field of ['sku', 'barcode'] as const) {
     const [code = ''] = wordingsAt(table, line, field);
-    if (/^\d([.,]\d+)?E\+\d+$/i.test(code)) flag(row, 'rounded_code', code, field);
+    if (ROUNDED_CODE.test(code)) flag(row, 'rounded_code', code, field);
     else put(row, field, code.replace(/^'(?=\d)/, ''));
   }
 }
@@ -128,11 +133,21 @@ const TEXT_FIELDS = [
   'barcode',
 ] as const;
 
+/** What Excel does to a CSV's text merely by opening and saving it. */
+function damageTo(field: SheetField, text: string): Doubt | undefined {
+  if (ROUNDED_CODE.test(text)) return 'rounded_code';
+  const isSize = field === 'grade' || field === 'containerSize';
+  return isSize && rangeBehindDate(text) ? 'date_for_size' : undefined;
+}
+
 /** Stockbed's own export holds each field as the listing has it, so nothing is interpreted. */
 function putExportedText(row: ImportRow, table: Table, line: Line) {
+  const exported = baselineOfStamp(row.stamp ?? '');
   for (const field of TEXT_FIELDS) {
     const text = usableCell(line, table.byRole[field]?.[0])?.text ?? '';
-    if (text.length >= FIELD_LIMITS[field].min) put(row, field, text);
+    const damage = exported?.[field] === fingerprint(text) ? undefined : damageTo(field, text);
+    flag(row, damage, text, field);
+    if (!damage && text.length >= FIELD_LIMITS[field].min) put(row, field, text);
   }
   for (const dimension of DIMENSIONS) {
     const [column] = table.byRole[dimension] ?? [];
