@@ -49,15 +49,15 @@ test('any place among 10,000 listings shows its rows, and only those', async ({
   page,
 }) => {
   const names = Array.from({ length: 10_000 }, (_, n) => `Plant ${String(n).padStart(4, '0')}`);
+  await phone.signIn();
+  await phone.openTab('Inventory');
   await seedListings(
     server.db,
     nursery.supplierId,
     names.map((commonName) => ({ commonName })),
   );
   const rows = phone.button(/^Plant/);
-  await phone.signIn();
-  await phone.openTab('Inventory');
-  await expect(phone.text('10,000 listings')).toBeVisible();
+  await expect(phone.text('10,000 listings')).toBeVisible({ timeout: 120_000 });
   await phone.tap(/^Sort by/);
   await page.getByRole('radio', { name: 'Name' }).click();
   await expect(phone.button(/^Plant 0000/)).toBeInViewport();

@@ -1,5 +1,6 @@
 import { addRequest } from '../support/stock';
 import { expect, expectAccessible, test } from './fixtures';
+import { openListing } from './support/steps';
 
 test('the stock history says who changed what and why, and is still there offline', async ({
   nursery,
@@ -11,8 +12,7 @@ test('the stock history says who changed what and why, and is still there offlin
   await addRequest(buyer, maple, { projectName: 'Riverside Park' });
   await nursery.edit(maple, { quantity: 17, stockReason: 'loss' });
   async function expectHistory() {
-    await phone.openTab('Inventory');
-    await phone.tap(/^Japanese Maple/);
+    await openListing(phone, 'Japanese Maple');
     await expect(phone.text('Quantity: 20 → 17')).toBeVisible();
     await expect(phone.text(`Loss · ${nursery.name}`)).toBeVisible();
     await expect(
@@ -41,8 +41,7 @@ test('selling out offers to take the listing down, and it can be relisted', asyn
   const maple = await nursery.addListing({ quantity: 1 });
   const question = page.getByRole('dialog', { name: 'Take down now?' });
   await phone.signIn();
-  await phone.openTab('Inventory');
-  await phone.tap(/^Japanese Maple/);
+  await openListing(phone, 'Japanese Maple');
 
   await phone.tap('Quick adjust');
   await phone.tap('Decrease Quantity');
@@ -65,8 +64,7 @@ test('a draft that cannot be submitted says what it lacks, and can be deleted', 
 }) => {
   const draft = await nursery.addListing({ status: 'draft', photos: [] });
   await phone.signIn();
-  await phone.openTab('Inventory');
-  await phone.tap(/^Japanese Maple/);
+  await openListing(phone, 'Japanese Maple');
 
   await phone.tap('Submit for review');
   await expect(phone.text(/Add at least one photo/)).toBeVisible();

@@ -1,9 +1,9 @@
 import { expect, expectAccessible, test } from './fixtures';
 import type { Phone } from './support/phone';
+import { openListing, startListing } from './support/steps';
 
 async function editMaple(phone: Phone) {
-  await phone.openTab('Inventory');
-  await phone.tap(/^Japanese Maple/);
+  await openListing(phone, 'Japanese Maple');
   await phone.tap('Edit');
 }
 
@@ -127,6 +127,25 @@ test('a form survives a kill, and does not overwrite what changed meanwhile', as
   await phone.tap('Save changes');
   await expect(phone.button(/^Review changes/)).toBeVisible();
   expect(await nursery.listingOnServer(maple)).toMatchObject({ quantity: 7 });
+});
+
+test('a first location can be added from the editor, which keeps what was typed', async ({
+  nursery,
+  phone,
+}) => {
+  await phone.signIn();
+  await startListing(phone, 'Hornbeam');
+  await phone.tap('Add your first location');
+  await phone.field('Name').fill('North Field');
+  await phone.tap('Use my position');
+  await expect(phone.field('Latitude')).not.toBeEmpty();
+  await phone.tap('Save');
+
+  await expect(phone.button('Location: North Field')).toBeVisible();
+  await phone.tap('Save draft');
+  await expect
+    .poll(async () => (await nursery.onServer()).listings)
+    .toMatchObject([{ commonName: 'Hornbeam', locationId: expect.any(String) }]);
 });
 
 test('Finish drafts asks for what each lacks, and offers the same plant’s photos', async ({

@@ -3,6 +3,7 @@ import { makeJpeg } from '../support/jpeg';
 import { expect, expectAccessible, test } from './fixtures';
 import type { Nursery } from './support/nursery';
 import type { Phone } from './support/phone';
+import { startListing } from './support/steps';
 
 const COLOURS = { red: [255, 0, 0], green: [0, 255, 0], blue: [0, 0, 255], white: [255, 255, 255] };
 
@@ -26,13 +27,6 @@ async function lookAt({ url }: { url: string }) {
   return `${format} ${width}×${height}: ${[0, 3, 6, 9].map(nameAt).join(' ')}`;
 }
 
-async function startListing(phone: Phone) {
-  await phone.signIn();
-  await phone.openTab('Inventory');
-  await phone.tap('Add listing');
-  await phone.field('Common name').fill('Hornbeam');
-}
-
 async function savePhotos(phone: Phone, nursery: Nursery) {
   await phone.tap('Save draft');
   await expect.poll(async () => (await nursery.onServer()).listings).toHaveLength(1);
@@ -46,7 +40,8 @@ test('what is stored is what the crop frame showed, at no more than 2048 px', as
 }) => {
   const takePhoto = async (image: ReturnType<typeof quarters>) =>
     phone.pickFile(() => phone.tap('Take photo'), asFile(await image.toBuffer()));
-  await startListing(phone);
+  await phone.signIn();
+  await startListing(phone, 'Hornbeam');
 
   await takePhoto(quarters(2400, 600));
   await phone.tap('Rotate');
@@ -78,7 +73,8 @@ test('eight photos at most are kept through a kill, reordered and removed', asyn
 }) => {
   const widths = [101, 102, 103, 104, 105, 106, 107, 108, 109];
   const files = await Promise.all(widths.map(async (width) => asFile(await makeJpeg({ width }))));
-  await startListing(phone);
+  await phone.signIn();
+  await startListing(phone, 'Hornbeam');
   await phone.pickFile(() => phone.tap('Choose from gallery'), files);
   for (let position = 1; position <= 8; position++) {
     await expect(phone.text(`Photo ${position} of 8`)).toBeVisible();
@@ -110,7 +106,8 @@ for (const { permission, refused, other } of [
   test(`with the ${permission} denied, the editor points to Settings and the other source works`, async ({
     phone,
   }) => {
-    await startListing(phone);
+    await phone.signIn();
+    await startListing(phone, 'Hornbeam');
     await phone.deny(permission);
     await phone.tap(refused);
     await expect(phone.text('Allow access in Settings')).toBeVisible();

@@ -45,7 +45,8 @@ export function useListingSave(
   const write = useLocalWrite();
   const values = useWatch({ control: form.control, compute: (all: ListingValues) => all });
   const changed = differIn(toValues(start, units), values, LISTING_FIELDS);
-  const finish = useUnsavedWork(key, changed || picking ? { ...work, values, picking } : null);
+  const unsaved = changed || picking ? { ...work, values, picking } : null;
+  const finish = useUnsavedWork(key, unsaved, values.commonName);
 
   async function store(edit: ListingEdit) {
     const options = { replacesReviewOf, scratch: { [key]: null } };

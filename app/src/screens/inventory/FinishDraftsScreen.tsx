@@ -15,13 +15,18 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSelectedSiteId } from '../../stores/inventoryFilter';
 
+const FORM_KEY = 'form:listing:finish:';
+
 /** Steps through the selected site's drafts in walking order, since each may need a photo taken. */
 export function FinishDraftsScreen() {
   const { t } = useTranslation();
   const siteId = useSelectedSiteId();
-  const ids = useLocalQuery(['draftIds', siteId], ({ listings }) =>
-    listings.ids({ siteId, statuses: ['draft'] }, 'bed'),
-  );
+  const ids = useLocalQuery(['draftIds', siteId], async ({ listings, scratch }) => {
+    // The draft that was open when the app was killed comes first.
+    const interrupted = (await scratch.list(FORM_KEY)).map(({ key }) => key.slice(FORM_KEY.length));
+    const drafts = await listings.ids({ siteId, statuses: ['draft'] }, 'bed');
+    return [...new Set([...interrupted, ...drafts])];
+  });
   if (ids.data) return <Round draftIds={ids.data} />;
   return (
     <Screen header={<StackHeader title={t('inventory.drafts.title')} />}>
@@ -51,7 +56,7 @@ interface DraftProps {
 
 function Draft({ id, done, total, onNext }: DraftProps) {
   const { t } = useTranslation();
-  const { data: opening, isError, refetch } = useFormOpening(`form:listing:finish:${id}`, { id });
+  const { data: opening, isError, refetch } = useFormOpening(`${FORM_KEY}${id}`, { id });
   const draft = opening?.seen?.status === 'draft' ? opening.seen : null;
 
   const finishedElsewhere = opening !== undefined && !draft;
