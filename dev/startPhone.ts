@@ -24,7 +24,7 @@ const { exitCode } = await execa({
   stdio: 'inherit',
   cancelSignal: stopSignal(),
   reject: false,
-})`expo start`;
+})`expo start ${process.argv.slice(2)}`;
 
 await server.close();
 process.exitCode = exitCode;

@@ -163,6 +163,10 @@ body > div:not(:empty) {
     margin: auto;
   }
 
+  * {
+    scrollbar-width: none;
+  }
+
   body {
     height: min(100vh, 912px);
   }

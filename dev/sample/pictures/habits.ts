@@ -1,7 +1,7 @@
 import { repeat, type Brush, type Colour, type Leaf, type Point } from './brush';
 import { FLOWERS, type Flower } from './flowers';
 
-export interface Foliage {
+interface Foliage {
   leaf: Leaf;
   colour: Colour;
   flower?: { form: Flower; colour: Colour };
