@@ -1,3 +1,5 @@
+import { ReviewChangesScreen } from '../screens/sync/ReviewChangesScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
 import type { ListingFilter } from '../services';
 import type { ScreenTable } from './types';
 
@@ -9,4 +11,7 @@ export type FieldParams = {
   SelectListings: { filter: ListingFilter };
 };
 
-export const fieldScreens: ScreenTable<FieldParams> = {};
+export const fieldScreens: ScreenTable<FieldParams> = {
+  Sync: SyncScreen,
+  ReviewChanges: ReviewChangesScreen,
+};
