@@ -1,3 +1,5 @@
+import { ScanScreen } from '../screens/field/ScanScreen';
+import { StockCountScreen } from '../screens/field/StockCountScreen';
 import { ReviewChangesScreen } from '../screens/sync/ReviewChangesScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import type { ListingFilter } from '../services';
@@ -14,4 +16,6 @@ export type FieldParams = {
 export const fieldScreens: ScreenTable<FieldParams> = {
   Sync: SyncScreen,
   ReviewChanges: ReviewChangesScreen,
+  StockCount: StockCountScreen,
+  Scan: ScanScreen,
 };

@@ -39,8 +39,14 @@ export function useWording() {
     /** "+5" or "−5" */
     signed: (difference: number) =>
       (difference < 0 ? '−' : '+') + format.number(Math.abs(difference)),
-    /** What tells a listing from others of its name: "45L · 175 cm · North Field". */
+    /** What tells a listing from others of its name: "45L · 175 cm · North Field · Bed B2". */
     details: (listing: Listing) =>
-      [format.size(listing), siteNames[listing.locationId ?? '']].filter(Boolean).join(' · '),
+      [
+        format.size(listing),
+        siteNames[listing.locationId ?? ''],
+        listing.bed && t('field.inBed', { bed: listing.bed }),
+      ]
+        .filter(Boolean)
+        .join(' · '),
   };
 }

@@ -1,0 +1,42 @@
+import { useMemo, useState } from 'react';
+import { filterOf, keepLine, keepPlace, type Count } from '../../services/field/count';
+import type { CountLine } from '../../services/field/countLine';
+import { useLocalQuery } from '../useLocalQuery';
+import { useLocalWrite } from '../useLocalWrite';
+
+export type Walk = ReturnType<typeof useWalk>;
+
+/** A count in progress: its lines in walking order, what has been found, and where the user is. */
+export function useWalk(resumed: Count) {
+  const write = useLocalWrite();
+  const [count, setCount] = useState(resumed);
+  const { scope, lines } = count;
+  const query = useLocalQuery(['countOrder', scope], ({ listings }) =>
+    listings.ids(filterOf(scope), 'bed'),
+  );
+  const inScope = useMemo(() => new Set(query.data), [query.data]);
+  // A plant that was scanned out of its place, or has been moved since, comes last.
+  const order = useMemo(
+    () => (query.data ?? []).concat([...lines.keys()].filter((id) => !inScope.has(id))),
+    [query.data, inScope, lines],
+  );
+
+  async function record(listingId: string, line: CountLine | null) {
+    const { ok } = await write((services) => keepLine(services, listingId, line));
+    if (!ok) return false;
+    setCount((before) => {
+      const after = new Map(before.lines);
+      if (line) after.set(listingId, line);
+      else after.delete(listingId);
+      return { ...before, lines: after };
+    });
+    return true;
+  }
+
+  function goTo(place: string) {
+    setCount((before) => ({ ...before, place }));
+    void write((services) => keepPlace(services, place));
+  }
+
+  return { query, count, order, inScope, record, goTo };
+}

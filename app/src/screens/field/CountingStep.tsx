@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CountHeader } from '../../components/count/CountHeader';
+import { CountProgress } from '../../components/count/CountProgress';
+import { LineCard } from '../../components/count/LineCard';
+import { LineEntry } from '../../components/count/LineEntry';
+import { Viewfinder } from '../../components/scan/Viewfinder';
+import { confirm, EmptyState, IconButton, Loaded, Screen, Text } from '../../components/ui';
+import { spacing } from '../../constants';
+import { useCodeLookup } from '../../hooks/field/useCodeLookup';
+import type { Walk } from '../../hooks/field/useWalk';
+import { useWording } from '../../hooks/sync/useWording';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import type { LocalListing } from '../../services';
+
+/** `aiming` waits for a label. `scanned` has its line open, and the camera still on. */
+type Camera = 'off' | 'aiming' | 'scanned';
+
+export function CountingStep({ walk, onReview }: { walk: Walk; onReview(): void }) {
+  const { t } = useTranslation();
+  const wording = useWording();
+  const [camera, setCamera] = useState<Camera>('off');
+  const { order, inScope } = walk;
+  const { scope, lines, place } = walk.count;
+
+  const [first] = order;
+  const current = useLocalQuery(
+    ['countLine', place, first],
+    async ({ listings }) => (await listings.get(place ?? '')) ?? listings.get(first ?? ''),
+    { keepPrevious: true, enabled: walk.query.isFetched },
+  );
+
+  function open(listingId: string) {
+    walk.goTo(listingId);
+    if (camera === 'aiming') setCamera('scanned');
+  }
+  const openOrReview = (listingId?: string) => (listingId ? open(listingId) : onReview());
+
+  const { lookUp, picker } = useCodeLookup({
+    isLikely: ({ id }) => inScope.has(id),
+    async onFound(listing) {
+      const belongs =
+        order.includes(listing.id) ||
+        (await confirm({
+          title: t('field.count.outside'),
+          message: `${listing.commonName} · ${t(`status.${listing.status}`)}\n${wording.details(listing)}`,
+          confirmLabel: t('field.count.countAnyway'),
+        }));
+      if (belongs) open(listing.id);
+    },
+  });
+
+  function renderLine(listing: LocalListing) {
+    const position = order.indexOf(listing.id);
+    const previous = order[position - 1];
+    const moveOn = () =>
+      camera === 'off'
+        ? openOrReview(order.find((id, index) => index > position && !lines.has(id)))
+        : setCamera('aiming');
+    return (
+      <>
+        <LineCard
+          listing={listing}
+          onPrevious={previous ? () => open(previous) : undefined}
+          onNext={() => openOrReview(order[position + 1])}
+        />
+        <LineEntry
+          key={listing.id}
+          listing={listing}
+          line={lines.get(listing.id)}
+          onRecord={(line) => walk.record(listing.id, line)}
+          onDone={moveOn}
+        />
+      </>
+    );
+  }
+
+  const cameraSwitch = (
+    <IconButton
+      variant="onAccent"
+      icon={camera === 'off' ? 'scan-outline' : 'keypad-outline'}
+      label={t(camera === 'off' ? 'field.count.scan' : 'field.count.stopScanning')}
+      onPress={() => setCamera(camera === 'off' ? 'aiming' : 'off')}
+    />
+  );
+
+  return (
+    <Screen
+      header={<CountHeader title={t('field.count.title')} scope={scope} action={cameraSwitch} />}
+    >
+      <View style={styles.content}>
+        <CountProgress walk={walk} onOpen={open} onReview={onReview} />
+        {camera !== 'off' && <Viewfinder onScan={lookUp} style={styles.camera} />}
+        {camera === 'aiming' ? (
+          <Text variant="callout" color="muted" align="center" style={styles.hint}>
+            {t('field.count.scanHint')}
+          </Text>
+        ) : (
+          <Loaded query={current}>
+            {(listing) =>
+              listing ? (
+                renderLine(listing)
+              ) : (
+                <EmptyState icon="leaf-outline" title={t('field.count.nothingHere')} />
+              )
+            }
+          </Loaded>
+        )}
+      </View>
+      {picker}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.gap, paddingTop: spacing.sm },
+  camera: { flexGrow: 1, minHeight: 96 },
+  hint: { padding: spacing.md },
+});
