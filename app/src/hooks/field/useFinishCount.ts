@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { confirm, showToast } from '../../components/ui';
 import type { ListingChange } from '../../services';
 import { finishCount } from '../../services/field/count';
-import { useAppNavigation } from '../useAppNavigation';
 import { useLocalWrite } from '../useLocalWrite';
 import { useOneAtATime } from '../useOneAtATime';
+import { useReportSaved } from './useReportSaved';
 
 const NAMED = 3;
 
 /** Saves or discards the count, and calls `leave` once it is gone. */
 export function useFinishCount(leave: () => void) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const report = useReportSaved();
   const write = useLocalWrite();
   const [progress, setProgress] = useState<number | null>(null);
 
@@ -38,18 +38,12 @@ export function useFinishCount(leave: () => void) {
 
   const save = useOneAtATime(async (changes: ListingChange[]) => {
     setProgress(0);
-    const saved = await write((services) => finishCount(services, changes, setProgress));
-    if (!saved.ok) return setProgress(null);
+    const result = await write((services) => finishCount(services, changes, setProgress));
+    if (!result.ok) return setProgress(null);
 
-    const { inReview, soldOut } = saved.value;
+    const { saved, soldOut } = result.value;
     leave();
-    if (inReview === 0) showToast(t('field.count.saved'));
-    else {
-      showToast(t('field.inReview', { count: inReview }), {
-        tone: 'info',
-        action: { label: t('listing.review'), onPress: () => navigation.navigate('Sync') },
-      });
-    }
+    report(saved, t('field.count.saved'));
     if (soldOut.length > 0) await offerTakeDown(soldOut);
   });
 

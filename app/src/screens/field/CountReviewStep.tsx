@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Totals } from '../../components/bulk/Totals';
 import { CountHeader } from '../../components/count/CountHeader';
 import { DifferenceRow } from '../../components/count/DifferenceRow';
+import { Totals } from '../../components/count/Totals';
 import {
   Banner,
   Button,

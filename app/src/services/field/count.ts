@@ -72,7 +72,7 @@ export async function reviewCount(stores: Stores) {
 
 /**
  * Stores the changes and forgets the count in one transaction. With no changes that discards it.
- * Gives how many changes went to review instead, and the counted listings that are now sold out.
+ * Gives the listings as saved, and the counted listings that are now sold out.
  */
 export async function finishCount(
   { listings, scratch }: Stores,
@@ -89,7 +89,7 @@ export async function finishCount(
     soldOut: true,
   });
   return {
-    inReview: saved.filter((listing) => listing?.syncState === 'conflict').length,
+    saved,
     soldOut: empty.filter((listing) => isSoldOut(listing) && listing.syncState !== 'conflict'),
   };
 }

@@ -20,7 +20,8 @@ function requestedAction({ action }: Review, { skipAction }: Decision): Edit {
   return action.name === 'makePrimary' ? { isPrimary: true } : { action: action.name };
 }
 
-function chosenEdit(review: Review, decision: Decision): Ruling<Edit> {
+/** The edit that a decision amounts to. It is refused while a field has no side. */
+export function chosenEdit(review: Review, decision: Decision): Ruling<Edit> {
   const edit = requestedAction(review, decision);
   for (const { field, suggested } of review.choices) {
     const side = decision.sides?.[field] ?? suggested;

@@ -1,0 +1,120 @@
+import { useCallback, useState, type Dispatch, type SetStateAction } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, spacing } from '../../constants';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import type { ListingFilter, LocalListing } from '../../services';
+import { useInventoryFilter } from '../../stores/inventoryFilter';
+import { FilterChips } from '../inventory/FilterChips';
+import { ListingList } from '../inventory/ListingList';
+import { ListingRow } from '../inventory/ListingRow';
+import { SiteSwitcher } from '../SiteSwitcher';
+import { Button, CheckboxRow, Divider, EmptyState, SearchBox, Text } from '../ui';
+
+export type Selection = ReadonlySet<string>;
+
+function withMarks(selection: Selection, ids: string[], marked: boolean): Selection {
+  const next = new Set(selection);
+  for (const id of ids) {
+    if (marked) next.add(id);
+    else next.delete(id);
+  }
+  return next;
+}
+
+interface SelectionListProps {
+  initialFilter: ListingFilter;
+  selected: Selection;
+  onChange: Dispatch<SetStateAction<Selection>>;
+}
+
+/** The inventory as checkboxes. Marks outlast the filter, so several searches can add up. */
+export function SelectionList({ initialFilter, selected, onChange }: SelectionListProps) {
+  const { t } = useTranslation();
+  const sort = useInventoryFilter((inventory) => inventory.sort);
+  const [filter, setFilter] = useState(initialFilter);
+  const narrow = (parts: ListingFilter) => setFilter({ ...filter, ...parts });
+  const { data: shown = [] } = useLocalQuery(
+    ['listingIds', filter],
+    ({ listings }) => listings.ids(filter),
+    { keepPrevious: true },
+  );
+
+  const markedHere = shown.filter((id) => selected.has(id));
+  const allMarked = shown.length > 0 && markedHere.length === shown.length;
+  const outOfSight = selected.size - markedHere.length;
+  const toggle = useCallback(
+    ({ id }: LocalListing) => onChange((marks) => withMarks(marks, [id], !marks.has(id))),
+    [onChange],
+  );
+
+  return (
+    <View style={styles.content}>
+      <SearchBox
+        label={t('inventory.search')}
+        value={filter.search ?? ''}
+        onChangeText={(search) => narrow({ search })}
+      />
+      <View style={styles.panel}>
+        <FilterChips filter={filter} onChange={narrow}>
+          <SiteSwitcher value={filter.siteId ?? null} onChange={(siteId) => narrow({ siteId })} />
+        </FilterChips>
+        <ListingList
+          filter={filter}
+          sort={sort}
+          renderSummary={(total) => (
+            <>
+              <CheckboxRow
+                title={t('field.bulk.selectAll', { total })}
+                checked={allMarked}
+                disabled={shown.length !== total}
+                onPress={() => onChange(withMarks(selected, shown, !allMarked))}
+              />
+              <Divider />
+            </>
+          )}
+          renderRow={(listing) => (
+            <ListingRow listing={listing} checked={selected.has(listing.id)} onPress={toggle} />
+          )}
+          empty={
+            <EmptyState
+              icon="search-outline"
+              title={t('inventory.noMatches')}
+              message={t('inventory.noMatchesMessage')}
+            />
+          }
+        />
+        {outOfSight > 0 && (
+          <View style={styles.outOfSight}>
+            <Text variant="captionStrong" style={styles.words}>
+              {t('field.bulk.outOfSight', { count: outOfSight })}
+            </Text>
+            <Button
+              variant="link"
+              label={t('field.bulk.unselect')}
+              onPress={() => onChange(new Set(markedHere))}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: spacing.sm, padding: spacing.sm, paddingBottom: 0 },
+  panel: {
+    flex: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  outOfSight: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    backgroundColor: colors.tint,
+  },
+  words: { flex: 1 },
+});
