@@ -7,7 +7,7 @@ interface ChipChoiceProps<Value> {
   options: readonly Value[];
   labelOf(option: Value): string;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function ChipChoice<Value extends string>(props: ChipChoiceProps<Value>) {

@@ -8,7 +8,7 @@ import { useInventoryFilter } from '../../stores/inventoryFilter';
 import { FilterChips } from '../inventory/FilterChips';
 import { ListingList } from '../inventory/ListingList';
 import { ListingRow } from '../inventory/ListingRow';
-import { SiteSwitcher } from '../SiteSwitcher';
+import { SiteChip } from '../SiteSwitcher';
 import { Button, CheckboxRow, Divider, EmptyState, SearchBox, Text } from '../ui';
 
 export type Selection = ReadonlySet<string>;
@@ -57,7 +57,7 @@ export function SelectionList({ initialFilter, selected, onChange }: SelectionLi
       />
       <View style={styles.panel}>
         <FilterChips filter={filter} onChange={narrow}>
-          <SiteSwitcher value={filter.siteId ?? null} onChange={(siteId) => narrow({ siteId })} />
+          <SiteChip value={filter.siteId ?? null} onChange={(siteId) => narrow({ siteId })} />
         </FilterChips>
         <ListingList
           filter={filter}

@@ -1,0 +1,135 @@
+import { labelCode } from '@stockbed/domain';
+import { expect, expectAccessible, test } from './fixtures';
+import type { Phone } from './support/phone';
+import { openListing, quickAdjust } from './support/steps';
+
+async function key(phone: Phone, digits: string) {
+  for (const digit of digits) await phone.tap(digit);
+}
+
+async function startCountOffline(phone: Phone, bed?: string) {
+  await phone.signIn();
+  await phone.setAirplaneMode(true);
+  await phone.tap(/^Count stock/);
+  if (bed) {
+    await phone.tap('Bed: All beds');
+    await phone.page.getByRole('radio', { name: bed }).click();
+    await expectAccessible(phone.page);
+  }
+  await phone.tap('Start counting');
+}
+
+test('a count goes in bed order, outlives a restart and is saved once', async ({
+  nursery,
+  phone,
+  page,
+}) => {
+  const listings = await nursery.addListings([
+    { commonName: 'Yew', bed: 'B1' },
+    { commonName: 'Oak', bed: 'B2', reserved: 2 },
+    { commonName: 'Elm', bed: 'B3' },
+    { commonName: 'Box', bed: 'B10' },
+    { commonName: 'Ash', bed: 'B11' },
+  ]);
+  await startCountOffline(phone);
+  await expect(phone.text('Yew')).toBeVisible();
+  const taps = await phone.countTaps(async () => {
+    await phone.tap('Same as before');
+    await expect(phone.text('1 of 5 counted')).toBeVisible();
+    await expect(phone.text('Oak')).toBeVisible();
+  });
+  expect(taps).toBe(1);
+  await key(phone, '12');
+  await phone.tap('Next');
+  await expect(phone.text('Elm')).toBeVisible();
+  await key(phone, '0');
+  await expect(phone.text('3 of 5 counted')).toBeVisible();
+
+  await phone.restart();
+  await phone.tap(/^Count stock/);
+  await expect(phone.text('3 of 5 counted')).toBeVisible();
+  await expect(phone.text('Elm')).toBeVisible();
+  await phone.tap('Previous line');
+  await expect(page.getByLabel('Counted: 12')).toBeVisible();
+  await phone.tap('Add to count');
+  await key(phone, '7');
+  await page.getByLabel('Reserved: 2').click();
+  await key(phone, '4');
+  await expect(page.getByLabel('Available: 15')).toBeVisible();
+  await expectAccessible(page);
+  await phone.tap('Next');
+  await expect(phone.text('Box')).toBeVisible();
+  await key(phone, '0');
+
+  await phone.tap('Review');
+  await expect(phone.text('Available 20 → 15 · Reserved 2 → 4')).toBeVisible();
+  await expect(page.getByLabel('Not counted: 1')).toBeVisible();
+  await expectAccessible(page);
+  await phone.tap('Save count');
+  await expect(page.getByRole('dialog', { name: 'Take down now?' })).toContainText('2 listings');
+  await phone.tap('Take down');
+  await phone.setAirplaneMode(false);
+  await expect
+    .poll(() => Promise.all(listings.map(nursery.listingOnServer)))
+    .toMatchObject([
+      { quantity: 20, version: listings[0].version },
+      { quantity: 15, reserved: 4, status: 'approved' },
+      { quantity: 0, status: 'withdrawn' },
+      { quantity: 0, status: 'withdrawn' },
+      { quantity: 20, version: listings[4].version },
+    ]);
+  await phone.tap(/^Count stock/);
+  await expect(phone.button('Start counting')).toBeVisible();
+});
+
+test('a sale recorded during a count is asked about', async ({ nursery, phone, page }) => {
+  const maple = await nursery.addListing();
+  await startCountOffline(phone);
+  await key(phone, '18');
+  await phone.tap('Back');
+  await openListing(phone, 'Japanese Maple');
+  await quickAdjust(phone, 'Quantity', '15');
+  await phone.tap('Back');
+  await phone.openTab('Dashboard');
+  await phone.tap(/^Count stock/);
+  await phone.tap('Review');
+
+  await expect(phone.text('Changed during your count: Available 20 → 15')).toBeVisible();
+  await expect(phone.button('Save count')).toBeDisabled();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: '13 I counted before that change' }).click();
+  await phone.tap('Save count');
+  await phone.setAirplaneMode(false);
+  await expect.poll(() => nursery.listingOnServer(maple)).toMatchObject({ quantity: 13 });
+});
+
+test('scans follow one another while counting a bed', async ({ nursery, phone, page }) => {
+  const listings = await nursery.addListings([
+    { commonName: 'Yew', bed: 'A1' },
+    { commonName: 'Oak', bed: 'A1', sku: 'OAK-45' },
+    { commonName: 'Oak', bed: 'C9', sku: 'OAK-45' },
+    { commonName: 'Elm', bed: 'C9', barcode: '5012345678900' },
+  ]);
+  await startCountOffline(phone, 'A1');
+  await phone.tap('Scan labels');
+  await phone.scan(labelCode(listings[0].id));
+  await expect(phone.text('Yew')).toBeVisible();
+  await key(phone, '5');
+  await phone.scan('oak-45');
+  await expect(phone.text('Oak')).toBeVisible();
+  await key(phone, '6');
+  await expectAccessible(page);
+  await phone.tap('Next');
+  await phone.scan('5012345678900');
+  await phone.tap('Count it anyway');
+  await expect(phone.text('Elm')).toBeVisible();
+  await key(phone, '7');
+  await expect(phone.text('3 of 3 counted')).toBeVisible();
+
+  await phone.tap('Review');
+  await phone.tap('Save count');
+  await phone.setAirplaneMode(false);
+  await expect
+    .poll(() => Promise.all(listings.map(nursery.listingOnServer)))
+    .toMatchObject([5, 6, 20, 7].map((quantity) => ({ quantity })));
+});
