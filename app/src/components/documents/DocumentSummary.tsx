@@ -25,7 +25,7 @@ export function DocumentSummary({ icon, title, message, children }: DocumentSumm
           </Text>
         </View>
       </View>
-      {children}
+      {children ? <View style={styles.choice}>{children}</View> : null}
     </Card>
   );
 }
@@ -40,5 +40,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.tint,
   },
+  choice: { flexDirection: 'row' },
   words: { flex: 1, gap: spacing.xs },
 });

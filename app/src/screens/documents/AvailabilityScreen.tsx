@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DocumentScreen } from '../../components/documents/DocumentScreen';
 import { DocumentSummary } from '../../components/documents/DocumentSummary';
 import { FormatChoice } from '../../components/documents/FormatChoice';
-import { SiteChoice } from '../../components/documents/SiteChoice';
+import { SiteChip } from '../../components/SiteSwitcher';
 import { CheckboxRow, Loaded, Section } from '../../components/ui';
 import {
   useAvailabilityCounts,
@@ -51,7 +51,7 @@ export function AvailabilityScreen() {
               title={t('documents.availability.included', { count: counts.included })}
               message={describeLeftOut(counts)}
             >
-              <SiteChoice value={siteId} onChange={setSiteId} />
+              <SiteChip prominent value={siteId} onChange={setSiteId} />
             </DocumentSummary>
             <Section title={t('documents.availability.alsoInclude')}>
               <CheckboxRow

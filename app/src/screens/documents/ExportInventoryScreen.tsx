@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DocumentScreen } from '../../components/documents/DocumentScreen';
 import { DocumentSummary } from '../../components/documents/DocumentSummary';
 import { FormatChoice } from '../../components/documents/FormatChoice';
-import { SiteChoice } from '../../components/documents/SiteChoice';
+import { SiteChip } from '../../components/SiteSwitcher';
 import { Banner, Loaded } from '../../components/ui';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 
@@ -34,7 +34,7 @@ export function ExportInventoryScreen() {
               title={t('common.listings', { count })}
               message={count > 0 ? t('documents.inventory.purpose') : t('documents.noListings')}
             >
-              <SiteChoice value={siteId} onChange={setSiteId} />
+              <SiteChip prominent value={siteId} onChange={setSiteId} />
             </DocumentSummary>
             <FormatChoice formats={INVENTORY_FORMATS} value={format} onChange={setFormat} />
             <Banner icon="lock-closed-outline" message={t('documents.inventory.private')} />
