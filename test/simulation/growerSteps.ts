@@ -1,4 +1,15 @@
 import { canAct, LISTING_ACTIONS } from '@stockbed/domain';
+import { planBulkEdit } from '../../app/src/services/field/bulkEdit';
+import {
+  finishCount,
+  keepLine,
+  readCount,
+  reviewCount,
+  startCount,
+} from '../../app/src/services/field/count';
+import { lineOf } from '../../app/src/services/field/countLine';
+import { countChanges } from '../../app/src/services/field/countPlan';
+import { ROUNDINGS } from '../../app/src/services/field/repricing';
 import { listingFields, siteFields } from '../support/ops';
 import { uniqueJpeg } from './world';
 
@@ -29,6 +40,17 @@ const onReview = (act) =>
   });
 
 const someSiteId = async (app, n: number) => pick(await app.sites.list(), n)?.id ?? null;
+
+const BULK_EDITS = [
+  { kind: 'delete' },
+  { kind: 'reprice', change: { by: 'percent', hundredths: 500, rounding: ROUNDINGS[0] } },
+  ...LISTING_ACTIONS.map((action) => ({ kind: 'edit', edit: { action } })),
+];
+
+async function editAll(app, bulk) {
+  const { changed } = await planBulkEdit(app, await app.listings.ids({}), bulk);
+  await app.listings.write(changed.map(({ change }) => change));
+}
 
 /** All that a grower can do. `which` picks the subject and `how` varies the step. */
 export const GROWER_STEPS = {
@@ -64,18 +86,18 @@ export const GROWER_STEPS = {
     if (seen) await phone.app.listings.update(seen, { notes: `Note ${how}`, photos: seen.photos });
   },
 
-  async countEverything({ phone: { app } }, { how }) {
-    const edit = { quantity: how, reserved: how % 3, stockReason: 'recount' };
-    await app.listings.write(
-      (await allListings(app)).map((seen) => ({ kind: 'update', seen, edit })),
-    );
-  },
-  moveEverything: onSite(async (app, site) => {
-    const edit = { locationId: site.id };
-    await app.listings.write(
-      (await allListings(app)).map((seen) => ({ kind: 'update', seen, edit })),
-    );
+  countLine: onListing(async (app, listing, how) => {
+    if (!(await readCount(app))) await startCount(app, { siteId: listing.locationId });
+    await keepLine(app, listing.id, lineOf(listing, how, how % 3));
   }),
+  async saveCount({ phone: { app } }, { how }) {
+    const { differences } = await reviewCount(app);
+    const side = pick(['both', 'mine', 'theirs'], how);
+    const answers = differences.map(({ question }) => [question?.key, side]);
+    await finishCount(app, countChanges(differences, Object.fromEntries(answers)));
+  },
+  moveAll: onSite((app, { id }) => editAll(app, { kind: 'edit', edit: { locationId: id } })),
+  editAll: ({ phone }, { how }) => editAll(phone.app, pick(BULK_EDITS, how)),
 
   addSite: ({ phone }, { which, how }) =>
     phone.app.sites.create(siteFields({ name: `Field ${which}`, isPrimary: how % 2 === 0 })),
