@@ -62,6 +62,7 @@ test.each([
   ['file_too_large', 413, /10 MB/, () => Buffer.alloc(IMPORT_LIMITS.maxBytes + 1, 'a')],
   ['file_too_large', 413, /10 MB/, () => Buffer.alloc(IMPORT_LIMITS.maxBytes * 1.1, 'a')],
   ['too_many_rows', 413, /20,000 rows/, () => plants(IMPORT_LIMITS.maxRows + 1)],
+  ['too_many_rows', 413, /20,000 rows/, () => '\n'.repeat(2_000_000)],
   ['too_many_columns', 413, /200 columns/, () => 'a,'.repeat(300)],
   ['unpacks_too_large', 413, /unpacks/, archiveThatUnderstatesItsSize],
   ['locked', 422, /password/, lockedWorkbook],

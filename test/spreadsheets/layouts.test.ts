@@ -1,17 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { readList, table } from '../support/spreadsheets';
-
-/** Each row as `name / container / quantity / price`, followed by any further fields asked for. */
-const summary = (file: string, ...more: string[]) =>
-  readList(file).rows.map(({ fields }) =>
-    [fields.botanicalName ?? fields.commonName]
-      .concat(
-        ['containerSize', 'quantity', 'unitPrice', ...more].map((name) => fields[name] ?? '?'),
-      )
-      .join(' / '),
-  );
+import { readList, summary, table } from '../support/spreadsheets';
 
 test('joins a header of two rows, and takes the available stock and the first price tier', () => {
   const file = table(
@@ -40,6 +30,18 @@ test('takes whole numbers under sizes as stock, unless the sheet calls itself a 
   const lines = ['Name | #1 | 24" box', 'Olea europaea | 12 | 300'];
   expect(summary(table(...lines))[1]).toBe('Olea europaea / 24" box / 300 / ?');
   expect(summary(table('Price list', ...lines))[1]).toBe('Olea europaea / 24" box / ? / 300.00');
+});
+
+test('reads every pot of a price grid, and does not give one count to each of them', () => {
+  const file = table(
+    'Name | Form | Qty | 4" | 1 gal | Stubby',
+    'Quercus lobata | Tree | 50 | $4 | $12 | $2',
+  );
+  expect(summary(file, 'grade', 'category')).toEqual([
+    'Quercus lobata / 4" / ? / 4.00 / ? / tree',
+    'Quercus lobata / 1 gal / ? / 12.00 / ? / tree',
+    'Quercus lobata / ? / ? / 2.00 / Stubby / tree',
+  ]);
 });
 
 test('passes over a header repeated on each page, and follows one that changes the columns', () => {
@@ -165,49 +167,6 @@ test('tells plants with nothing filled in from headings, notes and totals', () =
   expect(skipped.map(({ code }) => code).join()).toBe('header,heading,heading,total,no_name,note');
 });
 
-test.each([
-  'Nombre científico | Maceta | Altura (cm) | Existencias | Precio',
-  'Botanische naam | Potmaat | Hoogte in cm | Aantal | Prijs per stuk',
-  'Botanischer Name | Topfgröße | Höhe cm | Stück | Einzelpreis',
-  'Désignation | Conteneur | Hauteur (cm) | Qté | Prix HT',
-  'DESCR | CONT | HT (CM) | Current # | Price 10+',
-  'botanicalName | containerSize | heightCm | quantity | unit_price',
-])('knows the titles %s', (titles) => {
-  const file = table(titles, 'Taxus baccata | C7,5 | 60-80 | 1.250 | 12,50');
-  expect(summary(file, 'heightCm')).toEqual(['Taxus baccata / C7,5 / 1250 / 12.50 / 60']);
-});
-
-test('decides by content what Item and Description hold', () => {
-  const roles = (...lines) => readList(table(...lines)).columns.map(({ role }) => role);
-  expect(roles('Item | Description', 'AR-15 | Acer rubrum')).toEqual(['sku', 'botanicalName']);
-  expect(roles('Item Name | Description', 'Acer rubrum | Red maple')).toEqual([
-    'botanicalName',
-    'commonName',
-  ]);
-  expect(
-    roles('Item | Description', 'Acer rubrum | A fast shade tree with fine fall colour.'),
-  ).toEqual(['botanicalName', 'notes']);
-});
-
-test('sells what is available: not future stock, an order column, or what is on order', () => {
-  const stock = (titles, cells) =>
-    readList(table(`Name | ${titles}`, `Ilex glabra | ${cells}`)).rows[0].fields.quantity;
-  expect(stock('Future Available | Available Spring 2031 | Qty', '900 | 500 | 40')).toBe(40);
-  expect(stock('Order Qty | Qty | On hand', ' | | 40')).toBe(40);
-  expect(stock('Available | Qty', 'Yes | 40')).toBe(40);
-  expect(stock('On hand | On order', '50 | 10')).toBe(40);
-  expect(stock('On hand | Available', '50 | ')).toBeUndefined();
-});
-
-test('reads the price of one plant, and stock on hand before stock on a purchase order', () => {
-  const read = (titles, cells) => summary(table(`Name | ${titles}`, `Ilex glabra | ${cells}`))[0];
-  expect(
-    read('Qty on PO | Qty On Hand | Price per flat | Price each', '90 | 12 | 62.50 | 1.25'),
-  ).toBe('Ilex glabra / ? / 12 / 1.25');
-  expect(read('Available to order | Price/100', '12 | 85.00')).toBe('Ilex glabra / ? / 12 / ?');
-  expect(read('Stock | 1+ | 10+', '12 | 85 | 80')).toBe('Ilex glabra / ? / 12 / 85.00');
-});
-
 test('gives the size in a heading to the plants under it', () => {
   const file = table(
     'Plant | Qty',
@@ -232,23 +191,6 @@ test('does not take a plant with no figures for a header, nor a header with figu
     'Ice plant | Plant | #1 | 4',
   );
   expect(summary(file)).toEqual(['Common lilac / #3 / ? / ?', 'Ice plant / #1 / 4 / ?']);
-});
-
-test('does not take the height of the grown plant for the height sold', () => {
-  const file = table('Name | Size | Height | Sun', "Asclepias tuberosa | LP50 | 2-3' | Full");
-  expect(summary(file, 'heightCm')).toEqual(['Asclepias tuberosa / LP50 / ? / ? / ?']);
-});
-
-test('follows corrected columns and units', () => {
-  const file = table('Name | Height | Qty | Back field', 'Ilex glabra | 3 | 5 | 70');
-  expect(readList(file).rows[0].problems).toMatchObject([{ field: 'heightCm', code: 'no_unit' }]);
-  const { rows } = readList(file, {
-    columns: [
-      { index: 1, role: 'heightCm', unit: 'ft' },
-      { index: 3, role: 'quantity' },
-    ],
-  });
-  expect(rows).toMatchObject([{ fields: { heightCm: 91, quantity: 70 }, problems: [] }]);
 });
 
 test('leaves the figures unknown when an unquoted comma has shifted the cells', () => {

@@ -36,3 +36,13 @@ export const stockList = (count: number) => [
     10.25 + (n % 90),
   ]),
 ];
+
+/** Each row as `name / container / quantity / price`, followed by any further fields asked for. */
+export const summary = (file: string, ...more: string[]) =>
+  readList(file).rows.map(({ fields }) =>
+    [fields.botanicalName ?? fields.commonName]
+      .concat(
+        ['containerSize', 'quantity', 'unitPrice', ...more].map((name) => fields[name] ?? '?'),
+      )
+      .join(' / '),
+  );

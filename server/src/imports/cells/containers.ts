@@ -5,7 +5,7 @@ const VESSEL = String.raw`(?:pots?|cont(?:ainer)?|cans?|box(?:ed)?|bx|(?:grow |r
 const TRAY = String.raw`(?:trays?|flats?|cells?|packs?|pk|plugs?)`;
 const COUNTED_TRAY = String.raw`(?:${AMOUNT}[ -]?(?:ct\.? |count )?)?${TRAY}(?: (?:of )?\d+(?![\d./'"-]))?(?: ${TRAY})?`;
 
-const METRIC = String.raw`(?:c|co|clt|p|pb|m-?|[dlst]p|d-?|styro ?)${AMOUNT}(?: ?l)?|c ${AMOUNT}(?: ?l)?(?![-/.])|${AMOUNT}[ -]?(?:l|lts?|ltrs?|lit(?:re|er|ro)s?)`;
+const METRIC = String.raw`(?:[cdm]-?|co|clt|p|pb|[dlst]p|styro ?)${AMOUNT}(?: ?l)?|c ${AMOUNT}(?: ?l)?(?![-/.])|${AMOUNT}[ -]?(?:l|lts?|ltrs?|lit(?:re|er|ro)s?)`;
 const ROOT_FORM = String.raw`b ?[&/+] ?b|bb|bnb|balled (?:and|&) burlapped|b/?r|bare[ -]?root(?:ed)?|w?r/?b|root[ -]?ball(?:ed)?|wire basket|(?:draad)?kluit|m?db|mb|cepell[oó]n|ra[ií]z desnuda|motte|racines nues`;
 
 const whole = (pattern: string) =>

@@ -30,9 +30,17 @@ function unescaped(text: string): string {
   return /^="([^"]*)"$/.exec(text)?.[1] ?? text;
 }
 
+/** More than Excel has rows, all of which it may write out as empty lines. */
+const MAX_EMPTY_LINES = 1_100_000;
+
 /** Decoding takes seconds on a huge list. This allows for cells that hold line breaks. */
-const isFarTooLong = (bytes: Buffer) =>
-  (bytes.toString('latin1').match(/\w.*/g)?.length ?? 0) > 2 * MAX_LINES;
+function isFarTooLong(bytes: Buffer): boolean {
+  const lines = bytes.toString('latin1').split(/\r\n?|\n/, MAX_EMPTY_LINES);
+  return (
+    lines.length === MAX_EMPTY_LINES ||
+    lines.filter((line) => /\w/.test(line)).length > 2 * MAX_LINES
+  );
+}
 
 export function readDelimited(bytes: Buffer): Sheet {
   if (isFarTooLong(bytes)) throw new RefusedFile('too_many_rows');

@@ -39,6 +39,7 @@ const JOINED: ColumnRole[] = ['size', 'grade', 'notes', 'bed', 'ignore'];
 const GROWING_ADVICE = /\b(sun|light|exposure|soil|moisture|water|bloom (time|season))\b/;
 
 const isSize = ({ text }: Cell) => isOnlySize(text);
+const isGroup = ({ text }: Cell) => isGroupName(text);
 const isFigure = (cell: Cell) => isAmount(cell) || isCount(cell);
 
 function assignOwnExport(columns: Column[]) {
@@ -66,6 +67,12 @@ function assignSizesAsColumns(columns: Column[], isPriceList: boolean) {
     bare.some(({ sample }) => sample.some(isMoney)) ||
     (isPriceList && undecided(others, 'unitPrice').length === 0 && !hasRole(sized, 'priceOfSize'));
   for (const column of bare) assign(column, holdPrices ? 'priceOfSize' : 'quantityOfSize');
+
+  // Among the prices of sizes, an unknown title is the nursery's own word for a pot.
+  const ownPots = undecided(others, undefined).filter(
+    (column) => column.title && isMostly(column, isMoney),
+  );
+  if (holdPrices && bare.length > 1) for (const column of ownPots) assign(column, 'priceOfSize');
 }
 
 /** Some titles are used for two things, which cells or neighbours tell apart. */
@@ -82,6 +89,12 @@ function correctByContent(columns: Column[]) {
   for (const column of undecided(columns, 'category', 'grade')) {
     const isGirth = column.meaning?.kind === 'grade' && !/^(grade|form)/i.test(column.title);
     if (!isGirth && isMostly(column, isSize)) assign(column, 'size');
+  }
+  if (undecided(columns, 'category').length === 0) {
+    assign(
+      undecided(columns, 'grade').find((column) => isMostly(column, isGroup)),
+      'category',
+    );
   }
   for (const column of undecided(columns, 'location')) {
     const places = new Set(column.sample.map(({ text }) => text));
@@ -127,7 +140,7 @@ function assignByContent(columns: Column[]) {
   const tiers = holding(isAmount).filter(({ title }) => isPriceTier(title));
   const prices = tiers.some(({ title }) => title.endsWith('+')) ? tiers : holding(isMoney);
   if (lacks('unitPrice', 'priceOfSize')) assign(prices[0], 'unitPrice');
-  if (lacks('category')) assign(holding(({ text }) => isGroupName(text))[0], 'category');
+  if (lacks('category')) assign(holding(isGroup)[0], 'category');
   if (lacks('sku')) {
     assign(holding((cell) => isCode(cell) && /^0\d+$|^[a-z]/i.test(cell.text))[0], 'sku');
   }

@@ -47,7 +47,11 @@ export const TITLE_RULES = [
   having('botanicalName', 1, 'genus|genero|geslacht|gattung|genre'),
   having('commonName', 0, `${COMMON} ?${NAME}`, `${NAME} ${COMMON}`, '^common$'),
 
-  having('ignore', 0, '(total|ext\\w*) (price|cost)|line total|subtotal|per (1000?|hundred|m)'),
+  having(
+    'ignore',
+    0,
+    '(total|ext\\w*) (price|cost)|line total|subtotal|^total$|per (1000?|hundred|m)',
+  ),
   having('unitPrice', 3, `(${PRICE}) (per )?(tray|flat|case|bundle)|retail|msrp|rrp|pvp`),
   having(
     'unitPrice',
@@ -101,7 +105,7 @@ export const TITLE_RULES = [
     0,
     `((${ITEM}|full|tree) ?)?(${NAME}|${VARIETY})( de( la)?)?( ${ITEM})?${AND_SIZE}`,
   ),
-  being('name', 0, ITEM + AND_SIZE),
+  being('name', 0, `${ITEM}( and size)?`),
   being('description', 0, `((${ITEM}|${NAME}|sales) )?${DESCRIPTION}${AND_SIZE}`),
 
   having('size', 0, '(height|ht) .*(cal\\w*|spread|width)|(cal\\w*|cont\\w*|pot) .*(height|ht)'),

@@ -8,6 +8,7 @@ const LONGEST_TITLE = 60;
 export const titleWords = (title: string) =>
   fold(title.replace(/(\p{Ll}{2})(\p{Lu})(?=\p{Ll}{2}|[dm]$)/gu, '$1 $2'))
     .replace('ß', 'ss')
+    .replace(/[/&+] ?(?=size)/, ' and ')
     .replace(/\/ ?(?=1000?$)/, ' per ')
     .replace(/[#$€£]/g, ' $& ')
     .replace(/[^a-z\d#$€£]+/g, ' ')

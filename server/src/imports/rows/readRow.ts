@@ -5,79 +5,26 @@ import {
   fingerprint,
   idSchema,
   SHEET_FIELDS,
-  shorten,
   standInName,
-  type Category,
   type Doubt,
   type ImportRow,
   type SheetField,
 } from '@stockbed/domain';
 import { rangeBehindDate } from '../cells/dates';
 import { readPrice, readQuantity } from '../cells/numbers';
-import { readContainer, readDimension, readSize, type Size } from '../cells/sizes';
+import { readDimension } from '../cells/sizes';
 import type { Line } from '../files/sheet';
 import type { Column } from '../layout/column';
 import { namesOf, type Plant } from './plants';
+import { putSizes } from './putSizes';
 import { flag, put } from './rowDraft';
 import { isFormulaError, wordingOf, wordingsAt, type SizeColumns, type Table } from './table';
-
-/** The longest wording that is searched for sizes. */
-const SIZE_LENGTH = 200;
 
 const ROUNDED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
 
 function usableCell(line: Line, column: Column | undefined) {
   const cell = column && line.cells[column.index];
   return cell && !isFormulaError(cell) ? cell : undefined;
-}
-
-function readGrade(text: string): Size {
-  const range = rangeBehindDate(text);
-  return range ? { grade: range, doubt: 'date_for_size' } : { grade: text };
-}
-
-/** A column of its own outranks a size column, which outranks a size in a name or title. */
-function putSizes(
-  row: ImportRow,
-  table: Table,
-  line: Line,
-  elsewhere: string[],
-  category?: Category,
-) {
-  const sizes: Size[] = [];
-  const container = () => sizes.find((size) => size.containerSize)?.containerSize;
-  const add = (text: string, field: SheetField, read: (text: string) => Size) => {
-    if (text === '') return;
-    const size = read(shorten(text, SIZE_LENGTH));
-    flag(row, size.doubt, text, field);
-    sizes.push(size);
-  };
-  const textAt = ({ index }: Column) => wordingOf(line.cells[index]);
-
-  for (const column of table.byRole.containerSize ?? []) {
-    add(textAt(column), 'containerSize', (text) => readContainer(text, { category }));
-  }
-  for (const dimension of DIMENSIONS) {
-    for (const column of table.byRole[dimension] ?? []) {
-      add(textAt(column), dimension, (text) => readDimension(dimension, text, column.unit));
-    }
-  }
-  for (const column of table.byRole.size ?? []) {
-    const hints = { category, container: container(), unit: column.unit };
-    add(textAt(column), 'grade', (text) => readSize(text, hints));
-  }
-  for (const size of elsewhere) {
-    add(size, 'grade', (text) => readSize(text, { category, container: container() }));
-  }
-  for (const column of table.byRole.grade ?? []) add(textAt(column), 'grade', readGrade);
-
-  const [pot, ...otherPots] = new Set(sizes.flatMap((size) => size.containerSize ?? []));
-  const wordings = new Set([...sizes.flatMap((size) => size.grade ?? []), ...otherPots]);
-  put(row, 'containerSize', pot);
-  put(row, 'grade', [...wordings].join(', '));
-  for (const dimension of DIMENSIONS) {
-    put(row, dimension, sizes.find((size) => size[dimension] !== undefined)?.[dimension]);
-  }
 }
 
 function putFigures(row: ImportRow, table: Table, line: Line, size?: SizeColumns) {
@@ -151,7 +98,7 @@ function putExportedText(row: ImportRow, table: Table, line: Line) {
   }
   for (const dimension of DIMENSIONS) {
     const [column] = table.byRole[dimension] ?? [];
-    const text = shorten(wordingOf(usableCell(line, column)), SIZE_LENGTH);
+    const text = wordingOf(usableCell(line, column));
     if (text === '') continue;
     const size = readDimension(dimension, text, column?.unit);
     flag(row, size.doubt, text, dimension);
@@ -176,7 +123,7 @@ export function readRow(table: Table, line: Line, plant: Plant, size?: SizeColum
     putExportedText(row, table, line);
   } else {
     putWording(row, table, line, plant);
-    putSizes(row, table, line, [size?.size ?? '', plant.size], plant.category);
+    putSizes(row, table, line, plant, size);
   }
   put(row, 'category', plant.category);
   putFigures(row, table, line, size);

@@ -1,4 +1,5 @@
 import type { ColumnRole } from '@stockbed/domain';
+import { isRootForm, splitContainer } from '../cells/containers';
 import { decimalMarkOf, type DecimalMark } from '../cells/numbers';
 import { textOf, type Cell, type Line } from '../files/sheet';
 import { withRole, type Column } from '../layout/column';
@@ -7,6 +8,7 @@ import { sizeInTitle } from '../layout/titles';
 /** A size that titles columns, with the columns of its price and quantity. */
 export interface SizeColumns {
   size: string;
+  isPot?: boolean;
   priceOfSize?: Column;
   quantityOfSize?: Column;
 }
@@ -28,7 +30,12 @@ function sizesOf(columns: Column[]): SizeColumns[] {
       sizes.set(size.toLowerCase(), { size, [role]: column, ...sizes.get(size.toLowerCase()) });
     }
   }
-  return [...sizes.values()];
+  // Sizes grow from left to right, so a `4"` that stands before a pot is a pot too.
+  const all = [...sizes.values()];
+  const lastPot = all.findLastIndex(
+    ({ size }) => splitContainer(size).rest.trim() === '' && !isRootForm(size),
+  );
+  return all.map((each, position) => ({ ...each, isPot: position <= lastPot }));
 }
 
 export function tableOf(columns: Column[], currency: string): Table {

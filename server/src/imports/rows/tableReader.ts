@@ -122,6 +122,11 @@ export class TableReader {
       ({ priceOfSize, quantityOfSize }) => filledOn(line, [priceOfSize, quantityOfSize]).length > 0,
     );
     const sizes = offered.length > 0 ? offered : [undefined];
-    return sizes.map((size) => readRow(this.table, line, headed, size));
+    return sizes.map((size) => {
+      const row = readRow(this.table, line, headed, size);
+      // One count for several sizes does not say how many there are of each.
+      const { quantity, reserved, ...fields } = row.fields;
+      return sizes.length > 1 && !size?.quantityOfSize ? { ...row, fields } : row;
+    });
   }
 }

@@ -1,0 +1,59 @@
+import { DIMENSIONS, type ImportRow, type SheetField } from '@stockbed/domain';
+import { rangeBehindDate } from '../cells/dates';
+import { readContainer, readDimension, readSize, type Size } from '../cells/sizes';
+import type { Line } from '../files/sheet';
+import type { Column } from '../layout/column';
+import type { Plant } from './plants';
+import { flag, put } from './rowDraft';
+import { wordingOf, type SizeColumns, type Table } from './table';
+
+function readGrade(text: string): Size {
+  const range = rangeBehindDate(text);
+  return range ? { grade: range, doubt: 'date_for_size' } : { grade: text };
+}
+
+/** A column of its own outranks a size column, which outranks a size in a name or title. */
+export function putSizes(
+  row: ImportRow,
+  table: Table,
+  line: Line,
+  plant: Plant,
+  titled?: SizeColumns,
+) {
+  const { category } = plant;
+  const sizes: Size[] = [];
+  const container = () => sizes.find((size) => size.containerSize)?.containerSize;
+  const add = (text: string, field: SheetField, read: (text: string) => Size) => {
+    if (text === '') return;
+    const size = read(text);
+    flag(row, size.doubt, text, field);
+    sizes.push(size);
+  };
+  const readPot = (text: string) => readContainer(text, { category });
+  const textAt = ({ index }: Column) => wordingOf(line.cells[index]);
+
+  for (const column of table.byRole.containerSize ?? []) {
+    add(textAt(column), 'containerSize', readPot);
+  }
+  for (const dimension of DIMENSIONS) {
+    for (const column of table.byRole[dimension] ?? []) {
+      add(textAt(column), dimension, (text) => readDimension(dimension, text, column.unit));
+    }
+  }
+  for (const column of table.byRole.size ?? []) {
+    const hints = { category, container: container(), unit: column.unit };
+    add(textAt(column), 'grade', (text) => readSize(text, hints));
+  }
+  const readAnySize = (text: string) => readSize(text, { category, container: container() });
+  if (titled) add(titled.size, 'grade', titled.isPot ? readPot : readAnySize);
+  add(plant.size, 'grade', readAnySize);
+  for (const column of table.byRole.grade ?? []) add(textAt(column), 'grade', readGrade);
+
+  const [pot, ...otherPots] = new Set(sizes.flatMap((size) => size.containerSize ?? []));
+  const wordings = new Set([...sizes.flatMap((size) => size.grade ?? []), ...otherPots]);
+  put(row, 'containerSize', pot);
+  put(row, 'grade', [...wordings].join(', '));
+  for (const dimension of DIMENSIONS) {
+    put(row, dimension, sizes.find((size) => size[dimension] !== undefined)?.[dimension]);
+  }
+}

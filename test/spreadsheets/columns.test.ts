@@ -1,0 +1,63 @@
+import { expect, test } from 'vitest';
+import { readList, summary, table } from '../support/spreadsheets';
+
+test.each([
+  'Nombre científico | Maceta | Altura (cm) | Existencias | Precio',
+  'Botanische naam | Potmaat | Hoogte in cm | Aantal | Prijs per stuk',
+  'Botanischer Name | Topfgröße | Höhe cm | Stück | Einzelpreis',
+  'Désignation | Conteneur | Hauteur (cm) | Qté | Prix HT',
+  'Plant/Size | Plant Size | Height cm | Number in stock | Wholesale',
+  'DESCR | CONT | HT (CM) | Current # | Price 10+',
+  'botanicalName | containerSize | heightCm | quantity | unit_price',
+])('knows the titles %s', (titles) => {
+  const file = table(titles, 'Taxus baccata | C7,5 | 60-80 | 1.250 | 12,50');
+  expect(summary(file, 'heightCm')).toEqual(['Taxus baccata / C7,5 / 1250 / 12.50 / 60']);
+});
+
+test('decides by content what Item and Description hold', () => {
+  const roles = (...lines) => readList(table(...lines)).columns.map(({ role }) => role);
+  expect(roles('Item | Description', 'AR-15 | Acer rubrum')).toEqual(['sku', 'botanicalName']);
+  expect(roles('Item Name | Description', 'Acer rubrum | Red maple')).toEqual([
+    'botanicalName',
+    'commonName',
+  ]);
+  expect(
+    roles('Item | Description', 'Acer rubrum | A fast shade tree with fine fall colour.'),
+  ).toEqual(['botanicalName', 'notes']);
+});
+
+test('sells what is available: not future stock, an order column, or what is on order', () => {
+  const stock = (titles, cells) =>
+    readList(table(`Name | ${titles}`, `Ilex glabra | ${cells}`)).rows[0].fields.quantity;
+  expect(stock('Future Available | Available Spring 2031 | Qty', '900 | 500 | 40')).toBe(40);
+  expect(stock('Order Qty | Qty | On hand', ' | | 40')).toBe(40);
+  expect(stock('Available | Qty', 'Yes | 40')).toBe(40);
+  expect(stock('On hand | On order', '50 | 10')).toBe(40);
+  expect(stock('On hand | Available', '50 | ')).toBeUndefined();
+});
+
+test('reads the price of one plant, and stock on hand before stock on a purchase order', () => {
+  const read = (titles, cells) => summary(table(`Name | ${titles}`, `Ilex glabra | ${cells}`))[0];
+  expect(
+    read('Qty on PO | Qty On Hand | Price per flat | Price each', '90 | 12 | 62.50 | 1.25'),
+  ).toBe('Ilex glabra / ? / 12 / 1.25');
+  expect(read('Available to order | Price/100', '12 | 85.00')).toBe('Ilex glabra / ? / 12 / ?');
+  expect(read('Stock | 1+ | 10+', '12 | 85 | 80')).toBe('Ilex glabra / ? / 12 / 85.00');
+});
+
+test('does not take the height of the grown plant for the height sold', () => {
+  const file = table('Name | Size | Height | Sun', "Asclepias tuberosa | LP50 | 2-3' | Full");
+  expect(summary(file, 'heightCm')).toEqual(['Asclepias tuberosa / LP50 / ? / ? / ?']);
+});
+
+test('follows corrected columns and units', () => {
+  const file = table('Name | Height | Qty | Back field', 'Ilex glabra | 3 | 5 | 70');
+  expect(readList(file).rows[0].problems).toMatchObject([{ field: 'heightCm', code: 'no_unit' }]);
+  const { rows } = readList(file, {
+    columns: [
+      { index: 1, role: 'heightCm', unit: 'ft' },
+      { index: 3, role: 'quantity' },
+    ],
+  });
+  expect(rows).toMatchObject([{ fields: { heightCm: 91, quantity: 70 }, problems: [] }]);
+});
