@@ -45,15 +45,24 @@ const REQUESTS = [
 const stockAt = ({ quantity }: Plant, above: number) =>
   quantity + above * Math.max(2, Math.round(quantity / 10));
 
-async function photograph(plant: Plant, index: number): Promise<Line> {
-  const views = index % 6 === 0 ? ['front', 'side', 'back'] : ['front'];
+async function photograph(plant: Plant): Promise<Line> {
+  const views = plant.notes ? ['front', 'side', 'back'] : ['front'];
   const pictures = await Promise.all(views.map((view) => drawPlant(plant.look, plant.sku + view)));
   return { ...newRecord(), plant, pictures };
 }
 
+/** A few at a time, because an interrupted process first finishes every picture it has begun. */
+async function photographAll(plants: Plant[]) {
+  const lines: Line[] = [];
+  for (let start = 0; start < plants.length; start += 6) {
+    lines.push(...(await Promise.all(plants.slice(start, start + 6).map(photograph))));
+  }
+  return lines;
+}
+
 /** Six weeks at the sample nursery, which leave it with listings in every state. */
 export async function playStory({ db, grower, colleague, buyerId }: Cast) {
-  const lines = await Promise.all((await readPlants()).map(photograph));
+  const lines = await photographAll(await readPlants());
   const sites = SITES.map(({ grows, ...fields }) => ({ ...newRecord(), grows, fields }));
 
   /** Acts on the lines that end in one of `statuses`, a minute apart and the first one last. */

@@ -34,6 +34,9 @@ export const LEAVES = {
 } as const;
 export type Leaf = keyof typeof LEAVES;
 
+/** An edge is slow to draw, and hardly shows on a smaller leaf. */
+const EDGED_FROM_PX = 60;
+
 /** Pixels from where the stem leaves the soil. Up is negative. */
 export type Point = [x: number, y: number];
 
@@ -59,9 +62,12 @@ export function createBrush(seed: string) {
     svg: () => shapes.join(''),
     leaf(leaf: Leaf, at: Point, size: number, degrees: number, colour: Colour, light: number) {
       const transform = `translate(${at}) rotate(${degrees}) scale(${size})`;
+      const edge =
+        size < EDGED_FROM_PX
+          ? ''
+          : `stroke="${shade(colour, light - 0.6)}" stroke-width="${1 / size}"`;
       shapes.push(
-        `<path d="${LEAVES[leaf]}" transform="${transform}" fill="${shade(colour, light)}"
-          stroke="${shade(colour, light - 0.6)}" stroke-width="${1 / size}"/>`,
+        `<path d="${LEAVES[leaf]}" transform="${transform}" fill="${shade(colour, light)}" ${edge}/>`,
       );
     },
     stem([from, bend, to]: [Point, Point, Point], width: number, colour: Colour, light = 0) {
