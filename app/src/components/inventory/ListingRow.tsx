@@ -5,7 +5,7 @@ import { colors, radius, sizes, spacing, statusTones, tones } from '../../consta
 import { useFormat } from '../../hooks/useFormat';
 import type { LocalListing } from '../../services';
 import { BotanicalName, Icon, Photo, StatusChip, SyncBadge, Text, Touchable } from '../ui';
-import { StockBadge } from './StockBadge';
+import { shortageOf, StockBadge, type Shortage } from './StockBadge';
 
 const ROW_HEIGHT = 92;
 const THUMBNAIL = 56;
@@ -50,32 +50,13 @@ export const ListingRow = memo(function ListingRow(props: ListingRowProps) {
         {checked === false && <Icon name="square-outline" size={24} color="muted" />}
         <Photo photo={listing.photos[0]} />
         <View style={styles.fill}>
-          <View style={styles.line}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
-              {listing.commonName}
-            </Text>
-            {listing.unitPrice !== null && (
-              <Text variant="calloutStrong" color="accent" tabular>
-                {format.money(listing.unitPrice)}
-              </Text>
-            )}
-          </View>
-          <View style={styles.line}>
-            <BotanicalName
-              name={listing.botanicalName ?? ''}
-              numberOfLines={1}
-              style={styles.fill}
-            />
-            <Text variant="caption" color="muted" numberOfLines={1} style={styles.size}>
-              {format.size(listing)}
-            </Text>
-          </View>
+          <Description listing={listing} />
           <View style={[styles.line, styles.lastLine]}>
-            <View style={styles.badges}>
-              <StatusChip status={listing.status} />
-              <StockBadge listing={listing} plain />
-              <SyncBadge state={listing.syncState} compact />
-            </View>
+            <Badges
+              status={listing.status}
+              shortage={shortageOf(listing)}
+              syncState={listing.syncState}
+            />
             {onPressQuantity ? (
               <View style={{ width }} />
             ) : (
@@ -102,6 +83,43 @@ export const ListingRow = memo(function ListingRow(props: ListingRowProps) {
           </View>
         </Touchable>
       )}
+    </View>
+  );
+});
+
+function Description({ listing }: { listing: LocalListing }) {
+  const format = useFormat();
+  return (
+    <>
+      <View style={styles.line}>
+        <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+          {listing.commonName}
+        </Text>
+        {listing.unitPrice !== null && (
+          <Text variant="calloutStrong" color="accent" tabular>
+            {format.money(listing.unitPrice)}
+          </Text>
+        )}
+      </View>
+      <View style={styles.line}>
+        <BotanicalName name={listing.botanicalName ?? ''} numberOfLines={1} style={styles.fill} />
+        <Text variant="caption" color="muted" numberOfLines={1} style={styles.size}>
+          {format.size(listing)}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+type BadgesProps = Pick<LocalListing, 'status' | 'syncState'> & { shortage: Shortage };
+
+/** A recycled row usually gets the badges that it already has. */
+const Badges = memo(function Badges({ status, shortage, syncState }: BadgesProps) {
+  return (
+    <View style={styles.badges}>
+      <StatusChip status={status} />
+      <StockBadge shortage={shortage} plain />
+      <SyncBadge state={syncState} compact />
     </View>
   );
 });

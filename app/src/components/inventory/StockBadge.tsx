@@ -2,13 +2,21 @@ import { isLowStock, type Listing } from '@stockbed/domain';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../ui';
 
-/** Shows nothing for a listing that has stock enough. */
-export function StockBadge({ listing, plain }: { listing: Listing; plain?: boolean }) {
+const LOOKS = {
+  low: { tone: 'warning', icon: 'trending-down' },
+  soldOut: { tone: 'danger' },
+} as const;
+
+export type Shortage = keyof typeof LOOKS | null;
+
+export function shortageOf(listing: Listing): Shortage {
+  if (listing.quantity === 0) return 'soldOut';
+  return isLowStock(listing) ? 'low' : null;
+}
+
+export function StockBadge({ shortage, plain }: { shortage: Shortage; plain?: boolean }) {
   const { t } = useTranslation();
-  if (!isLowStock(listing)) return null;
-  return listing.quantity === 0 ? (
-    <Badge plain={plain} tone="danger" label={t('inventory.soldOut')} />
-  ) : (
-    <Badge plain={plain} tone="warning" icon="trending-down" label={t('inventory.low')} />
+  return (
+    shortage && <Badge {...LOOKS[shortage]} plain={plain} label={t(`inventory.${shortage}`)} />
   );
 }

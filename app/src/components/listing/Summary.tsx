@@ -7,7 +7,7 @@ import { useListingActions } from '../../hooks/listings/useListingActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import type { LocalListing } from '../../services';
-import { StockBadge } from '../inventory/StockBadge';
+import { shortageOf, StockBadge } from '../inventory/StockBadge';
 import { Banner, BotanicalName, Card, StatusChip, SyncBadge, Text } from '../ui';
 import { QuickAdjustSheet } from './QuickAdjustSheet';
 import { Tool } from './Tool';
@@ -29,7 +29,7 @@ export function Summary({ listing }: { listing: LocalListing }) {
         {botanicalName !== null && <BotanicalName name={botanicalName} variant="callout" />}
         <View style={styles.badges}>
           <StatusChip status={listing.status} />
-          <StockBadge listing={listing} />
+          <StockBadge shortage={shortageOf(listing)} />
           {syncState === 'pending' && <SyncBadge state={syncState} />}
         </View>
       </View>
