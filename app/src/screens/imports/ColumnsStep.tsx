@@ -6,6 +6,7 @@ import { PlacementFields } from '../../components/imports/PlacementFields';
 import { ReadingTrouble } from '../../components/imports/ReadingTrouble';
 import { Banner, Button, Card, Screen, Section, Select, StackHeader } from '../../components/ui';
 import { useServices } from '../../context';
+import { useStepBack } from '../../hooks/field/useStepBack';
 import { usePlacement } from '../../hooks/imports/usePlacement';
 import { compareWithInventory } from '../../services/imports/importing';
 import { correctReading, readFile, type Reading } from '../../services/imports/reading';
@@ -13,11 +14,12 @@ import type { Comparison } from '../../services/imports/types';
 
 interface ColumnsStepProps {
   reading: Reading;
+  onBack(): void;
   onChange(reading: Reading): void;
   onCompared(reading: Reading, comparison: Comparison): void;
 }
 
-export function ColumnsStep({ reading, onChange, onCompared }: ColumnsStepProps) {
+export function ColumnsStep({ reading, onBack, onChange, onCompared }: ColumnsStepProps) {
   const { t } = useTranslation();
   const services = useServices();
   const form = usePlacement(reading);
@@ -28,6 +30,7 @@ export function ColumnsStep({ reading, onChange, onCompared }: ColumnsStepProps)
   const { picked, corrections } = reading;
   const { rows, columns, sheets, sheet } = reading.preview;
   const isBusy = reread.isPending || compare.isPending;
+  useStepBack(onBack);
 
   const openSheet = (name: string) =>
     reread.mutate(() => readFile(services, picked, name), { onSuccess: onChange });

@@ -1,6 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import type { ScreenProps } from '../../navigation/types';
 import type { ImportOutcome } from '../../services/imports/importing';
 import type { Reading } from '../../services/imports/reading';
 import type { Comparison } from '../../services/imports/types';
@@ -16,15 +14,9 @@ type Step =
   | { name: 'done'; reading: Reading; outcome: ImportOutcome };
 
 /** Four steps in one route, since a picked file cannot travel as a route's parameter. */
-export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
+export function ImportScreen() {
   const [step, setStep] = useState<Step>({ name: 'file' });
   const showColumns = (reading: Reading) => setStep({ name: 'columns', reading });
-
-  usePreventRemove(step.name === 'columns' || step.name === 'preview', ({ data }) => {
-    if (!['GO_BACK', 'POP'].includes(data.action.type)) navigation.dispatch(data.action);
-    else if (step.name === 'preview') showColumns(step.reading);
-    else setStep({ name: 'file' });
-  });
 
   switch (step.name) {
     case 'file':
@@ -33,6 +25,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
       return (
         <ColumnsStep
           reading={step.reading}
+          onBack={() => setStep({ name: 'file' })}
           onChange={showColumns}
           onCompared={(reading, comparison) => setStep({ name: 'preview', reading, comparison })}
         />
@@ -42,6 +35,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
         <PreviewStep
           reading={step.reading}
           comparison={step.comparison}
+          onBack={() => showColumns(step.reading)}
           onApplied={(outcome) => setStep({ name: 'done', reading: step.reading, outcome })}
         />
       );

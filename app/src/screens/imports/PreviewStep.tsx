@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../components/ui';
 import { spacing } from '../../constants';
+import { useStepBack } from '../../hooks/field/useStepBack';
 import { useImportPlan } from '../../hooks/imports/useImportPlan';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
@@ -25,10 +26,11 @@ const OPTIONAL_SCOPES = ['prices', 'details'] as const;
 interface PreviewStepProps {
   reading: Reading;
   comparison: Comparison;
+  onBack(): void;
   onApplied(outcome: ImportOutcome): void;
 }
 
-export function PreviewStep({ reading, comparison, onApplied }: PreviewStepProps) {
+export function PreviewStep({ reading, comparison, onBack, onApplied }: PreviewStepProps) {
   const { t } = useTranslation();
   const write = useLocalWrite();
   const { plan, decisions, decide } = useImportPlan(comparison);
@@ -36,6 +38,7 @@ export function PreviewStep({ reading, comparison, onApplied }: PreviewStepProps
   const { groups, changes, offered, backToReview } = plan;
   const scopes = OPTIONAL_SCOPES.filter((scope) => offered[scope] > 0);
   const unanswered = [...groups.unsure, ...groups.clash].filter(({ answer }) => !answer).length;
+  useStepBack(() => progress === null && onBack());
 
   const apply = useOneAtATime(async () => {
     setProgress(0);
