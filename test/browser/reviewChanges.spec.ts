@@ -66,6 +66,28 @@ test('a disputed value must be chosen, and discarding asks first', async ({ nurs
   expect(await nursery.listingOnServer(maple)).toMatchObject({ unitPrice: '50.00' });
 });
 
+test('a decision that the rules refuse is taken into the editor', async ({ nursery, phone }) => {
+  const draft = await nursery.addListing({ status: 'draft' });
+  await phone.signIn();
+  await phone.setAirplaneMode(true);
+  await sell(phone, '5');
+  await phone.tap('Submit for review');
+  await nursery.edit(draft, { quantity: 15, heightCm: null });
+  await phone.setAirplaneMode(false);
+
+  await phone.tap(/^Review changes/);
+  await expect(phone.page.getByRole('checkbox', { name: 'Submit for review' })).toBeChecked();
+  await phone.tap('Apply');
+  await expect(phone.text('Height: This is required')).toBeVisible();
+  await phone.tap('Fix it in the editor');
+  await phone.field('Height, cm').fill('200');
+  await phone.tap('Submit for review');
+  await expect
+    .poll(() => nursery.listingOnServer(draft))
+    .toMatchObject({ quantity: 10, heightCm: 200, status: 'pending' });
+  await expect(phone.button(/^Review changes/)).toBeHidden();
+});
+
 test('an edit of a deleted listing is saved as new', async ({ nursery, phone, page }) => {
   const draft = await nursery.addListing({ status: 'draft' });
   await phone.signIn();

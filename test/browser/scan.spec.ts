@@ -28,7 +28,7 @@ test('a label, a shared SKU and a newly attached barcode open listings offline',
   await expectAccessible(page);
 
   await phone.scan('OAK-45');
-  await phone.tap(/^Oak .*Bed C9/);
+  await phone.tap(/^Oak .*C9/);
   await expectDetailThenScanner('$33.00');
 
   await phone.scan('5012345678900');

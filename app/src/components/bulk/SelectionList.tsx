@@ -47,6 +47,12 @@ export function SelectionList({ initialFilter, selected, onChange }: SelectionLi
     ({ id }: LocalListing) => onChange((marks) => withMarks(marks, [id], !marks.has(id))),
     [onChange],
   );
+  const renderRow = useCallback(
+    (listing: LocalListing) => (
+      <ListingRow listing={listing} checked={selected.has(listing.id)} onPress={toggle} />
+    ),
+    [selected, toggle],
+  );
 
   return (
     <View style={styles.content}>
@@ -73,9 +79,7 @@ export function SelectionList({ initialFilter, selected, onChange }: SelectionLi
               <Divider />
             </>
           )}
-          renderRow={(listing) => (
-            <ListingRow listing={listing} checked={selected.has(listing.id)} onPress={toggle} />
-          )}
+          renderRow={renderRow}
           empty={
             <EmptyState
               icon="search-outline"

@@ -58,7 +58,7 @@ export function CountProgress({ walk, onOpen, onReview }: CountProgressProps) {
             return (
               <RecordRow
                 record={listing}
-                subtitle={wording.details(listing)}
+                subtitle={wording.detailsOnSite(listing)}
                 trailing={
                   line && (
                     <Badge tone="success" icon="checkmark" label={format.number(line.counted)} />

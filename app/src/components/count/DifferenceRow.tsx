@@ -39,20 +39,19 @@ export function DifferenceRow({ difference, answers, onAnswer, onRecount }: Diff
     <Card style={styles.card}>
       <RecordRow
         record={listing}
-        subtitle={wording.details(listing)}
+        subtitle={wording.detailsOnSite(listing)}
         trailing={question || change === 0 ? undefined : badge}
         accessibilityHint={t('field.count.recount')}
         onPress={onRecount}
       >
-        {question ? (
+        {question && (
           <Text variant="captionStrong" color="warning">
-            {t('field.count.movedMeanwhile', { change: describe(question.was, listing) })}
-          </Text>
-        ) : (
-          <Text variant="calloutStrong" tabular>
-            {describe(listing, found)}
+            {t('field.count.movedMeanwhile')}
           </Text>
         )}
+        <Text variant="calloutStrong" color={question ? 'warning' : 'ink'} tabular>
+          {question ? describe(question.was, listing) : describe(listing, found)}
+        </Text>
         {shortfall > 0 && (
           <Text variant="captionStrong" color="warning">
             {t('field.count.shortfall', { count: shortfall })}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing, type ColorName } from '../../constants';
+import { colors, radius, spacing, typography, type ColorName } from '../../constants';
 import { useFormat } from '../../hooks/useFormat';
 import { availableOf } from '../../services/field/countLine';
 import { countedOf, type Tally } from '../../services/field/tally';
@@ -72,6 +72,7 @@ function Term({ label, figure, color }: { label: string; figure: string; color: 
         tabular
         numberOfLines={1}
         adjustsFontSizeToFit
+        style={styles.figure}
       >
         {figure}
       </Text>
@@ -90,6 +91,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderColor: colors.transparent,
   },
+  figure: { lineHeight: typography.figure.lineHeight },
   input: { borderColor: colors.outline, backgroundColor: colors.surface },
   active: { borderColor: colors.accent },
 });

@@ -43,7 +43,7 @@ export function Keypad({ onPress }: { onPress(key: TallyKey): void }) {
 const GAP = 6;
 
 const styles = StyleSheet.create({
-  keypad: { flexGrow: 3, maxHeight: 440, gap: GAP },
+  keypad: { flexGrow: 3, maxHeight: 600, gap: GAP },
   row: { flexGrow: 1, flexDirection: 'row', gap: GAP },
   key: {
     flex: 1,

@@ -10,11 +10,13 @@ import { Banner } from '../ui';
 interface ViewfinderProps {
   /** Called once each time a code comes into view. */
   onScan(code: string): void;
+  /** Draws a square to aim by. */
+  sight?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
 /** The camera, which runs only while its screen is in front. */
-export function Viewfinder({ onScan, style }: ViewfinderProps) {
+export function Viewfinder({ onScan, sight, style }: ViewfinderProps) {
   const { t } = useTranslation();
   const { CodeScanner, openSettings } = useDevice();
   const focused = useIsFocused();
@@ -52,10 +54,26 @@ export function Viewfinder({ onScan, style }: ViewfinderProps) {
   return (
     <View style={[styles.frame, style]}>
       {focused && <CodeScanner onCode={onCode} onDenied={onDenied} />}
+      {sight && <View style={styles.sight} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radius.card, backgroundColor: colors.ink, overflow: 'hidden' },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.ink,
+    overflow: 'hidden',
+  },
+  sight: {
+    width: 248,
+    height: 248,
+    margin: spacing.md,
+    borderWidth: 2,
+    borderRadius: radius.dialog,
+    borderColor: colors.onAccent,
+    pointerEvents: 'none',
+  },
 });

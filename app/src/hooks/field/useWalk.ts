@@ -38,5 +38,11 @@ export function useWalk(resumed: Count) {
     void write((services) => keepPlace(services, place));
   }
 
-  return { query, count, order, inScope, record, goTo };
+  /** The next line that is still to count. After null, that is the first. */
+  function uncountedAfter(listingId: string | null) {
+    const position = listingId === null ? -1 : order.indexOf(listingId);
+    return order.find((id, index) => index > position && !lines.has(id));
+  }
+
+  return { query, count, order, inScope, record, goTo, uncountedAfter };
 }

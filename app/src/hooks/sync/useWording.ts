@@ -30,6 +30,9 @@ export function useWording() {
     country: (code) => countryOptions(language).find(({ value }) => value === code)?.label,
   };
 
+  const describe = ({ bed, ...size }: Listing, site?: string) =>
+    [format.size(size), site, bed && t('field.inBed', { bed })].filter(Boolean).join(' · ');
+
   return {
     value<Name extends Field>(values: FieldValues, field: Name): string {
       const value = values[field];
@@ -40,13 +43,8 @@ export function useWording() {
     signed: (difference: number) =>
       (difference < 0 ? '−' : '+') + format.number(Math.abs(difference)),
     /** What tells a listing from others of its name: "45L · 175 cm · North Field · Bed B2". */
-    details: (listing: Listing) =>
-      [
-        format.size(listing),
-        siteNames[listing.locationId ?? ''],
-        listing.bed && t('field.inBed', { bed: listing.bed }),
-      ]
-        .filter(Boolean)
-        .join(' · '),
+    details: (listing: Listing) => describe(listing, siteNames[listing.locationId ?? '']),
+    /** The same, where the site goes without saying. */
+    detailsOnSite: (listing: Listing) => describe(listing),
   };
 }

@@ -37,7 +37,11 @@ export function BulkPreviewScreen({ route, navigation }: ScreenProps<'BulkPrevie
     const saved = await write(({ listings }) =>
       listings.write(changes, { onProgress: setProgress }),
     );
-    if (!saved.ok) return setSaving(false);
+    if (!saved.ok) {
+      // The rules may have turned against the plan, as when its site has just been deleted.
+      await query.refetch();
+      return setSaving(false);
+    }
     if (navigation.isFocused()) navigation.pop(2);
     report(saved.value, t(deletes ? 'field.bulk.doneDeleting' : 'field.bulk.done', { count }));
   });

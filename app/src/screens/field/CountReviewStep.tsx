@@ -51,8 +51,8 @@ export function CountReviewStep({ walk, answers, onAnswer, onBack }: CountReview
 
   /** From the end of the list, counting on means the lines that were skipped. */
   function keepCounting() {
-    const skipped = order.find((id) => !count.lines.has(id));
-    if (skipped && count.lines.has(count.place ?? '')) recount(skipped);
+    const next = walk.uncountedAfter(count.place) ?? walk.uncountedAfter(null);
+    if (next && count.lines.has(count.place ?? '')) recount(next);
     else onBack();
   }
 

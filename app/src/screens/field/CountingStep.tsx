@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { CountHeader } from '../../components/count/CountHeader';
 import { CountProgress } from '../../components/count/CountProgress';
 import { LineCard } from '../../components/count/LineCard';
 import { LineEntry } from '../../components/count/LineEntry';
 import { Viewfinder } from '../../components/scan/Viewfinder';
 import { confirm, EmptyState, IconButton, Loaded, Screen, Text } from '../../components/ui';
-import { spacing } from '../../constants';
+import { sizes, spacing } from '../../constants';
 import { useCodeLookup } from '../../hooks/field/useCodeLookup';
 import type { Walk } from '../../hooks/field/useWalk';
 import { useWording } from '../../hooks/sync/useWording';
@@ -17,10 +18,14 @@ import type { LocalListing } from '../../services';
 /** `aiming` waits for a label. `scanned` has its line open, and the camera still on. */
 type Camera = 'off' | 'aiming' | 'scanned';
 
+/** Below this height something has to give for the whole keypad to show. */
+const SHORT_SCREEN = 760;
+
 export function CountingStep({ walk, onReview }: { walk: Walk; onReview(): void }) {
   const { t } = useTranslation();
   const wording = useWording();
   const [camera, setCamera] = useState<Camera>('off');
+  const compact = useSafeAreaFrame().height < SHORT_SCREEN;
   const { order, inScope } = walk;
   const { scope, lines, place } = walk.count;
 
@@ -55,13 +60,12 @@ export function CountingStep({ walk, onReview }: { walk: Walk; onReview(): void 
     const position = order.indexOf(listing.id);
     const previous = order[position - 1];
     const moveOn = () =>
-      camera === 'off'
-        ? openOrReview(order.find((id, index) => index > position && !lines.has(id)))
-        : setCamera('aiming');
+      camera === 'off' ? openOrReview(walk.uncountedAfter(listing.id)) : setCamera('aiming');
     return (
       <>
         <LineCard
           listing={listing}
+          compact={compact}
           onPrevious={previous ? () => open(previous) : undefined}
           onNext={() => openOrReview(order[position + 1])}
         />
@@ -90,8 +94,12 @@ export function CountingStep({ walk, onReview }: { walk: Walk; onReview(): void 
       header={<CountHeader title={t('field.count.title')} scope={scope} action={cameraSwitch} />}
     >
       <View style={styles.content}>
-        <CountProgress walk={walk} onOpen={open} onReview={onReview} />
-        {camera !== 'off' && <Viewfinder onScan={lookUp} style={styles.camera} />}
+        {!(compact && camera === 'scanned') && (
+          <CountProgress walk={walk} onOpen={open} onReview={onReview} />
+        )}
+        {camera !== 'off' && (
+          <Viewfinder sight={camera === 'aiming'} onScan={lookUp} style={styles.camera} />
+        )}
         {camera === 'aiming' ? (
           <Text variant="callout" color="muted" align="center" style={styles.hint}>
             {t('field.count.scanHint')}
@@ -115,6 +123,6 @@ export function CountingStep({ walk, onReview }: { walk: Walk; onReview(): void 
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, padding: spacing.gap, paddingTop: spacing.sm },
-  camera: { flexGrow: 1, minHeight: 96 },
+  camera: { flexGrow: 3, minHeight: sizes.touch },
   hint: { padding: spacing.md },
 });

@@ -17,7 +17,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
 
   return (
     <Screen padded header={<StackHeader title={t('inventory.scan')} />}>
-      <Viewfinder onScan={lookUp} style={styles.camera} />
+      <Viewfinder sight onScan={lookUp} style={styles.camera} />
       <Text variant="callout" color="muted" align="center">
         {t('field.scan.hint')}
       </Text>
@@ -48,5 +48,5 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
 }
 
 const styles = StyleSheet.create({
-  camera: { flexGrow: 1, minHeight: 200 },
+  camera: { flexGrow: 1 },
 });

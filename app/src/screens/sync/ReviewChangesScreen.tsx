@@ -74,17 +74,18 @@ function ReviewForm({ review, obstacle, header }: OpenReview & { header: ReactNo
   const [skipAction, setSkipAction] = useState(false);
   const [triedToApply, setTriedToApply] = useState(false);
   const { apply, discard, openEditor } = useReviewActions(review, { sides, skipAction });
-  const { subject, cause, intent, choices, action } = review;
+  const { subject, cause, intent, action } = review;
+  const choices = [...review.choices].sort((a, b) => Number(b.overlaps) - Number(a.overlaps));
 
   const sideOf = ({ field, suggested }: FieldChoice) => sides[field] ?? suggested;
   const undecided = choices.find((choice) => !sideOf(choice));
   const undecidedField = useRef<{ focus(): void }>(null);
   const needsMending = (cause === 'refused' || cause === 'photoLost') && intent !== 'delete';
 
-  function applyIfDecided() {
+  function ifDecided(proceed: () => unknown) {
     setTriedToApply(true);
     if (undecided) undecidedField.current?.focus();
-    else void apply();
+    else proceed();
   }
 
   const footer = (
@@ -94,7 +95,7 @@ function ReviewForm({ review, obstacle, header }: OpenReview & { header: ReactNo
         variant={intent === 'delete' ? 'destructive' : 'primary'}
         label={t(`sync.apply.${intent}`)}
         disabled={obstacle !== null}
-        onPress={applyIfDecided}
+        onPress={() => ifDecided(apply)}
       />
     </ButtonRow>
   );
@@ -121,7 +122,7 @@ function ReviewForm({ review, obstacle, header }: OpenReview & { header: ReactNo
           variant="secondary"
           icon="create-outline"
           label={t('sync.openEditor')}
-          onPress={openEditor}
+          onPress={() => ifDecided(openEditor)}
         />
       )}
       {choices.map((choice) => (
