@@ -66,6 +66,12 @@ test('any place among 10,000 listings shows its rows, and only those', async ({
   await rows.first().hover();
   await page.mouse.wheel(0, 5_000 * rowHeight);
   await expect(phone.button(/^Plant 5002/)).toBeInViewport();
+  await phone.tap(/^Plant 5002/);
+  await expect(phone.button('Edit')).toBeVisible();
+  await phone.tap('Back');
+  await expect(phone.button(/^Plant 5002/)).toBeInViewport();
+
+  await phone.button(/^Plant 5002/).hover();
   await page.mouse.wheel(0, 6_000 * rowHeight);
   await expect(phone.button(/^Plant 9995/)).toBeInViewport();
   await expect(phone.button(/^Plant 9999/)).toBeInViewport();

@@ -28,8 +28,12 @@ async function lookAt({ url }: { url: string }) {
 }
 
 async function savePhotos(phone: Phone, nursery: Nursery) {
+  await phone.setAirplaneMode(true);
   await phone.tap('Save draft');
+  await expect(phone.text('Waiting to upload').last()).toBeVisible();
+  await phone.setAirplaneMode(false);
   await expect.poll(async () => (await nursery.onServer()).listings).toHaveLength(1);
+  await expect(phone.text('Waiting to upload')).toHaveCount(0);
   return (await nursery.onServer()).listings[0].photos;
 }
 

@@ -177,3 +177,9 @@ body > div:not(:empty) {
       0 0 0 10px #3a414d;
   }
 }
+
+/* A phone keeps a covered screen laid out. Without that, its list measures empty rows and loses its place. */
+#root div[style='display: none;'] {
+  display: flex !important;
+  visibility: hidden;
+}
