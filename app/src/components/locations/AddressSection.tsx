@@ -3,12 +3,10 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { PinFinders } from '../../hooks/locations/usePinFinders';
-import { failureOf } from '../../services';
 import { usePreferences } from '../../stores/preferences';
 import { countryOptions } from '../../utils/countries';
-import { failureMessage } from '../../utils/messages';
 import type { SiteForm } from '../../utils/sites';
-import { Banner, Button, FieldRow, FormTextField, Section, Select } from '../ui';
+import { Button, Field, FieldRow, FormTextField, Section, Select } from '../ui';
 
 const LINES = ['addressLine1', 'addressLine2', 'city', 'region', 'postcode'] as const;
 
@@ -16,7 +14,7 @@ export function AddressSection({ form, finders }: { form: SiteForm; finders: Pin
   const { t } = useTranslation();
   const { language } = usePreferences();
   const countries = useMemo(() => countryOptions(language), [language]);
-  const { error, isPending } = finders.geocoding;
+  const { isError, isPending } = finders.geocoding;
 
   const line = (name: (typeof LINES)[number]) => {
     const next = LINES[LINES.indexOf(name) + 1];
@@ -57,23 +55,15 @@ export function AddressSection({ form, finders }: { form: SiteForm; finders: Pin
           />
         )}
       />
-      {error && (
-        <Banner
-          tone="danger"
-          title={t('locations.notFound')}
-          message={failureOf(error)?.retry ? failureMessage(error) : t('locations.notFoundHint')}
+      <Field hint={t('locations.findHint')} error={isError ? t('locations.notFound') : undefined}>
+        <Button
+          variant="tinted"
+          icon="map-outline"
+          label={t('locations.findAddress')}
+          busy={isPending}
+          onPress={finders.findByAddress}
         />
-      )}
-      <Button
-        variant="tinted"
-        icon="map-outline"
-        label={t('locations.findAddress')}
-        busy={isPending}
-        onPress={() => {
-          Keyboard.dismiss();
-          finders.findByAddress();
-        }}
-      />
+      </Field>
     </Section>
   );
 }

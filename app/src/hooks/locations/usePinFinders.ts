@@ -1,7 +1,10 @@
 import type { Position } from '@stockbed/domain';
 import { useMutation } from '@tanstack/react-query';
 import * as Location from 'expo-location';
+import { showToast } from '../../components/ui';
 import { useServices } from '../../context';
+import { failureOf } from '../../services';
+import { failureMessage } from '../../utils/messages';
 import { movePin, type SiteForm } from '../../utils/sites';
 import { within } from '../../utils/within';
 
@@ -51,6 +54,9 @@ export function usePinFinders(form: SiteForm) {
           onSuccess(found) {
             movePin(form, found);
             form.setFocus('lat');
+          },
+          onError(error) {
+            if (failureOf(error)?.retry) showToast(failureMessage(error), { tone: 'info' });
           },
         },
       );

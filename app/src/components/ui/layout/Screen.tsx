@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -45,6 +45,7 @@ export function Screen({
 
   const reveal = useCallback((view: View | null) => {
     if (!content.current) return;
+    Keyboard.dismiss();
     view?.measureLayout(content.current, (_, y) =>
       scroller.current?.scrollTo({ y: Math.max(0, y - sizes.touch) }),
     );

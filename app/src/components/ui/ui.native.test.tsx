@@ -1,0 +1,63 @@
+import '../../../../test/native/modules';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Modal } from 'react-native';
+import { confirm, OverlayLayer, Sheet, Stepper } from '.';
+import '../../i18n';
+
+function Stepped({ start, ...props }) {
+  const [value, setValue] = useState(start);
+  return <Stepper label="Amount" value={value} onChange={setValue} {...props} />;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test('holding a stepper key repeats until it is let go, and stops at the limit', () => {
+  render(<Stepped start={3} max={100} />);
+  const [less, number] = [
+    screen.getByLabelText('Decrease Amount'),
+    screen.getByLabelText('Amount'),
+  ];
+  const letTimePass = () => {
+    for (let tick = 0; tick < 10; tick++) act(() => jest.advanceTimersByTime(80));
+  };
+
+  fireEvent(less, 'longPress');
+  letTimePass();
+  expect(number).toHaveDisplayValue('0');
+
+  fireEvent(less, 'pressOut');
+  fireEvent.changeText(number, '7');
+  letTimePass();
+  expect(number).toHaveDisplayValue('7');
+});
+
+test('a price stays as it was typed, and steps from what it means', () => {
+  render(<Stepped start={100} kind="cents" step={100} max={100_000} />);
+  const number = screen.getByLabelText('Amount');
+
+  fireEvent.changeText(number, '45,5');
+  expect(number).toHaveDisplayValue('45,5');
+  fireEvent.press(screen.getByLabelText('Increase Amount'));
+  expect(number).toHaveDisplayValue('46.50');
+});
+
+test('a question over a sheet needs no second modal, and Back closes them in turn', async () => {
+  const onClose = jest.fn();
+  render(
+    <OverlayLayer>
+      <Sheet title="Quick adjust" onClose={onClose} />
+    </OverlayLayer>,
+  );
+  let answer;
+  act(() => void (answer = confirm({ title: 'Take down now?', confirmLabel: 'Take down' })));
+
+  const modal = screen.UNSAFE_getByType(Modal);
+  expect(within(modal).getByText('Take down now?')).toBeOnTheScreen();
+
+  fireEvent(modal, 'requestClose');
+  expect(await answer).toBe(false);
+  expect(onClose).not.toHaveBeenCalled();
+  fireEvent(modal, 'requestClose');
+  expect(onClose).toHaveBeenCalled();
+});
