@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radius } from '../../constants';
+import { colors, radius, spacing } from '../../constants';
 import { useDevice } from '../../context';
 import { createScanGate } from '../../services/field/scanGate';
 import { Banner } from '../ui';
