@@ -30,7 +30,7 @@ const es: typeof en = {
   greeting: (name) => `Hola, ${name}:`,
   invitation: {
     subject: 'Su cuenta de Stockbed está lista',
-    opening: 'Se ha creado una cuenta para usted en Stockbed. Elija su contraseña con este código:',
+    opening: 'Se creó una cuenta para usted en Stockbed. Elija su contraseña con este código:',
     closing: (minutes) => `Sirve una sola vez y vence en ${minutes / 60 / 24} días.`,
   },
   reset: {
@@ -40,7 +40,7 @@ const es: typeof en = {
       `Sirve una sola vez y vence en ${minutes} minutos. Si no lo pidió, no tiene que hacer nada.`,
   },
   whereToEnter: {
-    supplier: () => 'Abra la aplicación Stockbed y toque «Cree o restablezca su contraseña».',
+    supplier: () => 'Abra la aplicación Stockbed y toque “Crear o cambiar contraseña”.',
     admin: (publicUrl) => `Escríbalo en ${publicUrl}/admin/password`,
     buyer: () => 'Escríbalo donde inicia sesión en el mercado.',
   },
