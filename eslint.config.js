@@ -23,6 +23,16 @@ const storage = {
 };
 const screens = { regex: '/screens/', message: 'Only navigators import screens.' };
 
+/** Each folder of server/src imports only those before it. */
+const SERVER_FOLDERS = `database mail jobs http workers suppliers accounts listings history
+  notifications marketplace review media sync events geocoding imports exports desk manage`.split(
+  /\s+/,
+);
+const laterServerFolders = (place) => ({
+  regex: `^(\\.\\./)+(${SERVER_FOLDERS.slice(place).join('|')})/`,
+  message: "The server's folders import one way, in the order of SERVER_FOLDERS.",
+});
+
 const forbid = (files, patterns, ignores = []) => ({
   files,
   ignores: ['**/*.test.*', ...ignores],
@@ -68,6 +78,9 @@ export default defineConfig(
   { files: ['{app,dev/preview}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   forbid(['domain/**/*.ts'], [server, app]),
   forbid(['server/**/*.{ts,tsx}'], [app]),
+  SERVER_FOLDERS.map((folder, place) =>
+    forbid([`server/src/${folder}/**/*.{ts,tsx}`], [app, laterServerFolders(place)]),
+  ),
   forbid(['app/**/*.{ts,tsx}'], [server]),
   forbid(['app/src/screens/**/*.{ts,tsx}'], [server, storage]),
   forbid(['app/src/{components,hooks,stores,utils}/**/*.{ts,tsx}'], [server, storage, screens]),

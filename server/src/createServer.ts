@@ -2,6 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { compress } from 'hono/compress';
 import { findCaller } from './accounts/sessions';
 import { accountRoutes } from './accounts/routes';
+import { startBackgroundWork } from './backgroundWork';
 import type { ServerContext, ServerParts } from './context';
 import { deskRoutes } from './desk/routes';
 import { eventRoutes } from './events/routes';
@@ -14,7 +15,6 @@ import type { Listener } from './http/listen';
 import { logRequests } from './http/logRequests';
 import { createRouter, type Router } from './http/router';
 import { importRoutes } from './imports/routes';
-import { runJobs } from './jobs/runJobs';
 import { marketplaceRoutes } from './marketplace/routes';
 import { mediaRoutes } from './media/routes';
 import { notificationRoutes } from './notifications/routes';
@@ -75,7 +75,7 @@ export async function createServer(parts: ServerParts) {
     stopping: stop.signal,
     onClose: (release) => releases.unshift(release),
   };
-  await runJobs(context);
+  await startBackgroundWork(context);
   return {
     app: await createApp(context),
     /** Ends open streams, lets the listener's requests finish, then stops background work. */

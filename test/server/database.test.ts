@@ -2,8 +2,8 @@ import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../server/src/database/connect';
 import { migrateDatabase } from '../../server/src/database/migrate';
+import { epochs } from '../../server/src/database/tables';
 import { createLog } from '../../server/src/log';
-import { epochs } from '../../server/src/sync/tables';
 import { createTestDatabase } from '../support/database';
 
 async function emptyDatabase() {

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createLog } from '../../server/src/log';
-import { CHANGES_CHANNEL } from '../../server/src/sync/changeSupplier';
+import { CHANGES_CHANNEL } from '../../server/src/suppliers/changeSupplier';
 import { createClient } from '../support/client';
 import { stallAt, untilStalled } from '../support/locks';
 import { listingOp } from '../support/ops';

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { startSession } from '../../server/src/accounts/sessions';
-import { accounts, organizations, suppliers } from '../../server/src/accounts/tables';
+import { accounts } from '../../server/src/accounts/tables';
 import type { Database } from '../../server/src/database/connect';
+import { organizations, suppliers } from '../../server/src/suppliers/tables';
 import type { Fetch } from './client';
 import { peopleOf, type NewNursery, type NewPerson } from './people';
 import { expireAccessTokens, expireSessions } from './sessions';

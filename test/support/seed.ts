@@ -3,7 +3,7 @@ import { unsavedListing, type Listing } from '@stockbed/domain';
 import type { Database } from '../../server/src/database/connect';
 import { insertListings } from '../../server/src/listings/storeListings';
 import { makeSearchable } from '../../server/src/marketplace/search';
-import { changeSupplier } from '../../server/src/sync/changeSupplier';
+import { changeSupplier } from '../../server/src/suppliers/changeSupplier';
 import { listingFields } from './ops';
 
 /** Stores listings of any status past the rules, up to some 50,000 in a call. */

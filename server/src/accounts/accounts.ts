@@ -2,8 +2,9 @@ import type { Account, AccountPreferences } from '@stockbed/domain';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../database/connect';
 import { notFound } from '../http/errors';
-import { toSupplier } from '../sync/supplierState';
-import { accounts, organizations, suppliers } from './tables';
+import { toSupplier } from '../suppliers/supplierState';
+import { organizations, suppliers } from '../suppliers/tables';
+import { accounts } from './tables';
 
 export type AccountRow = typeof accounts.$inferSelect;
 

@@ -14,11 +14,12 @@ import { NOW } from '../database/clock';
 import type { Database, Queryable, Transaction } from '../database/connect';
 import { HttpError, invalidFields } from '../http/errors';
 import { queueJob } from '../jobs/queue';
+import { organizations, suppliers } from '../suppliers/tables';
 import { findAccount, toAccount, type AccountRow } from './accounts';
 import { voidCodesOf } from './passwordCodes';
 import { hashPassword } from './secrets';
 import { endSessionsOf } from './sessions';
-import { accounts, organizations, suppliers } from './tables';
+import { accounts } from './tables';
 
 const businessName = z
   .string()

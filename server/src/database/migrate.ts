@@ -2,8 +2,8 @@ import { sql } from 'drizzle-orm';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 import { MIGRATIONS_DIR } from '../paths';
-import { epochs } from '../sync/tables';
 import { queriesOn, type Database } from './connect';
+import { epochs } from './tables';
 
 /** Brings the database up to date. Of processes that start together, one migrates and the rest wait. */
 export async function migrateDatabase(db: Database): Promise<void> {

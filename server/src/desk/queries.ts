@@ -1,13 +1,13 @@
 import { REVIEWED_FIELDS } from '@stockbed/domain';
 import { and, count, eq, min, sql } from 'drizzle-orm';
-import { suppliers } from '../accounts/tables';
 import type { Queryable } from '../database/connect';
 import { arrayOf } from '../database/sets';
+import { epochs } from '../database/tables';
 import { parseListing } from '../listings/records';
 import { listings } from '../listings/tables';
 import type { QueueItem } from '../review/queue';
 import { approvals } from '../review/tables';
-import { epochs } from '../sync/tables';
+import { suppliers } from '../suppliers/tables';
 
 const isWaiting = (supplierId?: string) =>
   and(eq(listings.status, 'pending'), supplierId ? eq(listings.supplierId, supplierId) : undefined);

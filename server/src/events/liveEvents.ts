@@ -4,7 +4,7 @@ import type { SupplierCaller } from '../http/access';
 import { sessionsWithDevices } from '../notifications/devices';
 import { findNotification } from '../notifications/notifications';
 import { NOTIFICATIONS_CHANNEL } from '../notifications/pushSender';
-import { CHANGES_CHANNEL } from '../sync/changeSupplier';
+import { CHANGES_CHANNEL } from '../suppliers/changeSupplier';
 import { createStreams, type Stream } from './streams';
 import { subscribe } from './subscribe';
 

@@ -3,8 +3,8 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { HttpError, notFound } from '../http/errors';
 import { listings } from '../listings/tables';
-import { readSupplierState } from '../sync/supplierState';
-import { sites } from '../sync/tables';
+import { readSupplierState } from '../suppliers/supplierState';
+import { sites } from '../suppliers/tables';
 import type { Stock } from './stock';
 
 export interface Selection {

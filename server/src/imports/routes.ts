@@ -11,7 +11,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { createRouter, jsonReply, route } from '../http/router';
-import { readSupplierState } from '../sync/supplierState';
+import { readSupplierState } from '../suppliers/supplierState';
 import { runInWorker } from '../workers/pool';
 import { RefusedFile } from './refusals';
 

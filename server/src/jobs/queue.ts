@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connect';
+import type { CodePurpose } from '../mail/messages';
 
 /** A payload is stored as it is, so it holds ids and never a secret. */
 export interface JobPayloads {
-  mailCode: { accountId: string; purpose: 'invitation' | 'reset' };
+  mailCode: { accountId: string; purpose: CodePurpose };
   mailDigest: { accountId: string; notificationIds: string[] };
 }
 

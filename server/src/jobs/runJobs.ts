@@ -1,34 +1,9 @@
 import { EventEmitter, once } from 'node:events';
 import { sql } from 'drizzle-orm';
 import { Logger, run, type TaskList, type WorkerEvents } from 'graphile-worker';
-import { forgetOldAttempts } from '../accounts/attempts';
-import { forgetExpiredCodes, mailCode } from '../accounts/passwordCodes';
-import { endExpiredSessions } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import type { Log } from '../log';
-import { removeUnusedPhotos } from '../media/unusedPhotos';
-import { mailDigest, queueDigests } from '../notifications/digest';
 import { keepRunning } from './keepRunning';
-import type { JobPayloads } from './queue';
-
-/** In UTC. However many processes there are, one of them runs each entry. */
-const CRONTAB = `
-* * * * * queueDigests ?max=1
-10 * * * * removeExpired ?max=1
-40 3 * * * removeUnusedPhotos ?max=3&fill=1d
-`;
-
-const tasksOf = (context: ServerContext): TaskList => ({
-  mailCode: (payload) => mailCode(context, payload as JobPayloads['mailCode']),
-  mailDigest: (payload) => mailDigest(context, payload as JobPayloads['mailDigest']),
-  queueDigests: () => queueDigests(context.db),
-  removeUnusedPhotos: () => removeUnusedPhotos(context, context.stopping),
-  async removeExpired() {
-    await endExpiredSessions(context.db);
-    await forgetExpiredCodes(context.db);
-    await forgetOldAttempts(context.db);
-  },
-});
 
 const LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 
@@ -39,7 +14,10 @@ const loggerOn = (log: Log) =>
     log[LEVELS[level]]({ job, err }, err ? 'Background work failed' : message);
   });
 
-export function runJobs(context: ServerContext): Promise<void> {
+export function runJobs(
+  context: ServerContext,
+  work: { taskList: TaskList; crontab: string },
+): Promise<void> {
   const { db, log, stopping } = context;
   let lastPoolId: string | undefined;
 
@@ -51,9 +29,8 @@ export function runJobs(context: ServerContext): Promise<void> {
     events.on('pool:create', ({ workerPool }) => (lastPoolId = workerPool.id));
 
     const runner = await run({
+      ...work,
       pgPool: db.$client,
-      taskList: tasksOf(context),
-      crontab: CRONTAB,
       concurrency: 3,
       noHandleSignals: true,
       logger: loggerOn(log),

@@ -2,7 +2,7 @@ import type { Listing } from '@stockbed/domain';
 import { eq } from 'drizzle-orm';
 import type { Database, Queryable } from '../database/connect';
 import { notFound } from '../http/errors';
-import { changeSupplier, type SupplierChange } from '../sync/changeSupplier';
+import { changeSupplier, type SupplierChange } from '../suppliers/changeSupplier';
 import { parseListing } from './records';
 import { listings } from './tables';
 

@@ -1,7 +1,7 @@
 import { fold, type Listing } from '@stockbed/domain';
 import { sql } from 'drizzle-orm';
 import { arrayOf, type ElementType } from '../database/sets';
-import type { SupplierChange } from '../sync/changeSupplier';
+import type { SupplierChange } from '../suppliers/changeSupplier';
 import { listings } from './tables';
 
 export const searchNameOf = ({ commonName, botanicalName }: Listing) =>

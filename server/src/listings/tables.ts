@@ -1,8 +1,8 @@
 import { LISTING_STATUSES } from '@stockbed/domain';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { ownerId } from '../accounts/tables';
 import { changeNumber, instant } from '../database/columns';
+import { ownerId } from '../suppliers/tables';
 
 /** `record` is the listing. The other columns are derived from it as it is stored, for queries. */
 export const listings = pgTable(

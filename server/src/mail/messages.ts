@@ -1,5 +1,4 @@
 import { wordNotification, type Account, type Notification } from '@stockbed/domain';
-import type { JobPayloads } from '../jobs/queue';
 import type { Mail } from './mailer';
 import { WORDING } from './wording';
 
@@ -11,8 +10,10 @@ function letterTo({ email, name, language }: Account, subject: string, paragraph
   return { to: email, subject, text };
 }
 
+export type CodePurpose = 'invitation' | 'reset';
+
 interface CodeDetails {
-  purpose: JobPayloads['mailCode']['purpose'];
+  purpose: CodePurpose;
   code: string;
   minutes: number;
   publicUrl: string;

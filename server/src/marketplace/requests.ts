@@ -7,7 +7,7 @@ import { HttpError, notFound } from '../http/errors';
 import { changeListing } from '../listings/changeListing';
 import { listings } from '../listings/tables';
 import { addNotification } from '../notifications/notifications';
-import { changeSupplier, type SupplierChange } from '../sync/changeSupplier';
+import { changeSupplier, type SupplierChange } from '../suppliers/changeSupplier';
 import { requests } from './tables';
 
 export function toRequest(row: typeof requests.$inferSelect): BuyerRequest {

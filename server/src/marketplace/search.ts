@@ -1,13 +1,12 @@
 import { idSchema, isStorable, listingSchema, searchTerms, type Listing } from '@stockbed/domain';
 import { and, eq, gte, like, sql, type Column } from 'drizzle-orm';
 import { z } from 'zod';
-import { suppliers } from '../accounts/tables';
 import type { Queryable } from '../database/connect';
 import { readCursor, toPage, type PageQuery } from '../http/paging';
 import { parseListing } from '../listings/records';
 import { searchNameOf } from '../listings/storeListings';
 import { listings } from '../listings/tables';
-import { sites } from '../sync/tables';
+import { sites, suppliers } from '../suppliers/tables';
 import { plantNames } from './tables';
 
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';

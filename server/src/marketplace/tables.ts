@@ -1,7 +1,8 @@
 import { REQUEST_STATUSES } from '@stockbed/domain';
 import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { accounts, ownerId } from '../accounts/tables';
+import { accounts } from '../accounts/tables';
 import { changeNumber, instant } from '../database/columns';
+import { ownerId } from '../suppliers/tables';
 
 /**
  * Every `searchName` that was ever approved. Nurseries grow the same plants, so a search reads far

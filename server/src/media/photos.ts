@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { digestOf } from '../accounts/secrets';
-import { suppliers } from '../accounts/tables';
 import type { ServerParts } from '../context';
+import { suppliers } from '../suppliers/tables';
 import {
   isPhotoKey,
   listStoredKeys,

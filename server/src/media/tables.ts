@@ -1,6 +1,6 @@
 import { integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
-import { ownerId } from '../accounts/tables';
 import { instant } from '../database/columns';
+import { ownerId } from '../suppliers/tables';
 
 export const media = pgTable(
   'media',

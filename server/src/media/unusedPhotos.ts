@@ -2,7 +2,7 @@ import { and, eq, isNotNull, isNull, lt, not, sql } from 'drizzle-orm';
 import { ago, NOW } from '../database/clock';
 import { listings } from '../listings/tables';
 import { approvals } from '../review/tables';
-import { changeSupplier, type SupplierChange } from '../sync/changeSupplier';
+import { changeSupplier, type SupplierChange } from '../suppliers/changeSupplier';
 import { removePhotoFiles } from './photoFiles';
 import type { PhotoStore } from './photos';
 import { media } from './tables';

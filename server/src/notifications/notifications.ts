@@ -4,7 +4,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { arrayOf, isAnyOf } from '../database/sets';
 import { readCursor, toPage, type PageQuery } from '../http/paging';
-import { changeSupplier, type SupplierChange } from '../sync/changeSupplier';
+import { changeSupplier, type SupplierChange } from '../suppliers/changeSupplier';
 import { pushSender } from './pushSender';
 import { notifications } from './tables';
 

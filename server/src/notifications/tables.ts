@@ -1,7 +1,8 @@
 import { NOTIFICATION_TYPES, type Device, type Notification } from '@stockbed/domain';
 import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { ownerId, sessionId } from '../accounts/tables';
+import { sessionId } from '../accounts/tables';
 import { changeNumber, instant } from '../database/columns';
+import { ownerId } from '../suppliers/tables';
 
 export const notifications = pgTable(
   'notifications',

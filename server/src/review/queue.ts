@@ -8,12 +8,12 @@ import {
 } from '@stockbed/domain';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { suppliers } from '../accounts/tables';
 import type { Queryable } from '../database/connect';
+import { epochs } from '../database/tables';
 import { readCursor, toPage, type PageQuery } from '../http/paging';
 import { parseListing } from '../listings/records';
 import { listings } from '../listings/tables';
-import { epochs } from '../sync/tables';
+import { suppliers } from '../suppliers/tables';
 import { approvals } from './tables';
 
 export const queueItemSchema = z

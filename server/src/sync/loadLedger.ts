@@ -4,8 +4,9 @@ import { isAnyOf } from '../database/sets';
 import { parseListing, toPhoto } from '../listings/records';
 import { listings } from '../listings/tables';
 import { media } from '../media/tables';
-import type { SupplierChange } from './changeSupplier';
-import { opOutcomes, sites, tombstones } from './tables';
+import type { SupplierChange } from '../suppliers/changeSupplier';
+import { sites } from '../suppliers/tables';
+import { opOutcomes, tombstones } from './tables';
 
 type Loader = (change: SupplierChange, ops: OutboxOp[], ledger: Ledger) => Promise<void>;
 

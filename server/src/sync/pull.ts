@@ -8,8 +8,9 @@ import { toRequest } from '../marketplace/requests';
 import { requests } from '../marketplace/tables';
 import { toNotification } from '../notifications/notifications';
 import { notifications } from '../notifications/tables';
-import { readSupplierState, type SupplierState } from './supplierState';
-import { sites, tombstones } from './tables';
+import { readSupplierState, type SupplierState } from '../suppliers/supplierState';
+import { sites } from '../suppliers/tables';
+import { tombstones } from './tables';
 
 const SYNCED_TABLES = [listings, sites, requests, notifications, tombstones];
 type SyncedTable = (typeof SYNCED_TABLES)[number];

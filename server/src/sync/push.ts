@@ -4,7 +4,7 @@ import type { Database } from '../database/connect';
 import { addHistory } from '../history/history';
 import { stockEventsOf } from '../history/stockEvents';
 import type { SupplierCaller } from '../http/access';
-import { changeSupplier } from './changeSupplier';
+import { changeSupplier } from '../suppliers/changeSupplier';
 import { loadLedger } from './loadLedger';
 import { storeLedger } from './storeLedger';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../database/connect';
-import { epochs } from './tables';
+import { epochs } from '../database/tables';
 
 /**
  * Run after a restore, before the server starts. The restored database will use versions and

@@ -1,13 +1,13 @@
 import type { Ledger, Site, StoredOutcome, Tombstone } from '@stockbed/domain';
 import { eq, sql } from 'drizzle-orm';
-import { suppliers } from '../accounts/tables';
 import { arrayOf, isAnyOf } from '../database/sets';
 import { forgetHistory } from '../history/history';
 import { insertListings, updateListings } from '../listings/storeListings';
 import { listings } from '../listings/tables';
 import { closeRequests } from '../marketplace/requests';
-import type { SupplierChange } from './changeSupplier';
-import { opOutcomes, sites, tombstones } from './tables';
+import type { SupplierChange } from '../suppliers/changeSupplier';
+import { sites, suppliers } from '../suppliers/tables';
+import { opOutcomes, tombstones } from './tables';
 
 /** The rules replace a record and never alter one, so identity tells what changed. */
 const changedEntries = <Value>(before: Map<string, Value>, after: Map<string, Value>) =>

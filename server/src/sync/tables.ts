@@ -1,26 +1,7 @@
-import { ENTITIES, type ApiError, type Site, type StoredOutcome } from '@stockbed/domain';
-import { boolean, index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { ownerId } from '../accounts/tables';
-import { changeNumber, instant } from '../database/columns';
-
-/** Holds one row, which a restore renews. */
-export const epochs = pgTable('epochs', {
-  current: boolean().primaryKey().default(true),
-  id: uuid().notNull().defaultRandom(),
-  startedAt: instant().notNull().defaultNow(),
-});
-
-export const sites = pgTable(
-  'sites',
-  {
-    id: uuid().primaryKey(),
-    supplierId: ownerId(),
-    seq: changeNumber(),
-    /** Its `isPrimary` means nothing: derive that from the supplier. */
-    record: json().$type<Site>().notNull(),
-  },
-  (table) => [index('sites_by_change').on(table.supplierId, table.seq)],
-);
+import { ENTITIES, type ApiError, type StoredOutcome } from '@stockbed/domain';
+import { index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { changeNumber } from '../database/columns';
+import { ownerId } from '../suppliers/tables';
 
 export const tombstones = pgTable(
   'tombstones',

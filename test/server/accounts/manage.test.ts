@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { execa } from 'execa';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createAccount } from '../../../server/src/accounts/provisioning';
-import { suppliers } from '../../../server/src/accounts/tables';
+import { suppliers } from '../../../server/src/suppliers/tables';
 import { createTestDatabase } from '../../support/database';
 import { takeMail } from '../../support/inbox';
 import { startTestServer, type TestServer } from '../../support/server';

@@ -1,9 +1,9 @@
 import type { Supplier } from '@stockbed/domain';
 import { eq } from 'drizzle-orm';
-import { suppliers } from '../accounts/tables';
 import type { Queryable } from '../database/connect';
+import { epochs } from '../database/tables';
 import { notFound } from '../http/errors';
-import { epochs } from './tables';
+import { suppliers } from './tables';
 
 export function toSupplier(row: typeof suppliers.$inferSelect): Supplier {
   const { id, orgId, name, email, currency, primaryLocationId } = row;

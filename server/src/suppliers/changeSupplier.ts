@@ -1,8 +1,8 @@
 import type { Supplier } from '@stockbed/domain';
 import { eq, sql } from 'drizzle-orm';
-import { suppliers } from '../accounts/tables';
 import type { Database, Transaction } from '../database/connect';
 import { readSupplierState } from './supplierState';
+import { suppliers } from './tables';
 
 /** Every commit that changed a supplier's synced rows sends the supplier's id on this channel. */
 export const CHANGES_CHANNEL = 'supplier_changes';
