@@ -21,5 +21,6 @@ export * from './spreadsheets';
 export * from './sync/applyBatch';
 export * from './sync/applyOp';
 export * from './sync/ledger';
+export * from './sync/payloads';
 export * from './sync/protocol';
 export * from './values';

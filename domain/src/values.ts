@@ -13,11 +13,16 @@ const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
 export const isStorable = (value: string) => !UNSTORABLE.test(value);
 
-export const idSchema = z.uuid(missingOr('invalid')).toLowerCase();
+/** Any UUID that PostgreSQL takes, whatever its version bits. */
+export const idSchema = z
+  .guid({ error: ({ input }) => (input == null ? 'required' : 'Give a UUID.') })
+  .toLowerCase();
 
 export const timestampSchema = z.iso.datetime();
 
 export const versionSchema = z.int32().min(0);
+
+export const epochSchema = z.string().max(64).nullish();
 
 export const trimmedText = (max: number) =>
   z
@@ -33,6 +38,10 @@ export const optionalText = (max: number) =>
   trimmedText(max)
     .nullable()
     .overwrite((value) => value || null);
+
+/** May be left out, and reads null as `blank`: many clients write null for whatever they lack. */
+export const nullAs = <Schema extends z.ZodType>(blank: z.input<Schema>, schema: Schema) =>
+  z.preprocess((value) => (value === null ? blank : value), schema).optional();
 
 export const wholeNumber = ({ min, max }: { min: number; max: number }) =>
   z

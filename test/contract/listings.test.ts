@@ -1,3 +1,4 @@
+import { BLANK_LISTING, listingPayloadSchema } from '@stockbed/domain';
 import { expect, test } from 'vitest';
 import { makeJpeg } from '../support/jpeg';
 import { listingOp } from '../support/ops';
@@ -37,6 +38,24 @@ onBothServers((server) => {
     expect(await refusedFields(supplier, listingOp.create({ quantity: 3 }))).toHaveProperty(
       'commonName',
     );
+  });
+
+  test('null stands for an empty field, and a price may be a number', async () => {
+    const nulls = Object.keys(listingPayloadSchema.shape).map((field) => [field, null]);
+    const payload = { ...Object.fromEntries(nulls), commonName: 'Yew', unitPrice: 45.1 };
+    expect(await applied(await server.addSupplier(), listingOp.create(payload))).toMatchObject({
+      ...BLANK_LISTING,
+      commonName: 'Yew',
+      unitPrice: '45.10',
+      currency: 'USD',
+    });
+  });
+
+  test('an op may have a UUID of any version or case, and null for what is optional', async () => {
+    const id = `ABCDEF01-0000-0000-0000-${crypto.randomUUID().slice(-12)}`;
+    const optional = { after: null, epoch: null, createdAt: null, attempts: null };
+    const op = { ...listingOp.create({ commonName: 'Yew', currency: 'usd' }, id), ...optional };
+    expect((await applied(await server.addSupplier(), op)).id).toBe(id.toLowerCase());
   });
 
   test('submitting names everything that the listing still lacks', async () => {
@@ -146,7 +165,8 @@ onBothServers((server) => {
     ['reviewedAt', '2030-01-01T00:00:00Z'],
     ['supplierId', '5d0c1c0e-7f6b-4c59-9a55-0d6f3f1f7a10'],
     ['currency', 'JPY'],
-    ['unitPrice', 45.1],
+    ['unitPrice', 0.1 + 0.2],
+    ['unitPrice', 1e21],
     ['unitPrice', '1000000.01'],
     ['quantity', 2 ** 60],
     ['quantity', -1],

@@ -4,6 +4,17 @@ import { addApprovedListing, addListing, addSite, applied } from '../support/sto
 import { onBothServers, pull, push } from './servers';
 
 onBothServers((server) => {
+  test('an address line that is null is empty, and one that is left out stays', async () => {
+    const supplier = await server.addSupplier();
+    const site = await addSite(supplier, { postcode: null, country: 'us', isPrimary: null });
+    expect(await applied(supplier, siteOp.update(site, { region: null }))).toMatchObject({
+      city: 'McMinnville',
+      region: '',
+      postcode: '',
+      country: 'US',
+    });
+  });
+
   test('the first site is primary, and choosing another raises no other version', async () => {
     const supplier = await server.addSupplier();
     const [north, south] = [await addSite(supplier), await addSite(supplier, { name: 'South' })];

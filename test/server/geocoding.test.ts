@@ -32,7 +32,8 @@ describe('the gazetteer', () => {
     ['Boskoop', 'Zuid-Holland', 'NL', 52.1, 4.7],
     ['Lodz', '', 'PL', 51.8, 19.5],
   ])('finds %s, %s, %s', async (city, region, country, lat, lng) => {
-    expect((await grower.post('/geocode', { city, region, country })).body).toEqual(near(lat, lng));
+    const address = { city, region, country, postcode: null };
+    expect((await grower.post('/geocode', address)).body).toEqual(near(lat, lng));
   });
 
   test.each([

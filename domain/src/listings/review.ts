@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FIELD_LIMITS } from '../limits';
-import { asProblem, optionalText, versionSchema } from '../values';
+import { asProblem, epochSchema, optionalText, versionSchema } from '../values';
 import type { Listing } from './listing';
 import { withStatus } from './status';
 
@@ -10,7 +10,7 @@ export const reviewDecisionSchema = z
     reason: optionalText(FIELD_LIMITS.reason.max).optional(),
     /** The version that the administrator saw. */
     version: versionSchema,
-    epoch: z.string().max(64).optional(),
+    epoch: epochSchema,
   })
   .refine((review) => review.decision === 'approve' || Boolean(review.reason), {
     path: ['reason'],

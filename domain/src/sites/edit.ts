@@ -2,15 +2,13 @@ import { z } from 'zod';
 import { changedFields } from '../changes';
 import { allow, refuse, refuseFields, type Ruling } from '../errors';
 import { problemsOf } from '../problems';
-import { SITE_FIELDS, siteFieldsSchema, type Site } from './site';
+import { BLANK_ADDRESS, SITE_FIELDS, siteFieldsSchema, type Site } from './site';
 
 /** The fields that a supplier changed. `isPrimary` is true when they have just chosen that. */
 export const siteEditSchema = z
   .strictObject({ ...siteFieldsSchema.shape, isPrimary: z.boolean() })
   .partial();
 export type SiteEdit = z.infer<typeof siteEditSchema>;
-
-const BLANK_ADDRESS = { addressLine1: '', addressLine2: null, city: '', region: '', postcode: '' };
 
 export function createSite(
   identity: { id: string; supplierId: string },

@@ -5,6 +5,7 @@ import {
   asProblem,
   idSchema,
   missingOr,
+  nullAs,
   optionalText,
   requiredText,
   timestampSchema,
@@ -34,6 +35,25 @@ export const addressSchema = z.object({
     .refine((code) => COUNTRY_CODES.has(code), asProblem('unknown_country')),
 });
 export type Address = z.infer<typeof addressSchema>;
+
+export const BLANK_ADDRESS = {
+  addressLine1: '',
+  addressLine2: null,
+  city: '',
+  region: '',
+  postcode: '',
+};
+
+const lines = addressSchema.shape;
+
+/** An address as it travels, where a line may be null or left out. */
+export const sentAddressSchema = addressSchema.extend({
+  addressLine1: nullAs('', lines.addressLine1),
+  addressLine2: lines.addressLine2.optional(),
+  city: nullAs('', lines.city),
+  region: nullAs('', lines.region),
+  postcode: nullAs('', lines.postcode),
+});
 
 const positionSchema = z.object({ lat: degrees(LIMITS.lat), lng: degrees(LIMITS.lng) });
 export type Position = z.infer<typeof positionSchema>;

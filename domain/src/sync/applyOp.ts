@@ -1,28 +1,11 @@
-import { z } from 'zod';
 import { allow, refuseFields, type Ruling } from '../errors';
-import { deleteListing, editListing, listingEditSchema, unsavedListing } from '../listings/edit';
-import { photoListOf } from '../listings/listing';
+import { deleteListing, editListing, unsavedListing } from '../listings/edit';
 import { problemsOf } from '../problems';
-import { choosePrimary, createSite, deleteSite, editSite, siteEditSchema } from '../sites/edit';
+import { choosePrimary, createSite, deleteSite, editSite } from '../sites/edit';
 import type { Site } from '../sites/site';
 import type { Ledger } from './ledger';
+import { listingPayloadSchema, sitePayloadSchema } from './payloads';
 import type { OutboxOp } from './protocol';
-
-const photoKeysSchema = photoListOf(z.object({ key: z.string().regex(/^[\w.-]{1,100}$/) }));
-
-/** An edit as it travels: photos are named by key alone. */
-export const listingPayloadSchema = listingEditSchema.extend({
-  photos: photoKeysSchema.optional(),
-  currency: z.string().optional(),
-});
-
-/** The photos that a batch names, for filling its ledger. */
-export function photoKeysOf(ops: OutboxOp[]): string[] {
-  return ops.flatMap(({ payload }) => {
-    if (!(payload instanceof Object && 'photos' in payload)) return [];
-    return photoKeysSchema.safeParse(payload.photos).data?.map(({ key }) => key) ?? [];
-  });
-}
 
 function applyListingOp(ledger: Ledger, op: OutboxOp, now: string): Ruling<unknown> {
   const id = op.entityId;
@@ -78,7 +61,7 @@ function applySiteOp(ledger: Ledger, op: OutboxOp, now: string): Ruling<unknown>
   const before = ledger.sites.get(id);
   if (before && op.op === 'delete') return removeSite(ledger, before);
 
-  const edit = siteEditSchema.safeParse(op.payload);
+  const edit = sitePayloadSchema.safeParse(op.payload);
   if (!edit.success) return refuseFields(problemsOf(edit.error));
   const ruling = before
     ? allow(editSite(before, edit.data, now))

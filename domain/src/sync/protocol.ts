@@ -6,7 +6,7 @@ import { listingSchema } from '../listings/listing';
 import { notificationSchema } from '../notifications';
 import { buyerRequestSchema } from '../requests';
 import { siteSchema } from '../sites/site';
-import { idSchema, timestampSchema, versionSchema } from '../values';
+import { epochSchema, idSchema, timestampSchema, versionSchema } from '../values';
 
 export const ENTITIES = ['listing', 'location'] as const;
 export type Entity = (typeof ENTITIES)[number];
@@ -22,9 +22,9 @@ const outboxOpSchema = z
     baseVersion: versionSchema,
     /** The unsent op of the same entity that this one builds on. */
     after: idSchema.nullish(),
-    epoch: z.string().max(64).nullish(),
-    createdAt: z.iso.datetime({ offset: true }).optional(),
-    attempts: versionSchema.optional(),
+    epoch: epochSchema,
+    createdAt: z.iso.datetime({ offset: true }).nullish(),
+    attempts: versionSchema.nullish(),
   })
   .meta({ id: 'OutboxOp' });
 export type OutboxOp = z.infer<typeof outboxOpSchema>;

@@ -1,20 +1,16 @@
-import { addressSchema, geocodedSchema, type Address } from '@stockbed/domain';
+import { BLANK_ADDRESS, geocodedSchema, sentAddressSchema, type Address } from '@stockbed/domain';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { createRouter, jsonBody, jsonReply, route } from '../http/router';
 import { findTown } from './gazetteer';
 import { searchNominatim } from './nominatim';
 
-const BLANK_LINES = { addressLine1: '', addressLine2: null, city: '', region: '', postcode: '' };
-
 const geocode = route({
   method: 'post',
   path: '/geocode',
   access: 'supplier',
   summary: 'Find the position of an address. It is 404 when unknown or ambiguous.',
-  request: {
-    body: jsonBody(addressSchema.partial().extend({ country: addressSchema.shape.country })),
-  },
+  request: { body: jsonBody(sentAddressSchema) },
   responses: { 200: jsonReply(geocodedSchema, 'The position') },
 });
 
@@ -28,7 +24,7 @@ export function geocodingRoutes({ settings: { geocoderUrl }, log }: ServerContex
   }
 
   return createRouter().openapi(geocode, async (c) => {
-    const address = { ...BLANK_LINES, ...c.req.valid('json') };
+    const address = { ...BLANK_ADDRESS, ...c.req.valid('json') };
     const found = (await findStreet(address)) ?? (await findTown(address));
     if (!found) throw new HttpError('not_found', "Couldn't find that address");
     return c.json(found, 200);

@@ -1,7 +1,7 @@
 import {
   BLANK_LISTING,
   differIn,
-  listingEditSchema,
+  listingPayloadSchema,
   type Listing,
   type OpResult,
   type OutboxOp,
@@ -12,7 +12,7 @@ import { z } from 'zod';
 const TRACKED_FIELDS = ['quantity', 'unitPrice', 'locationId'] as const;
 const LONGEST_OFFLINE_MS = 365 * 24 * 60 * 60 * 1000;
 
-const reasonSchema = z.object({ stockReason: listingEditSchema.shape.stockReason });
+const reasonSchema = z.object({ stockReason: listingPayloadSchema.shape.stockReason });
 
 export interface ListingEvent {
   listingId: string;
