@@ -1,22 +1,23 @@
-import { once } from 'node:events';
 import { createServer } from './createServer';
 import { openDatabase } from './database/connect';
 import { migrateDatabase } from './database/migrate';
 import { listen } from './http/listen';
 import { createLog } from './log';
 import { createSmtpMailer } from './mail/smtpMailer';
-import { readSettings, SettingsError } from './settings';
+import { prepareMediaDir, readSettings, SettingsError } from './settings';
 
 const log = createLog();
 
 async function serve() {
   const settings = readSettings(process.env);
+  await prepareMediaDir(settings.mediaDir);
   const db = openDatabase(settings.databaseUrl, log);
   await migrateDatabase(db);
   const mailer = createSmtpMailer(settings);
   const server = await createServer({ db, mailer, mediaDir: settings.mediaDir, log, settings });
   const listener = await listen(server.app.fetch, settings);
-  const signalled = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // The listeners stay, because npm passes on a signal that its whole process group also got.
+  const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   log.info({ host: settings.host, port: listener.port }, 'Listening');
 
   await signalled;

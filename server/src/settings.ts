@@ -1,3 +1,4 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import { z } from 'zod';
 
 const address = (protocol: RegExp, example: string) =>
@@ -16,9 +17,9 @@ const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(65_535).default(3000),
   PUBLIC_URL: webAddress('https://stock.example.com'),
-  MEDIA_DIR: z.string(),
+  MEDIA_DIR: z.string('must be a folder for photos, such as /var/lib/stockbed/media'),
   SMTP_URL: address(/^smtps?$/, 'smtp://localhost:25'),
-  MAIL_FROM: z.string(),
+  MAIL_FROM: z.string('must be a sender such as stockbed@example.com').includes('@'),
   GEOCODER_URL: webAddress('https://nominatim.example.com').optional(),
   TRUSTED_PROXIES: wholeNumber(10).default(0),
 });
@@ -33,7 +34,7 @@ function read<Schema extends z.ZodType>(schema: Schema, environment: Environment
   if (result.success) return result.data;
   const faults = result.error.issues.map(({ path, message }) => {
     const name = path.join();
-    return `${name} ${name in given ? message : 'is not set'}.`;
+    return name in given ? `${name} ${message}.` : `${name} is not set. It ${message}.`;
   });
   throw new SettingsError(faults.join('\n'));
 }
@@ -60,3 +61,13 @@ export const readDatabaseUrl = (environment: Environment) =>
 
 export const readMediaDir = (environment: Environment) =>
   read(environmentSchema.pick({ MEDIA_DIR: true }), environment).MEDIA_DIR;
+
+/** So that a folder which cannot take photos stops the start, and not a grower's first upload. */
+export async function prepareMediaDir(mediaDir: string): Promise<void> {
+  try {
+    await mkdir(mediaDir, { recursive: true });
+    await access(mediaDir, constants.W_OK);
+  } catch {
+    throw new SettingsError('MEDIA_DIR must be a folder that this user can write to.');
+  }
+}

@@ -9,10 +9,10 @@ import { addListing, applied } from '../support/stock';
 beforeAll(async () => void (await execa('npm', ['run', 'build'])));
 
 /** The built server on an empty database, with a nursery that the built `manage` made. */
-async function startBuiltServer() {
+async function startBuiltServer(command?: string[]) {
   const { env, db, startProcess, close } = await createDeployment();
   onTestFinished(close);
-  const { child, url, nextLog } = await startProcess();
+  const { child, url, nextLog } = await startProcess(command);
 
   const [email, password] = ['ana@example.test', crypto.randomUUID()];
   const create = `account create --email ${email} --name Ana --role supplier --nursery Alder --currency USD --password-stdin`;
@@ -32,14 +32,15 @@ test('the built server migrates an empty database and takes a listing', async ()
   expect((await addListing(supplier, { action: 'submit' })).status).toBe('pending');
 });
 
-test('SIGTERM turns new requests away, finishes a write under way, and exits cleanly', async () => {
-  const { child, db, url, nextLog, supplier } = await startBuiltServer();
+test('SIGTERM to npm start turns new requests away, finishes a write, and exits cleanly', async () => {
+  const { child, db, url, nextLog, supplier } = await startBuiltServer(['npm', 'start']);
   const resume = await stallAt(db, 'op_outcomes');
   const writing = applied(supplier, listingOp.create({ commonName: 'Yew' }));
   await untilStalled(db, 1);
 
   process.kill(child.pid, 'SIGTERM');
   await nextLog('Finishing');
+  process.kill(child.pid, 'SIGTERM');
   await expect(fetch(`${url}/health`)).rejects.toThrow();
   await resume();
   expect((await writing).version).toBe(1);

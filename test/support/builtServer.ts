@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { execaNode } from 'execa';
+import { execa } from 'execa';
 import { openDatabase } from '../../server/src/database/connect';
 import { createTestDatabase } from './database';
 
@@ -20,8 +20,8 @@ export async function createDeployment() {
   const db = openDatabase(database.url);
   const children = [];
 
-  async function startProcess() {
-    const child = execaNode('server/dist/main.js', { env, reject: false, buffer: false });
+  async function startProcess([program, ...args] = [process.execPath, 'server/dist/main.js']) {
+    const child = execa(program, args, { env, reject: false, buffer: false });
     children.push(child);
     const nextLog = (words: string) =>
       new Promise<string>((resolve, reject) => {

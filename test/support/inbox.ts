@@ -7,12 +7,15 @@ import { eventually } from './eventually';
 
 const TRY_LATER = Object.assign(new Error('Try again later'), { responseCode: 451 });
 
-/** A real SMTP server on a free loopback port. It turns away each address in `busyFor` once. */
+/**
+ * A real SMTP server on a free loopback port, which offers TLS with a self-signed certificate as a
+ * local relay does. It turns away each address in `busyFor` once.
+ */
 export async function startInbox() {
   const mails: (Mail & { from: string })[] = [];
   const busyFor = new Set<string>();
   const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: ['AUTH'],
     disableReverseLookup: true,
     onRcptTo: ({ address }, session, done) => done(busyFor.delete(address) ? TRY_LATER : null),
     async onData(stream, { envelope }, done) {

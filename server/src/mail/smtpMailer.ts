@@ -4,6 +4,10 @@ import type { Mailer } from './mailer';
 /** Shutdown waits for a mail under way, so a silent server is given up on soon. */
 const PATIENCE_MS = 20_000;
 
+/** A mail relay on the same machine comes with a self-signed certificate, and no network between. */
+const isOnThisMachine = (url: string) =>
+  ['localhost', '127.0.0.1', '[::1]'].includes(new URL(url).hostname);
+
 export function createSmtpMailer({
   smtpUrl,
   mailFrom,
@@ -14,6 +18,7 @@ export function createSmtpMailer({
   const transport = createTransport(
     {
       url: smtpUrl,
+      tls: { rejectUnauthorized: !isOnThisMachine(smtpUrl) },
       connectionTimeout: PATIENCE_MS,
       greetingTimeout: PATIENCE_MS,
       socketTimeout: PATIENCE_MS,
