@@ -62,6 +62,7 @@ test('a body of another type is refused', async () => {
   expect(await postOutbox('ops', 'text/plain')).toMatchObject({
     status: 415,
     code: 'unsupported_media',
+    message: expect.stringContaining('application/json'),
   });
 });
 

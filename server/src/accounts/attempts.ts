@@ -14,7 +14,7 @@ const LIMITS = {
 
 export interface Attempter {
   email: string;
-  /** From `clientAddress`. */
+  /** From `addressReader`. */
   address: string;
 }
 

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  describeIssues,
   emailSchema,
   FIELD_LIMITS,
   LANGUAGES,
@@ -12,7 +11,7 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { NOW } from '../database/clock';
 import type { Database, Queryable, Transaction } from '../database/connect';
-import { HttpError, invalidFields } from '../http/errors';
+import { check, HttpError } from '../http/errors';
 import { queueJob } from '../jobs/queue';
 import { organizations, suppliers } from '../suppliers/tables';
 import { findAccount, toAccount, type AccountRow } from './accounts';
@@ -99,8 +98,7 @@ async function invite(tx: Transaction, accountId: string) {
 
 /** Makes the account with its nursery and invitation, or else nothing. */
 export async function createAccount(db: Database, input: NewAccount) {
-  const { data: wanted, error } = newAccountSchema.safeParse(input);
-  if (error) throw invalidFields(describeIssues(error));
+  const wanted = check(newAccountSchema, input);
   const { email, name, role, language, password } = wanted;
   const passwordHash = password && (await hashPassword(password));
 

@@ -8,13 +8,12 @@ import {
   requiredText,
   tokensSchema,
 } from '@stockbed/domain';
-import type { Context } from 'hono';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { createRouter, jsonBody, jsonReply, route } from '../http/router';
 import { savePreferences } from './accounts';
-import { clientAddress } from './clientAddress';
+import { addressReader } from './clientAddress';
 import { requestCode, resetPassword } from './passwordCodes';
 import { refreshSession, signOut } from './sessions';
 import { signInStaff, signInSupplier } from './signIn';
@@ -84,11 +83,9 @@ const preferences = route({
   responses: { 200: jsonReply(accountSchema, 'The account') },
 });
 
-export function accountRoutes({ db, settings }: ServerContext) {
-  const withAddress = <Body>(c: Context, body: Body) => ({
-    ...body,
-    address: clientAddress(c, settings.trustedProxies),
-  });
+export function accountRoutes(context: ServerContext) {
+  const { db } = context;
+  const withAddress = addressReader(context);
   return createRouter()
     .openapi(login, async (c) =>
       c.json(await signInSupplier(db, withAddress(c, c.req.valid('json'))), 200),

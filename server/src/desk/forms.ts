@@ -1,7 +1,7 @@
-import { describeIssues, idSchema } from '@stockbed/domain';
+import { idSchema } from '@stockbed/domain';
 import type { Context } from 'hono';
 import { z } from 'zod';
-import { HttpError, invalidFields } from '../http/errors';
+import { HttpError } from '../http/errors';
 
 /** A form as it is shown again: what was typed, and why it was turned down. */
 export interface FormState {
@@ -12,12 +12,6 @@ export interface FormState {
 /** The desk's forms are all URL-encoded. Any other body reads as a form with nothing filled in. */
 export const readForm = async (c: Context) =>
   Object.fromEntries(new URLSearchParams(await c.req.text()));
-
-export function check<Value>(schema: z.ZodType<Value>, input: unknown): Value {
-  const result = schema.safeParse(input);
-  if (!result.success) throw invalidFields(describeIssues(result.error));
-  return result.data;
-}
 
 /** Gives the error that the API would have answered with, for a page to show in its form. */
 export async function refusalOf(work: () => Promise<unknown>): Promise<HttpError | undefined> {

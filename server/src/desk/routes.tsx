@@ -1,9 +1,8 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { serveStatic } from '@hono/node-server/serve-static';
-import { HTTPException } from 'hono/http-exception';
 import type { ServerContext } from '../context';
-import { HttpError } from '../http/errors';
+import { handleErrors } from '../http/errors';
 import { createRouter } from '../http/router';
 import { FONT_FILES } from '../look';
 import { ASSETS_DIR } from '../paths';
@@ -21,11 +20,9 @@ const FONT_CACHE_SECONDS = 7 * 24 * 60 * 60;
 /** The review desk. Its guards go on page by page, because the admin API shares the /admin prefix. */
 export function deskRoutes(context: ServerContext) {
   const desk = createRouter();
-  desk.onError((err, c) => {
-    const status = err instanceof HttpError || err instanceof HTTPException ? err.status : 500;
-    if (status === 500) context.log.error({ err }, 'A request failed');
-    return c.html(<ErrorPage status={status} />, status);
-  });
+  desk.onError(
+    handleErrors(context.log, (c, { status }) => c.html(<ErrorPage status={status} />, status)),
+  );
 
   for (const name of ['base.css', 'pages.css', 'logo.svg']) {
     desk.get(`${PATHS.assets}/${name}`, serveStatic({ root: ASSETS_DIR, path: name }));

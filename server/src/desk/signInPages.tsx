@@ -2,12 +2,13 @@
 /** @jsxImportSource hono/jsx */
 import { credentialsSchema, passwordResetSchema } from '@stockbed/domain';
 import { Hono, type Context } from 'hono';
-import { clientAddress } from '../accounts/clientAddress';
+import { addressReader } from '../accounts/clientAddress';
 import { requestCode, resetPassword } from '../accounts/passwordCodes';
 import { endSession } from '../accounts/sessions';
 import { signInStaff } from '../accounts/signIn';
 import type { ServerContext } from '../context';
-import { check, readForm, refusalOf } from './forms';
+import { check } from '../http/errors';
+import { readForm, refusalOf } from './forms';
 import { forgetSession, keepSession, SESSION_HOURS, type SignedIn } from './guards';
 import { link, PATHS } from './links';
 import { NewPasswordPage, PasswordCodePage, SignInPage } from './views/SignInPages';
@@ -17,11 +18,9 @@ function nextPage(c: Context): string | undefined {
   return c.req.query('next')?.match(/^\/admin(?!\/sign-out)[\w/?&=-]*$/)?.[0];
 }
 
-export function signInPages({ db, settings }: ServerContext) {
-  const withAddress = <Fields,>(c: Context, fields: Fields) => ({
-    ...fields,
-    address: clientAddress(c, settings.trustedProxies),
-  });
+export function signInPages(context: ServerContext) {
+  const { db, settings } = context;
+  const withAddress = addressReader(context);
 
   return new Hono<SignedIn>()
     .get(PATHS.signIn, (c) =>

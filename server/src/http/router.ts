@@ -1,5 +1,5 @@
 import { OpenAPIHono, type RouteConfig } from '@hono/zod-openapi';
-import { describeIssues, errorReplySchema, idSchema } from '@stockbed/domain';
+import { errorReplySchema, idSchema } from '@stockbed/domain';
 import type { MiddlewareHandler } from 'hono';
 import { z } from 'zod';
 import {
@@ -9,17 +9,13 @@ import {
   type ServerEnv,
   type SupplierCaller,
 } from './access';
-import { invalidFields } from './errors';
+import { failedCheck } from './errors';
 import { limitBody, limitJson } from './limits';
-
-const MAX_FIELDS_NAMED = 20;
 
 export const createRouter = () =>
   new OpenAPIHono<ServerEnv>({
     defaultHook: (result) => {
-      if (result.success) return;
-      const fields = Object.entries(describeIssues(result.error));
-      throw invalidFields(Object.fromEntries(fields.slice(0, MAX_FIELDS_NAMED)));
+      if (!result.success) throw failedCheck(result.error);
     },
   });
 

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { BuyerRequest, NewRequest } from '@stockbed/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import { arrayOf, isAnyOf } from '../database/sets';
+import { isAnyOf } from '../database/sets';
 import { HttpError, notFound } from '../http/errors';
 import { changeListing } from '../listings/changeListing';
 import { listings } from '../listings/tables';
 import { addNotification } from '../notifications/notifications';
+import { changeRows } from '../suppliers/changeRows';
 import { changeSupplier, type SupplierChange } from '../suppliers/changeSupplier';
 import { requests } from './tables';
 
@@ -68,14 +69,8 @@ export async function setRequestStatus(
 }
 
 /** Closes the open requests of deleted listings. Those already settled keep their outcome. */
-export async function closeRequests({ tx, nextSeq }: SupplierChange, listingIds: string[]) {
-  const open = await tx
-    .select({ id: requests.id })
-    .from(requests)
-    .where(and(isAnyOf(requests.listingId, listingIds), eq(requests.status, 'open')));
-  const ids = open.map(({ id }) => id);
-  await tx.execute(sql`
-    update ${requests} set status = 'closed', seq = given.seq
-    from unnest(${arrayOf('uuid', ids)}, ${arrayOf('bigint', ids.map(nextSeq))}) as given (id, seq)
-    where ${requests.id} = given.id`);
-}
+export const closeRequests = (change: SupplierChange, listingIds: string[]) =>
+  changeRows(change, requests, {
+    set: sql`status = 'closed'`,
+    where: and(isAnyOf(requests.listingId, listingIds), eq(requests.status, 'open')),
+  });

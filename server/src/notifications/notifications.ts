@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { idSchema, wordNotification, type Notification } from '@stockbed/domain';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import { arrayOf, isAnyOf } from '../database/sets';
+import { isAnyOf } from '../database/sets';
 import { readCursor, toPage, type PageQuery } from '../http/paging';
+import { changeRows } from '../suppliers/changeRows';
 import { changeSupplier, type SupplierChange } from '../suppliers/changeSupplier';
 import { pushSender } from './pushSender';
 import { notifications } from './tables';
@@ -53,23 +54,9 @@ export async function readFeed(db: Database, supplierId: string, { cursor, limit
 
 /** Each mark is a change that colleagues' phones pull. Ids of others' notifications do nothing. */
 export const markRead = (db: Database, supplierId: string, ids: string[]) =>
-  changeSupplier(db, supplierId, async ({ tx, nextSeq }) => {
-    const unread = await tx
-      .select({ id: notifications.id })
-      .from(notifications)
-      .where(
-        and(
-          eq(notifications.supplierId, supplierId),
-          isAnyOf(notifications.id, ids),
-          eq(notifications.read, false),
-        ),
-      );
-    const unreadIds = arrayOf(
-      'uuid',
-      unread.map(({ id }) => id),
-    );
-    await tx.execute(sql`
-      update ${notifications} set read = true, seq = given.seq
-      from unnest(${unreadIds}, ${arrayOf('bigint', unread.map(nextSeq))}) as given (id, seq)
-      where ${notifications.id} = given.id`);
-  });
+  changeSupplier(db, supplierId, (change) =>
+    changeRows(change, notifications, {
+      set: sql`read = true`,
+      where: and(isAnyOf(notifications.id, ids), eq(notifications.read, false)),
+    }),
+  );

@@ -1,15 +1,18 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createLog } from '../../../server/src/log';
 import { takeMail } from '../../support/inbox';
 import { startTestServer } from '../../support/server';
 
 const mails = [];
+const warnings = [];
 let first, second, unproxied;
 beforeAll(async () => {
   const mailer = { send: async (mail) => void mails.push(mail) };
   const settings = { trustedProxies: 1 };
   first = await startTestServer({ mailer, settings });
   second = await startTestServer({ mailer, settings, databaseUrl: first.databaseUrl });
-  unproxied = await startTestServer({ mailer, databaseUrl: first.databaseUrl });
+  const log = createLog('warn', { write: (line) => warnings.push(line) });
+  unproxied = await startTestServer({ mailer, log, databaseUrl: first.databaseUrl });
 });
 afterAll(async () => {
   for (const server of [unproxied, second, first]) await server.close();
@@ -53,6 +56,12 @@ test.each([
   const grower = await first.addSupplier();
   const statuses = await atOnce(12, (index) => client(index)('/auth/login', guessAt(grower)));
   expect(count(statuses, 429)).toBe(2);
+});
+
+test('a proxy that the settings do not know of is pointed out once', async () => {
+  const grower = await first.addSupplier();
+  await atOnce(2, () => from('192.0.2.9', unproxied)('/auth/login', grower));
+  expect(warnings.filter((line) => line.includes('TRUSTED_PROXIES'))).toHaveLength(1);
 });
 
 test('successful sign-ins are not counted, however many come at once', async () => {
