@@ -8,6 +8,9 @@ export const fonts = {
   bold: 'Inter_700Bold',
 } as const;
 
+/** The most that Android offers. iOS goes on to 3.6, at which a footer fills a small screen. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   headline: { fontFamily: fonts.semiBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   figure: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },

@@ -1,6 +1,7 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import {
   colors,
+  MAX_FONT_SCALE,
   tones,
   typography,
   type ColorName,
@@ -29,12 +30,16 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // A phone's text ignores `aria-live`.
+      accessibilityLiveRegion={rest['aria-live'] === 'polite' ? 'polite' : undefined}
       {...rest}
       style={[
         typography[variant],
         { color: tone ? tones[tone].text : colors[color], textAlign: align },
         tabular && styles.tabular,
         style,
+        rest.adjustsFontSizeToFit && styles.shrinkable,
       ]}
     />
   );
@@ -42,4 +47,6 @@ export function Text({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  // iOS shrinks text to 4 pt when a fixed line is a rounding error taller than its box.
+  shrinkable: { lineHeight: undefined },
 });

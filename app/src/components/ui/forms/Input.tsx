@@ -1,8 +1,11 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, radius, sizes, spacing, typography } from '../../../constants';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colors, MAX_FONT_SCALE, radius, sizes, spacing, typography } from '../../../constants';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
+
+/** Android raises no keyboard for a box that is focused before its sheet's window has the focus. */
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 250 : 0;
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -29,9 +32,21 @@ export function Input({
   style,
   onFocus,
   onBlur,
+  autoFocus,
+  ref,
   ...rest
 }: InputProps) {
   const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+
+  const focusesLate = autoFocus && FOCUS_DELAY_MS > 0;
+  useEffect(() => {
+    if (!focusesLate) return;
+    const timer = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [focusesLate]);
+
   return (
     <View
       style={[
@@ -45,9 +60,12 @@ export function Input({
       {icon && <Icon name={icon} size={20} color={focused ? 'accent' : 'muted'} />}
       {prefix ? <Text color="muted">{prefix}</Text> : null}
       <TextInput
+        ref={input}
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        autoFocus={autoFocus && !focusesLate}
         {...rest}
         onFocus={(event) => {
           setFocused(true);

@@ -29,7 +29,8 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
       <View>
         <Switch
           {...SWITCH_COLORS}
-          aria-label={row.title}
+          // A phone's switch ignores `aria-label`.
+          accessibilityLabel={row.title}
           value={value}
           disabled={disabled}
           onValueChange={onChange}

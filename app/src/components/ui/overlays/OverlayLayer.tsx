@@ -43,6 +43,7 @@ export function OverlayLayer({ children }: { children: ReactNode }) {
           key={prompt.id}
           role="dialog"
           aria-modal
+          accessibilityViewIsModal
           aria-label={prompt.title}
           onAccessibilityEscape={dismissPrompt}
           style={StyleSheet.absoluteFill}
