@@ -22,6 +22,8 @@ describe('a size', () => {
     'C7,5L',
     'P9',
     '140mm',
+    '40cm/27L',
+    'Field-grown',
     'B&B',
     'B/B',
     'BR',
@@ -88,6 +90,7 @@ describe('a size', () => {
       heightCm: 183,
       caliperMm: 19,
     });
+    expect(read('Size', '60mm WB')).toEqual({ containerSize: 'WB', grade: '60mm', caliperMm: 60 });
     expect(read('Size', '7 Gal TF')).toEqual({ containerSize: '7 Gal', grade: 'TF' });
   });
 
@@ -108,6 +111,8 @@ describe('a size', () => {
     ["Acer rubrum 'Sun Valley' - #15 6-8'", "Acer rubrum 'Sun Valley'", '#15'],
     ['Rosa Iceberg 5G Patio', 'Rosa Iceberg 5G Patio', '5G'],
     ['Rosa Radrazz PP #11,836', 'Rosa Radrazz PP #11,836', undefined],
+    ['(#4) Patio mix', '(#4) Patio mix', undefined],
+    ['Salvia apiana D-40', 'Salvia apiana', 'D-40'],
     ['#3 Ilex glabra', 'Ilex glabra', '#3'],
     ["Coreopsis 'Route 66'", "Coreopsis 'Route 66'", undefined],
     ["Ajuga 'Catlin's Giant' Qt", "Ajuga 'Catlin's Giant'", 'Qt'],
@@ -134,6 +139,7 @@ describe('a quantity', () => {
   test.each([
     ['', undefined],
     ['-', undefined],
+    ['In stock', undefined],
     ['limited', 'not_a_quantity'],
     ['50-100', 'not_a_quantity'],
     ['2.5', 'not_a_quantity'],

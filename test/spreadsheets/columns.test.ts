@@ -6,6 +6,7 @@ test.each([
   'Botanische naam | Potmaat | Hoogte in cm | Aantal | Prijs per stuk',
   'Botanischer Name | Topfgröße | Höhe cm | Stück | Einzelpreis',
   'Désignation | Conteneur | Hauteur (cm) | Qté | Prix HT',
+  'Nazwa łacińska | Pojemnik | Wysokość [cm] | Ilość | Cena netto',
   'Plant/Size | Plant Size | Height cm | Number in stock | Wholesale',
   'DESCR | CONT | HT (CM) | Current # | Price 10+',
   'botanicalName | containerSize | heightCm | quantity | unit_price',
@@ -32,6 +33,8 @@ test('sells what is available: not future stock, an order column, or what is on 
   expect(stock('Future Available | Available Spring 2031 | Qty', '900 | 500 | 40')).toBe(40);
   expect(stock('Order Qty | Qty | On hand', ' | | 40')).toBe(40);
   expect(stock('Available | Qty', 'Yes | 40')).toBe(40);
+  expect(stock('In stock? | Stock', '1 | 40')).toBe(40);
+  expect(stock('Price | Qty | Total', '$9.00 | 0 | $0.00')).toBeUndefined();
   expect(stock('On hand | On order', '50 | 10')).toBe(40);
   expect(stock('On hand | Available', '50 | ')).toBeUndefined();
 });
@@ -45,10 +48,32 @@ test('reads the price of one plant, and stock on hand before stock on a purchase
   expect(read('Stock | 1+ | 10+', '12 | 85 | 80')).toBe('Ilex glabra / ? / 12 / 85.00');
 });
 
-test('does not take the height of the grown plant for the height sold', () => {
-  const file = table('Name | Size | Height | Sun', "Asclepias tuberosa | LP50 | 2-3' | Full");
-  expect(summary(file, 'heightCm')).toEqual(['Asclepias tuberosa / LP50 / ? / ? / ?']);
+test.each([
+  ['Trays avail | Plants avail | Tray price | Price each', '2 | 64 | 48.00 | 1.50', '64 / 1.50'],
+  ['Trays avail | Plants avail | Tray price', '2 | 64 | 48.00', '2 / 48.00'],
+  ['Flats available | Price each | Price per flat', '2 | 1.50 | 48.00', '2 / 48.00'],
+  ['Qty | Sale price | Regular price', '2 | 40.00 | 48.00', '2 / 48.00'],
+])('takes a count and a price that belong together from %s', (titles, cells, figures) => {
+  const file = table(`Name | Size | ${titles}`, `Carex pansa | LP32 | ${cells}`);
+  expect(summary(file)).toEqual([`Carex pansa / LP32 / ${figures}`]);
 });
+
+test.each(['Item #', 'Item', 'ID'])('does not take the line numbers under %s for SKUs', (title) => {
+  const { rows } = readList(table(`${title} | Name`, '1 | Acer rubrum', '2 | Ilex glabra'));
+  expect(rows.map(({ fields }) => fields.sku)).toEqual([undefined, undefined]);
+});
+
+test.each([
+  ['Size | Sun', 'Qt | Full'],
+  ['Size | Zone', 'Qt | 4-9'],
+  ['Qt | Light', 'x | Full'],
+])(
+  'does not take the height of the grown plant, beside %s, for the height sold',
+  (titles, cells) => {
+    const file = table(`Name | Height | ${titles}`, `Asclepias tuberosa | 2-3' | ${cells}`);
+    expect(summary(file, 'heightCm')).toEqual(['Asclepias tuberosa / Qt / ? / ? / ?']);
+  },
+);
 
 test('follows corrected columns and units', () => {
   const file = table('Name | Height | Qty | Back field', 'Ilex glabra | 3 | 5 | 70');

@@ -26,6 +26,28 @@ test('pairs the quantity and price under each size of a two-row header', () => {
   ]);
 });
 
+test('pairs them across merged cells, and beside captions under the other titles', () => {
+  const file = table(
+    'Common name | 1 gal | | | 5 gal',
+    'What we call it | Price | | Qty | Price | | Qty',
+    'Redbud | $14.00 | | 3 | $35.00 | | 8',
+  );
+  expect(summary(file)).toEqual(['Redbud / 1 gal / 3 / 14.00', 'Redbud / 5 gal / 8 / 35.00']);
+});
+
+test.each([
+  ['Quart | Gallon', '40 | 12', ['Quart / 40 / ? / ?', 'Gallon / 12 / ? / ?']],
+  ['Gallon | Qty', '3 | 12', ['3 gal / 12 / ? / ?']],
+  ['1 gal | 5 gal | 15 gal', 'x | | X', ['1 gal / ? / ? / ?', '15 gal / ? / ? / ?']],
+  ['1 gal | 5 gal', 'call | $20', ['1 gal / ? / ? / ?', '5 gal / ? / 20.00 / ?']],
+  ['Price1gal | Price5gal', '6.00 | 20.00', ['1gal / ? / 6.00 / ?', '5gal / ? / 20.00 / ?']],
+  ['8-10 | 10-12', '20 | 30', ['? / 20 / ? / 8-10', '? / 30 / ? / 10-12']],
+  ['25-49 | 50-99', '1.10 | 0.90', ['? / ? / 1.10 / ?']],
+])('tells which of the titles %s are sizes', (titles, cells, rows) => {
+  const file = table(`Name | ${titles}`, `Acer campestre | ${cells}`);
+  expect(summary(file, 'grade')).toEqual(rows.map((row) => `Acer campestre / ${row}`));
+});
+
 test('takes whole numbers under sizes as stock, unless the sheet calls itself a price list', () => {
   const lines = ['Name | #1 | 24" box', 'Olea europaea | 12 | 300'];
   expect(summary(table(...lines))[1]).toBe('Olea europaea / 24" box / 300 / ?');
@@ -87,6 +109,11 @@ test('recognises the columns of a list with no header by what they hold', () => 
   ]);
 });
 
+test('takes titles in an unknown language for titles, and judges their columns by content', () => {
+  const file = table('Växt | Kruka | Antal | Pris', 'Taxus baccata | C5 | 40 | 12,50');
+  expect(summary(file)).toEqual(['Taxus baccata / C5 / 40 / 12.50']);
+});
+
 test('does not guess which of two untitled columns of whole numbers is the stock', () => {
   expect(summary(table('Acer rubrum | 15 gal | 12 | 95'))).toEqual([
     'Acer rubrum / 15 gal / ? / ?',
@@ -117,70 +144,6 @@ test('gives one name to the sizes that follow it across the line', () => {
     'Ilex glabra / #3 / ? / 21.00',
     'Ilex glabra / #5 / ? / 34.00',
     'Itea virginica / #3 / ? / 17.00',
-  ]);
-});
-
-test('carries a name down from its own line, past ditto marks and to indented sizes', () => {
-  const file = table(
-    'Plant | Size | Qty',
-    'Betula nigra',
-    ' | 7 gal | 25',
-    "'' | 15 gal | 12",
-    '  25 gal | | 3',
-  );
-  expect(summary(file)).toEqual([
-    'Betula nigra / 7 gal / 25 / ?',
-    'Betula nigra / 15 gal / 12 / ?',
-    'Betula nigra / 25 gal / 3 / ?',
-  ]);
-});
-
-test('puts together a name spread over columns, or written under its genus', () => {
-  const columns = table(
-    'Genus | Species | Cultivar | Qty',
-    "Acer | palmatum | 'Bloodgood' | 3",
-    ' | rubrum | | 4',
-  );
-  const headings = table('Variety | Qty', 'Acer', "palmatum 'Bloodgood' | 3", 'rubrum | 4');
-  const expected = ["Acer palmatum 'Bloodgood' / ? / 3 / ?", 'Acer rubrum / ? / 4 / ?'];
-  expect(summary(columns)).toEqual(expected);
-  expect(summary(headings)).toEqual(expected);
-});
-
-test('tells plants with nothing filled in from headings, notes and totals', () => {
-  const { rows, skipped } = readList(
-    table(
-      'Common name | Size | Qty',
-      'ORNAMENTAL GRASSES',
-      'Fountain grass',
-      'EDIBLES',
-      'Total Eclipse tomato | 4" pot | 9',
-      'Subtotal edibles | | 9',
-      ' | | 9',
-      'Prices are subject to change',
-    ),
-  );
-  expect(rows.map(({ fields }) => [fields.commonName, fields.category])).toEqual([
-    ['Fountain grass', 'grass'],
-    ['Total Eclipse tomato', undefined],
-  ]);
-  expect(skipped.map(({ code }) => code).join()).toBe('header,heading,heading,total,no_name,note');
-});
-
-test('gives the size in a heading to the plants under it', () => {
-  const file = table(
-    'Plant | Qty',
-    '4" PERENNIALS',
-    'Salvia nemorosa | 30',
-    '1 Gallon',
-    'Hosta',
-    'SHRUBS',
-    'Ilex glabra | 2',
-  );
-  expect(summary(file, 'category')).toEqual([
-    'Salvia nemorosa / 4" / 30 / ? / perennial',
-    'Hosta / 1 Gallon / ? / ? / perennial',
-    'Ilex glabra / ? / 2 / ? / shrub',
   ]);
 });
 

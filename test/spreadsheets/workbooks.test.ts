@@ -1,6 +1,6 @@
 import { utils } from '@e965/xlsx';
 import { expect, test } from 'vitest';
-import { readList, workbook } from '../support/spreadsheets';
+import { readList, summary, workbook } from '../support/spreadsheets';
 
 test.each(['xlsx', 'xls'] as const)('reads the numbers, formats and dates of an %s', (type) => {
   const rows = [
@@ -38,6 +38,17 @@ test('repeats a merged cell on each of its lines, but does not count its plants 
   const [, second] = readList(workbook({ Stock: sheet })).rows;
   expect(second.fields).toMatchObject({ containerSize: '#1', unitPrice: '6.50' });
   expect(second.fields.quantity).toBeUndefined();
+});
+
+test('reads a hidden column only where no other says the same, and never as a size', () => {
+  const sheet = utils.aoa_to_sheet([
+    ['Name', 'SKU', 'Price', '5g', 'Price'],
+    ['Ilex glabra', 'IG-3', 18, 7, 21],
+  ]);
+  sheet['!cols'] = [{}, { hidden: true }, { hidden: true }, { hidden: true }];
+  expect(summary(workbook({ Stock: sheet }), 'sku')).toEqual([
+    'Ilex glabra / ? / ? / 21.00 / IG-3',
+  ]);
 });
 
 test('opens the first sheet that lists stock, offers the others, and takes a category from its name', () => {

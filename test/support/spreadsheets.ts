@@ -38,7 +38,7 @@ export const stockList = (count: number) => [
 ];
 
 /** Each row as `name / container / quantity / price`, followed by any further fields asked for. */
-export const summary = (file: string, ...more: string[]) =>
+export const summary = (file: string | Uint8Array, ...more: string[]) =>
   readList(file).rows.map(({ fields }) =>
     [fields.botanicalName ?? fields.commonName]
       .concat(

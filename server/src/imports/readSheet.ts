@@ -12,6 +12,7 @@ import { withRole, type Column } from './layout/column';
 import { findSections, type Section } from './layout/sections';
 import { findTables } from './layout/tables';
 import { RefusedFile } from './refusals';
+import { headingOf, sizeInHeading } from './rows/headings';
 import { cellProblem, excerpt, skippedLine } from './rows/messages';
 import { tableOf } from './rows/table';
 import { TableReader } from './rows/tableReader';
@@ -33,6 +34,11 @@ function loneText(line: Line | undefined): string {
   const [cell, other] = filledCells(line?.cells ?? []);
   return other ? '' : textOf(cell);
 }
+
+/** `Shade trees` or `1 Gallon` heads a table, but `Big Trees Ltd` is a letterhead. */
+const headsTable = (text: string) =>
+  sizeInHeading(text) ??
+  (isGroupName(text) && categoryOf(text) && !/nurser|farm|inc\b|ltd/i.test(text));
 
 /** An unquoted `1,200` in a CSV becomes two cells, and pushes a figure past the last title. */
 function withoutShiftedFigures(row: ImportRow, line: Line, width: number): ImportRow {
@@ -92,12 +98,10 @@ export function readSheet(sheet: Sheet, choices: ColumnChoice[], currency: strin
 
     const [header] = section.headerLines;
     const blocks = tables.map((table, position) => {
-      const reader = new TableReader(tableOf(table, currency), categoryOf(sheet.name));
+      const reader = new TableReader(tableOf(table, currency), headingOf(sheet.name));
       // A table's heading stands just over its titles, or is the title of its names.
       const titles = withRole(table, 'botanicalName', 'commonName').map(({ title }) => title);
-      const heading = [...titles, loneText(header && lineAbove.get(header))].find(
-        (text) => isGroupName(text) && categoryOf(text) && !/nurser|farm|inc\b|ltd/i.test(text),
-      );
+      const heading = [...titles, loneText(header && lineAbove.get(header))].find(headsTable);
       if (heading) reader.enter(heading);
       return { reader, own: table.filter((column) => !tables[position - 1]?.includes(column)) };
     });

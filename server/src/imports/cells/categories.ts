@@ -1,14 +1,16 @@
 import { CATEGORIES, fold, type Category } from '@stockbed/domain';
 
 const WORDS: Record<Category, RegExp> = {
-  tree: /\b(trees?|palms?|arbol(es)?|arbres?|boom|baum)\b|(bomen|baume)\b/,
-  shrub: /\b(shrubs?|bushes|roses|arbustos?|arbustes?)\b|(heesters?|struiken|strauch(er)?)\b/,
+  tree: /\b(trees?|palms?|arbol(es)?|arbres?|boom|baum|drzewa)\b|(bomen|baume)\b/,
+  shrub:
+    /\b(shrubs?|bushes|roses|arbustos?|arbustes?|krzewy)\b|(heesters?|struiken|strauch(er)?)\b/,
   perennial:
-    /\b(perennials?|herbaceous|ferns?|perennes?|vivaces?|vivaz|vaste plant(en)?)\b|stauden?\b/,
-  grass: /\b(grass(es)?|sedges|bamboos?|gramineas?|graminees?|pastos?)\b|(grassen|graser)\b/,
+    /\b(perennials?|herbaceous|ferns?|perennes?|vivaces?|vivaz|vaste plant(en)?|byliny)\b|stauden?\b/,
+  grass: /\b(grass(es)?|sedges|bamboos?|gramineas?|graminees?|pastos?|trawy)\b|(grassen|graser)\b/,
   climber:
-    /\b(climbers?|climbing|vines?|trepadoras?|enredaderas?|grimpantes?|klimplant(en)?|kletterpflanzen?)\b/,
-  other: /^(others?|otr[oa]s?|overige?|sonstiges?|autres?|misc\w*\.?)$|\b(annuals?|anuales)\b/,
+    /\b(climbers?|climbing|vines?|trepadoras?|enredaderas?|grimpantes?|klimplant(en)?|kletterpflanzen?|pnacza)\b/,
+  other:
+    /^(others?|otr[oa]s?|overige?|sonstiges?|autres?|misc\w*\.?|herbs|succulents)$|\b(annuals?|anuales)\b/,
 };
 
 /** The one category that a heading or cell names. `Trees and shrubs` names none. */

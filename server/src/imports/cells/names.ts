@@ -1,5 +1,4 @@
 import { fold } from '@stockbed/domain';
-import { isGroupName } from './categories';
 import { splitContainer } from './containers';
 import { findMeasures, withoutMeasures } from './measures';
 
@@ -19,10 +18,11 @@ export function startsWithGenus(text: string): boolean {
   return LATIN_GENUS.test(word) || OTHER_GENERA.has(word);
 }
 
+export const hasEpithet = (text: string) => LATIN_EPITHET.test(fold(text).split(' ')[1] ?? '');
+
 /** A genus with its species, or any name with a cultivar: surely a plant, not a heading. */
 export const isFullPlantName = (text: string) =>
-  QUOTED_CULTIVAR.test(text) ||
-  (startsWithGenus(text) && LATIN_EPITHET.test(fold(text).split(' ')[1] ?? ''));
+  QUOTED_CULTIVAR.test(text) || (startsWithGenus(text) && hasEpithet(text));
 
 const SIZE_WORDS =
   /\b(?:tf|ms|std|stnd|standard|esp|espal\w*|stk|staked|multi\w*|single|stem|clump|heavy|lb|cal|caliper|ht|tall|high|wide|pot|ct|oa|[chwx])\b/gi;
@@ -36,10 +36,10 @@ export function isOnlySize(text: string): boolean {
 }
 
 const SIZE_START =
-  /(?<=[\s,(])(?:[#\d]|(?:c|p|pb)\d|(?:b ?[&/] ?b|br|rb|bare[ -]?root|qt|quart|gal)\b)/gi;
+  /(?<=[\s,(])(?:[#\d]|(?:c|p|pb|d-?|[dlt]p)\d|(?:b ?[&/] ?b|br|rb|bare[ -]?root|qt|quart|gal|liner|plug|flat)\b)/gi;
 const PLAIN_POT = String.raw`#\d\d?|\d[\d.]* ?(?:g|gal|gallon|qt|l)`;
 const LEADING_POT = new RegExp(String.raw`^(${PLAIN_POT})\.?[\s-]+(\p{L}{3}.*)$`, 'iu');
-const INNER_POT = new RegExp(String.raw`(?<=[\s(])(?:${PLAIN_POT})(?=[\s)]|, )`, 'i');
+const INNER_POT = new RegExp(String.raw`(?<=\s\(?)(?:${PLAIN_POT})(?=[\s)]|, )`, 'i');
 
 /** An opened quote, as before the number in `Rosa 'Route 66'`. */
 const INSIDE_CULTIVAR = /(?:^|\s)['‘"“](?:[^'’"”]|['’](?=\p{L}))*$/u;
@@ -58,14 +58,4 @@ export function splitSizeFromName(text: string): { name: string; size: string } 
   const [, size, name = text] = LEADING_POT.exec(text) ?? [];
   // What follows a pot in the middle may be more of the name, so the name stays whole.
   return { name, size: size ?? INNER_POT.exec(text)?.[0] ?? '' };
-}
-
-/** The size in a heading such as `1 Gallon` or `4" Perennials`. */
-export function sizeInHeading(text: string): string | undefined {
-  const size = text
-    .split(' ')
-    .filter((word) => !isGroupName(word))
-    .join(' ')
-    .replace(/^[\s:–-]+|[\s:–-]+$/g, '');
-  return isOnlySize(size) ? size : undefined;
 }

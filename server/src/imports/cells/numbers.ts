@@ -10,8 +10,8 @@ export interface Reading<Value> {
 }
 
 const CURRENCY =
-  /(?:\b(?:us|ca|au|nz|c|a))?\$|[€£]|(?<![a-z])(?:usd|cad|aud|nzd|mxn|eur|gbp|chf)(?:os?)?(?![a-z])/i;
-const CURRENCY_OF_SIGN: Record<string, string> = { '€': 'EUR', '£': 'GBP' };
+  /(?:\b(?:us|ca|au|nz|c|a))?\$|[€£]|zł|(?<![a-z])(?:usd|cad|aud|nzd|mxn|eur|gbp|chf|pln)(?:os?)?(?![a-z])/i;
+const CURRENCY_OF_SIGN: Record<string, string> = { '€': 'EUR', '£': 'GBP', ZŁ: 'PLN' };
 const PER_PLANT = /(?:\/|per )?\s*(?:ea|each|pc|plant|unit|st|stk|stuk|ud|c\/u)\.?$|[.,]-+$|\*+$/i;
 const AT_LEAST_OR_ABOUT = /^(?:>=?|[≥~+]|over|approx\.?|about|ca\.?)|\+|\*+$/gi;
 const PLANTS =
@@ -47,6 +47,11 @@ export const isMoney = (cell: Cell) =>
 
 export const isCount = (cell: Cell) => !isMoney(cell) && readQuantity(cell).value !== undefined;
 
+export const isFigure = (cell: Cell) => isAmount(cell) || isCount(cell);
+
+/** Says that there are some, but not how many. */
+export const isTick = ({ text }: Cell) => /^(?:[xy✓✔√•*]|yes|in stock|available)$/i.test(text);
+
 /** The decimal mark on which all the telling cells agree. */
 export function decimalMarkOf(cells: Cell[]): DecimalMark | undefined {
   const marks = new Set<DecimalMark>();
@@ -68,7 +73,7 @@ export function readQuantity(cell: Cell, mark?: DecimalMark): Reading<number> {
       ? { value: cell.number }
       : { doubt: 'not_a_quantity' };
   }
-  if (DASH.test(cell.text)) return {};
+  if (DASH.test(cell.text) || isTick(cell)) return {};
 
   const text = bareCount(cell.text);
   const readings = readingsOf(text);

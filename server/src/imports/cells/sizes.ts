@@ -67,12 +67,17 @@ function meaningOfCentimetres({ low, high }: Measure, clues: Clues): Meaning {
   return clues.isHerbaceous ? 'pot' : 'unclear';
 }
 
+function meaningOfMillimetres({ low, high }: Measure, { container, hasTrunk }: Clues): Meaning {
+  if (high !== undefined && low >= 200) return 'heightCm';
+  return low <= 120 && container && (hasTrunk || isRootForm(container)) ? 'caliperMm' : 'unclear';
+}
+
 const MEANING_BY_UNIT: Record<LengthUnit, (measure: Measure, clues: Clues) => Meaning> = {
   in: meaningOfInches,
   cm: meaningOfCentimetres,
   ft: ({ low, high = low }) => (high <= TALLEST_FEET ? 'heightCm' : 'unclear'),
   m: ({ low }) => (low <= 15 ? 'heightCm' : 'unclear'),
-  mm: ({ low, high }) => (high !== undefined && low >= 200 ? 'heightCm' : 'unclear'),
+  mm: meaningOfMillimetres,
 };
 
 const isOrdered = ({ low, high = Infinity }: Measure) => low > 0 && low < high;
@@ -115,7 +120,7 @@ export function readSize(text: string, hints: SizeHints = {}): Size {
   const clues: Clues = {
     category: hints.category,
     container: pot,
-    isHerbaceous: hints.category === 'perennial' || hints.category === 'grass',
+    isHerbaceous: hints.category !== undefined && !['tree', 'shrub'].includes(hints.category),
     hasTrunk:
       hints.category === 'tree' || TREE_FORM.test(rest) || measures.some((m) => m.unit === 'ft'),
   };

@@ -7,6 +7,8 @@ export interface Cell {
   number?: number;
   /** Repeats the cell above, with which it is merged. */
   merged?: boolean;
+  /** Stands in a hidden column, which tends to hold workings or last year's figures. */
+  hidden?: boolean;
 }
 
 export interface Line {

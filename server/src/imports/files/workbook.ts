@@ -3,8 +3,11 @@ import { IMPORT_LIMITS } from '@stockbed/domain';
 import { RefusedFile } from '../refusals';
 import { cellOf, linesOf, MAX_LINES, type Cell, type Line, type Sheet } from './sheet';
 
+/** `raw` keeps an HTML table's cells from being read as dates. Styles say which columns are hidden. */
+const OPTIONS = { dense: true, raw: true, cellStyles: true, cellFormula: false, cellHTML: false };
+
 function toCell(cell: CellObject | undefined): Cell | undefined {
-  if (cell?.v === undefined) return undefined;
+  if (cell?.v === undefined || cell.t === 'z') return undefined;
   if (cell.t === 'e') return cellOf(cell.w ?? '#VALUE!');
   if (typeof cell.v !== 'number') return cellOf(String(cell.v));
   // A format may add zeros or a unit, but the general one shortens a barcode to 8.71235E+12.
@@ -13,7 +16,12 @@ function toCell(cell: CellObject | undefined): Cell | undefined {
 
 function toLines(sheet: WorkSheet): Line[] {
   const data: (CellObject | undefined)[][] = sheet['!data'] ?? [];
-  const rows = data.map((row) => Array.from(row, toCell));
+  const rows = data.map((row) =>
+    Array.from(row, (source, index) => {
+      const cell = toCell(source);
+      return cell && sheet['!cols']?.[index]?.hidden ? { ...cell, hidden: true } : cell;
+    }),
+  );
   for (const { s: start, e: end } of sheet['!merges'] ?? []) {
     const first = rows[start.r]?.[start.c];
     if (!first) continue;
@@ -26,8 +34,7 @@ function toLines(sheet: WorkSheet): Line[] {
 
 function parse(bytes: Buffer, sheetRows?: number): WorkBook {
   try {
-    // `raw` keeps the cells of an HTML table saved as .xls from being read as dates.
-    return read(bytes, { dense: true, raw: true, cellFormula: false, cellHTML: false, sheetRows });
+    return read(bytes, { ...OPTIONS, sheetRows });
   } catch (error) {
     // The library's errors carry no code.
     throw new RefusedFile(/password|encrypt/i.test(String(error)) ? 'locked' : 'damaged');

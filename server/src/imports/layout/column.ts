@@ -1,4 +1,5 @@
 import type { ColumnRole, LengthUnit } from '@stockbed/domain';
+import { isFullPlantName } from '../cells/names';
 import { isTotal } from '../cells/remarks';
 import { filledCells, type Cell } from '../files/sheet';
 import type { Section } from './sections';
@@ -21,16 +22,16 @@ const SAMPLE_SIZE = 200;
 /** The section's columns that have a title or any content, with no role yet. */
 export function columnsOf({ titles, lines }: Section): Column[] {
   const width = Math.max(titles.length, ...lines.map(({ cells }) => cells.length));
-  // Headings, footnotes and totals say nothing about a column.
-  const fullLines = lines.filter(({ cells }) => {
+  // Headings, footnotes and totals say nothing about a column, unless it holds nothing else.
+  const plantLines = lines.filter(({ cells }) => {
     const [first, second] = filledCells(cells);
-    return first && second && !isTotal(first.text);
+    return first && (second ? !isTotal(first.text) : isFullPlantName(first.text));
   });
-  const judged = fullLines.length > 0 ? fullLines : lines;
 
   return Array.from({ length: width }, (_, index) => {
     const title = titles[index] ?? '';
-    const cells = filledCells(judged.map((line) => line.cells[index]));
+    const isFilled = plantLines.some((line) => !title || line.cells[index]);
+    const cells = filledCells((isFilled ? plantLines : lines).map((line) => line.cells[index]));
     const step = Math.ceil(cells.length / SAMPLE_SIZE);
     const sample = cells.filter((_, position) => position < 5 || position % step === 0);
     return { index, title, meaning: meaningOfTitle(title), sample };
@@ -43,6 +44,12 @@ export const shareOf = ({ sample }: Column, test: (cell: Cell) => unknown) =>
 
 export const isMostly = (column: Column, test: (cell: Cell) => unknown) =>
   shareOf(column, test) >= 0.5;
+
+export const isHidden = ({ sample }: Column) => sample[0]?.hidden === true;
+
+/** Such numbers are neither stock nor codes: they pass to other plants when a line is deleted. */
+export const countsLines = ({ sample }: Column) =>
+  sample.length > 1 && sample.slice(0, 5).every(({ text }, index) => text === String(index + 1));
 
 export const undecided = (columns: Column[], ...kinds: (TitleMeaning['kind'] | undefined)[]) =>
   columns.filter(({ role, meaning }) => !role && kinds.includes(meaning?.kind));

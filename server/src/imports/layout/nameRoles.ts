@@ -1,9 +1,9 @@
 import { isGroupName } from '../cells/categories';
 import { isFullPlantName, isOnlySize, startsWithGenus } from '../cells/names';
 import type { Cell } from '../files/sheet';
-import { assign, hasRole, isMostly, shareOf, undecided, type Column } from './column';
+import { assign, countsLines, hasRole, isMostly, shareOf, undecided, type Column } from './column';
 
-export const isCode = ({ text }: Cell) => /^(?=.*\d)[\w./-]+$/.test(text) && !isOnlySize(text);
+export const isCode = ({ text }: Cell) => /^(?=.*\d)[\w./:*-]+$/.test(text) && !isOnlySize(text);
 
 const isProse = ({ text }: Cell) => text.split(' ').length > 6 || /[a-z]{4}[.!]$|,.*,/.test(text);
 
@@ -17,7 +17,8 @@ const latinScore = (column: Column) =>
 /** Decides the columns titled `Item`, `Description` or `Variety`, and finds untitled names. */
 export function assignNames(columns: Column[]) {
   for (const column of undecided(columns, 'name')) {
-    if (isMostly(column, isCode)) assign(column, hasRole(columns, 'sku') ? 'ignore' : 'sku');
+    if (isMostly(column, isCode))
+      assign(column, hasRole(columns, 'sku') || countsLines(column) ? 'ignore' : 'sku');
   }
   for (const column of undecided(columns, 'description')) {
     if (isMostly(column, ({ text }) => isOnlySize(text))) assign(column, 'size');

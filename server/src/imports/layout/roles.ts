@@ -8,11 +8,21 @@ import {
 import { isGroupName } from '../cells/categories';
 import { findMeasures } from '../cells/measures';
 import { isOnlySize } from '../cells/names';
-import { isAmount, isCount, isMoney } from '../cells/numbers';
+import { isAmount, isCount, isFigure, isMoney } from '../cells/numbers';
 import type { Cell } from '../files/sheet';
-import { assign, hasRole, isMostly, undecided, withRole, type Column } from './column';
+import {
+  assign,
+  countsLines,
+  hasRole,
+  isHidden,
+  isMostly,
+  undecided,
+  withRole,
+  type Column,
+} from './column';
 import { assignNames, isCode } from './nameRoles';
-import { isPriceTier, sizeInTitle, titleWords, unitInTitle } from './titles';
+import { assignSizesAsColumns } from './sizeRoles';
+import { isPriceTier, titleWords, unitInTitle } from './titles';
 
 /** Of the columns in each group, one is read. */
 const RIVALS: ColumnRole[][] = [
@@ -36,11 +46,14 @@ const RIVALS: ColumnRole[][] = [
 /** Every column of these kinds is read, and their cells are joined. */
 const JOINED: ColumnRole[] = ['size', 'grade', 'notes', 'bed', 'ignore'];
 
-const GROWING_ADVICE = /\b(sun|light|exposure|soil|moisture|water|bloom (time|season))\b/;
+const GROWING_ADVICE = /\b(sun|light|exposure|soil|moisture|water|bloom (time|season|period))\b/;
+const TRAYS = /\b(tray|flat)s?\b/;
 
 const isSize = ({ text }: Cell) => isOnlySize(text);
 const isGroup = ({ text }: Cell) => isGroupName(text);
-const isFigure = (cell: Cell) => isAmount(cell) || isCount(cell);
+
+const titledWith = (columns: Column[], words: RegExp) =>
+  columns.filter(({ title }) => words.test(titleWords(title)));
 
 function assignOwnExport(columns: Column[]) {
   if (undecided(columns, 'listingId', 'stamp').length === 0) return;
@@ -51,40 +64,38 @@ function assignOwnExport(columns: Column[]) {
   }
 }
 
-function assignSizesAsColumns(columns: Column[], isPriceList: boolean) {
-  const titled = columns.filter(({ role, title }) => !role && sizeInTitle(title));
-  const sized = titled.filter(
-    (column) => column.sample.length === 0 || column.sample.some(isFigure),
-  );
-  const others = columns.filter((column) => !sized.includes(column));
-  // Beside a size column, a lone `Flat price` is just another price.
-  if (sized.length < 2 && undecided(others, 'size', 'containerSize').length > 0) return;
+/** Among growing advice, or beside a zone and the size sold, a height is that of the grown plant. */
+function ignoreGrownSizes(columns: Column[]) {
+  const hasZoneAndSize =
+    titledWith(columns, /\b(zones?|hardiness)\b/).length > 0 &&
+    undecided(columns, 'size').length > 0;
+  if (!hasZoneAndSize && titledWith(columns, GROWING_ADVICE).length === 0) return;
+  for (const column of undecided(columns, 'heightCm', 'spreadCm')) assign(column, 'ignore');
+}
 
-  for (const column of undecided(sized, 'unitPrice')) assign(column, 'priceOfSize');
-  for (const column of undecided(sized, 'quantity')) assign(column, 'quantityOfSize');
-  const bare = sized.filter(({ role }) => !role);
-  const holdPrices =
-    bare.some(({ sample }) => sample.some(isMoney)) ||
-    (isPriceList && undecided(others, 'unitPrice').length === 0 && !hasRole(sized, 'priceOfSize'));
-  for (const column of bare) assign(column, holdPrices ? 'priceOfSize' : 'quantityOfSize');
+/** On an order form, a `Qty` of zeros that feeds a total is for the buyer to fill in. */
+function ignoreBuyersQuantity(columns: Column[]) {
+  if (titledWith(columns, /^(line |sub)?total|^ext/).length === 0) return;
+  for (const column of titledWith(undecided(columns, 'quantity'), /^(qty|quantity)$/)) {
+    if (column.sample.every(({ text }) => text === '0')) assign(column, 'ignore');
+  }
+}
 
-  // Among the prices of sizes, an unknown title is the nursery's own word for a pot.
-  const ownPots = undecided(others, undefined).filter(
-    (column) => column.title && isMostly(column, isMoney),
-  );
-  if (holdPrices && bare.length > 1) for (const column of ownPots) assign(column, 'priceOfSize');
+/** A count and its price are both of plants, or else both of trays. */
+function assignTrays(columns: Column[]) {
+  const [counts, prices] = [undecided(columns, 'quantity'), undecided(columns, 'unitPrice')];
+  const [[count], [price]] = [titledWith(counts, TRAYS), titledWith(prices, TRAYS)];
+  if (!count || !price || (counts.length > 1 && prices.length > 1)) return;
+  assign(count, 'quantity');
+  assign(price, 'unitPrice');
 }
 
 /** Some titles are used for two things, which cells or neighbours tell apart. */
 function correctByContent(columns: Column[]) {
-  // Among growing advice, and beside the size sold, a height is that of the grown plant.
-  const advises = columns.some(({ title }) => GROWING_ADVICE.test(titleWords(title)));
-  if (advises && undecided(columns, 'size', 'containerSize').length > 0) {
-    for (const column of undecided(columns, 'heightCm', 'spreadCm')) assign(column, 'ignore');
-  }
   for (const column of undecided(columns, 'sku')) {
     if (isMostly(column, ({ text }) => idSchema.safeParse(text).success))
       assign(column, 'listingId');
+    else if (column.meaning?.rank !== 0 && countsLines(column)) assign(column, 'ignore');
   }
   for (const column of undecided(columns, 'category', 'grade')) {
     const isGirth = column.meaning?.kind === 'grade' && !/^(grade|form)/i.test(column.title);
@@ -102,15 +113,17 @@ function correctByContent(columns: Column[]) {
   }
 }
 
-/** Lower is better: a column with figures in it, the best title, then the smallest price tier. */
-function standing({ meaning, sample, title }: Column): number {
+/** Lower is better: a column with figures in it, the best title, not hidden, the smallest tier. */
+function standing(column: Column): number {
+  const { meaning, sample, title } = column;
   const needsFigures = ['quantity', 'onHand', 'unitPrice'].includes(meaning?.kind ?? '');
   const isUseless = needsFigures ? !sample.some(isFigure) : sample.length === 0;
   // An empty Available column means unknown, and on hand is no substitute for it.
   const isBlankAvailable =
     meaning?.kind === 'quantity' && meaning.rank === 0 && sample.length === 0;
   const tier = meaning?.kind === 'unitPrice' ? Number(/(\d+) ?[-+–]/.exec(title)?.[1] ?? 0) : 0;
-  return (isUseless && !isBlankAvailable ? 10 : 0) + (meaning?.rank ?? 0) + tier / 1e6;
+  const hidden = isHidden(column) ? 0.5 : 0;
+  return (isUseless && !isBlankAvailable ? 10 : 0) + (meaning?.rank ?? 0) + hidden + tier / 1e6;
 }
 
 function assignByTitle(columns: Column[]) {
@@ -126,13 +139,10 @@ function assignByTitle(columns: Column[]) {
   }
 }
 
-const countsLines = ({ sample }: Column) =>
-  sample.length > 1 && sample.slice(0, 5).every(({ text }, index) => text === String(index + 1));
-
 /** Fills the roles that no title gave from columns whose title is missing or unknown. */
 function assignByContent(columns: Column[]) {
   const holding = (test: (cell: Cell) => boolean) =>
-    undecided(columns, undefined).filter((column) => isMostly(column, test));
+    undecided(columns, undefined).filter((column) => !isHidden(column) && isMostly(column, test));
   const lacks = (...roles: ColumnRole[]) => !hasRole(columns, ...roles);
 
   const ranges = holding(({ text }) => /^\d+[-/]\d+$/.test(text)).filter(({ title }) => !title);
@@ -153,6 +163,9 @@ function assignByContent(columns: Column[]) {
 export function assignRoles(columns: Column[], isPriceList: boolean) {
   assignOwnExport(columns);
   assignSizesAsColumns(columns, isPriceList);
+  ignoreGrownSizes(columns);
+  ignoreBuyersQuantity(columns);
+  assignTrays(columns);
   correctByContent(columns);
   assignByTitle(columns);
   assignNames(columns);

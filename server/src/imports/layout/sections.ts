@@ -15,13 +15,13 @@ const HEADER_WITHIN_LINES = 100;
 const NAME_KINDS = ['botanicalName', 'commonName', 'name', 'description', 'variety'];
 
 /** A year may title a column of future stock. Any other number is data. */
-const isFigure = (cell: Cell) => isAmount(cell) && !/^20[2-9]\d$/.test(cell.text);
+const isDatum = (cell: Cell) => isAmount(cell) && !/^20[2-9]\d$/.test(cell.text);
 
 const namesAPlant = (line: Line) =>
   filledCells(line.cells).some(({ text }) => isFullPlantName(text) && !meaningOfTitle(text));
 
 const holdsData = (line: Line) =>
-  filledCells(line.cells).findLast(isFigure) !== undefined || namesAPlant(line);
+  filledCells(line.cells).findLast(isDatum) !== undefined || namesAPlant(line);
 
 const kindsOf = (line: Line) =>
   filledCells(line.cells).flatMap(({ text }) =>
@@ -33,7 +33,7 @@ const titlesAName = (line: Line) => kindsOf(line).some((kind) => NAME_KINDS.incl
 /** A size is a title when numbers stand under it, not more sizes. */
 function countSizeTitles(line: Line, below: Line[]): number {
   return line.cells.filter((cell, index) => {
-    if (!cell || !sizeInTitle(cell.text)) return false;
+    if (!cell || cell.hidden || !sizeInTitle(cell.text)) return false;
     const under = filledCells(below.map(({ cells }) => cells[index]));
     return under.some(isAmount) && !under.slice(0, 1).some(({ text }) => isOnlySize(text));
   }).length;
@@ -49,11 +49,22 @@ function headerScore(lines: Line[], position: number): number {
   return score > 1 || titlesAName(line) ? score : 0;
 }
 
+/** Where too few titles are known: the last line of several cells that stands over the data. */
+function findUnknownHeader(lines: Line[]): number {
+  const start = lines.findIndex(holdsData);
+  const nameAt = lines[start]?.cells.findIndex((cell) => cell && isFullPlantName(cell.text)) ?? -1;
+  return lines.findLastIndex(
+    ({ cells }, position) =>
+      position < start && filledCells(cells).length > 1 && !meaningOfTitle(textOf(cells[nameAt])),
+  );
+}
+
 function findFirstHeader(lines: Line[]): number {
-  const scores = lines.slice(0, HEADER_WITHIN_LINES).map((_, index) => headerScore(lines, index));
+  const top = lines.slice(0, HEADER_WITHIN_LINES);
+  const scores = top.map((_, index) => headerScore(lines, index));
   // A letterhead may hold a word or two that could be titles, but hardly three.
-  const enough = Math.min(3, Math.max(1, ...scores));
-  return scores.findIndex((score) => score >= enough);
+  const enough = Math.min(3, Math.max(...scores));
+  return enough > 0 ? scores.findIndex((score) => score >= enough) : findUnknownHeader(top);
 }
 
 const countShared = (titles: string[], others: string[]) =>
@@ -84,9 +95,23 @@ const isTitlePart = ({ text }: Cell) =>
   text.split(' ').length <= 3 &&
   Boolean(meaningOfTitle(text) ?? sizeInTitle(text) ?? unitInTitle(text) ?? isPriceTier(text));
 
+/** `Price | Qty` under a size are titles, whatever captions or sums stand beside them. */
+function dividesSizes(header: Line, line: Line): boolean {
+  const kinds = kindsOf(line);
+  return (
+    kinds.includes('unitPrice') &&
+    kinds.includes('quantity') &&
+    line.cells.some(
+      (cell, at) => cell && isTitlePart(cell) && sizeInTitle(textOf(header.cells[at])),
+    )
+  );
+}
+
 /** Whether the line under a header finishes its titles, as `1-9 | 10+` does under `Price`. */
 function continuesHeader(header: Line, line: Line): boolean {
-  if (line.number !== header.number + 1 || holdsData(line)) return false;
+  if (line.number !== header.number + 1 || namesAPlant(line)) return false;
+  if (dividesSizes(header, line)) return true;
+  if (holdsData(line)) return false;
   const cells = filledCells(line.cells).filter(({ merged }) => !merged);
   const first = line.cells[header.cells.findIndex(Boolean)];
   if (first && !first.merged && (cells.length === 1 || !meaningOfTitle(first.text))) return false;
@@ -113,7 +138,7 @@ function joinTitles(upper: Line, lower: Line): string[] {
   return Array.from({ length: Math.max(upper.cells.length, lower.cells.length) }, (_, index) => {
     const above = textOf(upper.cells[index]);
     const below = lower.cells[index]?.merged ? '' : textOf(lower.cells[index]);
-    if (above || !below) group = above;
+    if (above || (!below && !sizeInTitle(group))) group = above;
     // A merged title is stored in its first cell only. It reaches over the titles that need it.
     const standsAlone = meaningOfTitle(below) && !sizeInTitle(below) && !sizeInTitle(group);
     return above === below ? above : `${standsAlone ? above : group} ${below}`.trim();

@@ -19,26 +19,27 @@ const being = (kind: TitleMeaning['kind'], rank: number, ...titles: string[]) =>
   pattern: new RegExp(`^(?:${titles.join('|')})$`),
 });
 
-export const PRICE = '\\w*prices?|pricing|precios?|\\w*prijs|prijzen|\\w*preise?|prix|tarif';
+export const PRICE = '\\w*prices?|pricing|precios?|\\w*prijs|prijzen|\\w*preise?|prix|tarif|cena';
 export const AVAILABLE =
-  'avail\\w*|avl|avbl|sale?able|sellable|dispo?|disponib\\w*|beschikba\\w*|leverbaar|verfu\\w*bar\\w*|lieferbar';
-export const QUANTITY = 'qty|qnty|qte|quant?|quantit\\w*|cantidad|cant|aantal|menge|anzahl';
+  'avail\\w*|avl|avbl|sale?able|sellable|dispo?|disponib\\w*|beschikba\\w*|leverbaar|verfu\\w*bar\\w*|lieferbar|dostepn\\w*';
+export const QUANTITY = 'qty|qnty|qte|quant?|quantit\\w*|cantidad|cant|aantal|menge|anzahl|ilosc';
 const STOCK = 'stock|inventory|inv|count|units|pcs|existencias|unidades|uds|voorraad|stuks|stk';
 const ITEM =
-  '(plant(s|as?|es?|en)?|items?|product(o?s)?|producto|produit|articles?|articulo|artikel|art|part|material|crop|stock|pflanzen?)';
-const NAME = '(names?|nombre|naam|nom|title)';
+  '(plant(s|as?|es?|en)?|items?|product(o?s)?|producto|produit|articles?|articulo|artikel|art|part|material|crop|stock|pflanzen?|roslin[ay])';
+const NAME = '(names?|nombre|naam|nom|nazwa|title)';
 const LATIN =
-  '(botani\\w+|latin|latijnse|lateinischer?|scientifi\\w+|cientifico|wetenschappelijke|bot|sci)';
-const COMMON = '(common|comun|vulgar|commun|vernacul\\w+|english|deutscher|nederlandse|francais)';
+  '(botani\\w+|latin|latijnse|lateinischer?|lacinska|scientifi\\w+|cientifico|wetenschappelijke|bot|sci)';
+const COMMON =
+  '(common|comun|vulgar|commun|vernacul\\w+|english|deutscher|nederlandse|francais|polska)';
 const VARIETY =
-  '(species|variety|varieties|var|cultivar|cv|especie|variedad|soort|ras|art|sorte|espece|variete)';
+  '(species|variety|varieties|var|cultivar|cv|especie|variedad|soort|ras|art|sorte|espece|variete|gatunek|odmiana)';
 const DESCRIPTION =
   '(desc|descr|descrip\\w+|omschrijving|\\w*bezeichnung|beschreibung|designation|libelle)';
 const AND_SIZE = '(( and)? size)?';
 const LATER =
   '(spring|summer|fall|autumn|winter|week|wk|jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|nov(ember)?|dec(ember)?|20\\d\\d)';
 
-/** Titles in English, Spanish, Dutch, German and French. The first rule that fits decides. */
+/** Titles in English, Spanish, Dutch, German, French and Polish. The first rule that fits decides. */
 export const TITLE_RULES = [
   having('stamp', 0, 'stockbed check|control de stockbed'),
   being('listingId', 0, '(stockbed|listing) id'),
@@ -53,6 +54,7 @@ export const TITLE_RULES = [
     '(total|ext\\w*) (price|cost)|line total|subtotal|^total$|per (1000?|hundred|m)',
   ),
   having('unitPrice', 3, `(${PRICE}) (per )?(tray|flat|case|bundle)|retail|msrp|rrp|pvp`),
+  having('unitPrice', 2, '(tray|flat|case|bundle|sale|special|promo|old|volume|bulk) price'),
   having(
     'unitPrice',
     0,
@@ -69,7 +71,7 @@ export const TITLE_RULES = [
 
   having('lowStockThreshold', 0, 'low stock|threshold|umbral|reorder (point|level)|min\\w* stock'),
   having('notes', 0, 'notes?|comments?|remarks?|notas?|comentarios?|observa\\w+|remarques?'),
-  having('notes', 0, 'opmerking\\w*|bemerkung\\w*'),
+  having('notes', 0, 'opmerking\\w*|bemerkung\\w*|uwagi'),
   having('quantity', 0, 'avail\\w* (to|for) order'),
   having('reserved', 0, 'on (sales )?order|on hold|reserv\\w+|committed|allocated|booked'),
   being('reserved', 1, '(qty )?sold|gereserveerd|verkocht|vendid[oa]s?'),
@@ -88,6 +90,7 @@ export const TITLE_RULES = [
     4,
     `^(?=.*\\b(${AVAILABLE}|${QUANTITY}|ready)\\b)(?!.*(this|now|as of)).*\\b${LATER}`,
   ),
+  having('quantity', 1, `(trays?|flats?) (${AVAILABLE})|(${AVAILABLE}) (trays|flats)`),
   having('quantity', 0, AVAILABLE, 'ready now|free stock|for sale'),
   having('onHand', 2, 'on ?hand|qoh|physical|total (qty|quantity|stock)'),
   being('quantity', 1, `(current |in |plant )?(${QUANTITY}|${STOCK})( level| in stock| ready)?`),
@@ -96,7 +99,11 @@ export const TITLE_RULES = [
 
   having('barcode', 0, 'bar ?code?|upc|ean ?\\d*|gtin|codigo de barras|code barres?'),
   having('sku', 0, 'sku'),
-  being('sku', 1, `((${ITEM}|cat|catalog\\w*) ?)?(code?|codigo|ref|referen\\w+)( de)?( ${ITEM})?`),
+  being(
+    'sku',
+    1,
+    `((${ITEM}|cat|catalog\\w*) ?)?(code?|codigo|kod|ref|referen\\w+)( de)?( ${ITEM})?`,
+  ),
   being('sku', 1, `(${ITEM}|cat|catalog\\w*) ?(#|no|nr|num|number|nummer|id)`),
   being('sku', 2, 'id'),
   being('variety', 0, `${VARIETY}(( and| or)? ${VARIETY})?( name)?`),
@@ -110,13 +117,14 @@ export const TITLE_RULES = [
 
   having('size', 0, '(height|ht) .*(cal\\w*|spread|width)|(cal\\w*|cont\\w*|pot) .*(height|ht)'),
   having('caliperMm', 0, 'call?iper|cal|calibre mm|trunk diameter'),
-  having('grade', 0, 'girth|circ[uo][mn]ference|calibre|perimetro|\\w*omtrek|\\w*umfang|stu'),
+  having('grade', 0, 'girth|circ[uo][mn]ference|calibre|perimetro|\\w*omtrek|\\w*umfang|stu|obwod'),
   having('containerSize', 0, 'containers?|cont|ctr|pots?|potsize|root|gal(lons?)?|litres?'),
   having('containerSize', 0, 'contenedor|maceta|envase|potmaat|topf\\w*|conten(eur|ant)|litrage'),
-  having('heightCm', 0, 'height|ht|hgt|altura|\\w*hoogte|hoe?he|hauteur'),
+  having('containerSize', 0, 'pojemnik\\w*|donic\\w+'),
+  having('heightCm', 0, 'height|ht|hgt|altura|\\w*hoogte|hoe?he|hauteur|wysokosc'),
   having('spreadCm', 0, 'spread|width|anchura|ancho|breedte|breite|largeur'),
   having('size', 0, 'sizes?|sz|specs?|specifications?|tamano|talla|medidas?|formato|presentacion'),
-  having('size', 0, 'maat|groe?sse|taille'),
+  having('size', 0, 'maat|groe?sse|taille|rozmiar|wielkosc'),
   being('grade', 0, 'grade|(plant )?form[ae]?|vorm|qualit\\w+|calidad|kwaliteit|clasificacion'),
   being('category', 0, `(${ITEM} )?(categor\\w+|cat|kategorie)`),
   being('category', 1, `(${ITEM} )?(type|tipo|class|group|grupo|groep|gruppe)`),

@@ -8,6 +8,7 @@ const LONGEST_TITLE = 60;
 export const titleWords = (title: string) =>
   fold(title.replace(/(\p{Ll}{2})(\p{Lu})(?=\p{Ll}{2}|[dm]$)/gu, '$1 $2'))
     .replace('ß', 'ss')
+    .replace('ł', 'l')
     .replace(/[/&+] ?(?=size)/, ' and ')
     .replace(/\/ ?(?=1000?$)/, ' per ')
     .replace(/[#$€£]/g, ' $& ')
@@ -16,20 +17,21 @@ export const titleWords = (title: string) =>
 
 export function meaningOfTitle(title: string): TitleMeaning | undefined {
   if (title.length > LONGEST_TITLE || !/[\p{L}$€£]/u.test(title)) return undefined;
+  // The 1 under `In stock?` is a yes.
+  if (title.endsWith('?')) return { kind: 'ignore', rank: 0 };
   const words = titleWords(title);
   return TITLE_RULES.find(({ pattern }) => pattern.test(words))?.meaning;
 }
 
 const STOCK_WORDS = new RegExp(
-  `\\b(?:${PRICE}|${AVAILABLE}|${QUANTITY}|stock|each|wholesale)\\b\\.?|[$€£()]`,
+  `\\b(?:${PRICE}|${AVAILABLE}|${QUANTITY}|stock|each|wholesale)(?![a-z])\\.?|[$€£()_]`,
   'gi',
 );
 
 /** The size that a title such as `5 gallon` or `#3 price` stands for. */
 export function sizeInTitle(title: string): string | undefined {
   const size = title.replace(STOCK_WORDS, '').replace(/^[\s:–-]+|[\s:–-]+$/g, '');
-  const namesKindOfSize = /^(gal|gallon|trays?|packs?|cells?)\.?$/i.test(size);
-  return !namesKindOfSize && isOnlySize(size) ? size : undefined;
+  return isOnlySize(size) && !/^(pack|cell)s?$/i.test(size) ? size : undefined;
 }
 
 const UNITS: [LengthUnit, RegExp][] = [

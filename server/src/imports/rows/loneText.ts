@@ -1,6 +1,6 @@
 import { fold, type SkipCode } from '@stockbed/domain';
 import { isGroupName } from '../cells/categories';
-import { isFullPlantName, startsWithGenus } from '../cells/names';
+import { hasEpithet, isFullPlantName, startsWithGenus } from '../cells/names';
 import { isNote, isUpperCase } from '../cells/remarks';
 import { isMostly, type Column } from '../layout/column';
 import { isRestOfName } from './plants';
@@ -31,6 +31,6 @@ export function kindOfLoneText(
   if (!isInNameColumn || text.length === 1 || text.endsWith(':')) return 'heading';
   if (isUpperCase(text) && !isMostly(column, (cell) => isUpperCase(cell.text))) return 'heading';
 
-  const fitsColumn = column.role === 'commonName' || startsWithGenus(text);
+  const fitsColumn = column.role === 'commonName' || startsWithGenus(text) || hasEpithet(text);
   return fitsColumn && (text.includes(' ') || !headsPlants(text, nextName)) ? undefined : 'heading';
 }

@@ -13,6 +13,8 @@ export interface Plant {
   /** A size that was written inside a name. */
   size: string;
   category?: Category;
+  /** A price that a heading gave. */
+  price?: string;
 }
 
 export function plantOn(table: Table, line: Line): Plant {
@@ -55,7 +57,7 @@ export function underGenus(genus: string, plant: Plant): Plant {
 }
 
 function withVariety(name: string, variety: string): string {
-  if (!variety || fold(name).includes(fold(variety))) return name;
+  if (!variety || ` ${fold(name)} `.includes(` ${fold(variety)} `)) return name;
   return fold(variety).startsWith(fold(name)) ? variety : `${name} ${variety}`;
 }
 

@@ -12,6 +12,13 @@ function readGrade(text: string): Size {
   return range ? { grade: range, doubt: 'date_for_size' } : { grade: text };
 }
 
+/** `3` under `Gallons`, or `45` under `Pot (L)`, says little without its title. */
+function withPotUnit(text: string, { title }: Column): string {
+  if (!/^[\d.,]+$/.test(text)) return text;
+  if (/\bgal/i.test(title)) return `${text} gal`;
+  return /\b(l|ltrs?|lit(re|er)s?)\b/i.test(title) ? `${text}L` : text;
+}
+
 /** A column of its own outranks a size column, which outranks a size in a name or title. */
 export function putSizes(
   row: ImportRow,
@@ -33,7 +40,7 @@ export function putSizes(
   const textAt = ({ index }: Column) => wordingOf(line.cells[index]);
 
   for (const column of table.byRole.containerSize ?? []) {
-    add(textAt(column), 'containerSize', readPot);
+    add(withPotUnit(textAt(column), column), 'containerSize', readPot);
   }
   for (const dimension of DIMENSIONS) {
     for (const column of table.byRole[dimension] ?? []) {

@@ -13,7 +13,7 @@ import {
 import { rangeBehindDate } from '../cells/dates';
 import { readPrice, readQuantity } from '../cells/numbers';
 import { readDimension } from '../cells/sizes';
-import type { Line } from '../files/sheet';
+import { cellOf, type Line } from '../files/sheet';
 import type { Column } from '../layout/column';
 import { namesOf, type Plant } from './plants';
 import { putSizes } from './putSizes';
@@ -27,7 +27,7 @@ function usableCell(line: Line, column: Column | undefined) {
   return cell && !isFormulaError(cell) ? cell : undefined;
 }
 
-function putFigures(row: ImportRow, table: Table, line: Line, size?: SizeColumns) {
+function putFigures(row: ImportRow, table: Table, line: Line, plant: Plant, size?: SizeColumns) {
   const { byRole, decimalMark, currency } = table;
   const putCount = (
     field: 'quantity' | 'reserved' | 'lowStockThreshold',
@@ -48,7 +48,8 @@ function putFigures(row: ImportRow, table: Table, line: Line, size?: SizeColumns
   if (available) putCount('quantity', available);
   else putCount('quantity', byRole.onHand?.[0], row.fields.reserved ?? 0);
 
-  const cell = usableCell(line, size?.priceOfSize ?? byRole.unitPrice?.[0]);
+  const prices = size?.priceOfSize ?? byRole.unitPrice?.[0];
+  const cell = prices ? usableCell(line, prices) : cellOf(plant.price ?? '');
   if (!cell) return;
   const price = readPrice(cell, currency, decimalMark);
   flag(row, price.doubt, cell.text, 'unitPrice');
@@ -126,7 +127,7 @@ export function readRow(table: Table, line: Line, plant: Plant, size?: SizeColum
     putSizes(row, table, line, plant, size);
   }
   put(row, 'category', plant.category);
-  putFigures(row, table, line, size);
+  putFigures(row, table, line, plant, size);
 
   for (const { index, role = 'ignore' } of table.columns) {
     const cell = line.cells[index];

@@ -48,8 +48,8 @@ export function tableOf(columns: Column[], currency: string): Table {
 
 export const isFormulaError = ({ text }: Cell) => /^#(N\/A|[A-Z/0]+[!?]|#{2,})$/i.test(text);
 
-/** Dashes and ditto marks, which stand for an empty cell. */
-const FILLER = /^(?:[-–—_.]+|["”“〃]|''|,,|ditto|idem|n\/a|null)$/i;
+/** Dashes, ditto marks and programs' placeholders, which stand for an empty cell. */
+const FILLER = /^(?:[-–—_.]+|["”“〃]|''|,,|ditto|idem|n\/a|null|default title)$/i;
 
 /** A cell's wording on one line, or '' when it says nothing. */
 export const wordingOf = (cell: Cell | undefined) =>

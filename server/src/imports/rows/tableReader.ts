@@ -1,17 +1,12 @@
-import {
-  DIMENSIONS,
-  FIELD_LIMITS,
-  type Category,
-  type ImportRow,
-  type SkipCode,
-} from '@stockbed/domain';
-import { categoryOf, isGroupName } from '../cells/categories';
-import { isOnlySize, sizeInHeading, startsWithGenus } from '../cells/names';
-import { isNote, isTotal, isUpperCase } from '../cells/remarks';
+import { DIMENSIONS, FIELD_LIMITS, type ImportRow, type SkipCode } from '@stockbed/domain';
+import { isGroupName } from '../cells/categories';
+import { isOnlySize } from '../cells/names';
+import { isNote, isTotal } from '../cells/remarks';
 import { textOf, type Line } from '../files/sheet';
 import { withRole, type Column } from '../layout/column';
+import { nextHeading, sizeInHeading, type Heading } from './headings';
 import { kindOfLoneText } from './loneText';
-import { continuing, nameOf, plantOn, underGenus, type Plant } from './plants';
+import { continuing, isRestOfName, nameOf, plantOn, underGenus, type Plant } from './plants';
 import { listingIdOn, readRow } from './readRow';
 import { wordingOf, type Table } from './table';
 
@@ -25,18 +20,16 @@ export class TableReader {
   private readonly nameColumns: Column[];
   private readonly sizeColumns: Column[];
   private readonly stockColumns: Column[];
-  private heading: { category?: Category; isUpperCase?: boolean };
-  private headingSize?: string;
-  private genus?: string;
+  private heading: Heading;
   private above?: Plant;
 
-  /** `usualCategory` is the whole sheet's, which holds wherever no heading names another. */
+  /** `ofSheet` is what the sheet's name says, which holds wherever no heading says otherwise. */
   constructor(
     private readonly table: Table,
-    private readonly usualCategory?: Category,
+    private readonly ofSheet: Heading,
   ) {
     const { columns } = table;
-    this.heading = { category: usualCategory };
+    this.heading = ofSheet;
     this.nameColumns = withRole(columns, 'botanicalName', 'commonName', 'variety');
     this.sizeColumns = withRole(columns, 'size', 'containerSize', 'grade', ...DIMENSIONS);
     this.stockColumns = [
@@ -47,17 +40,8 @@ export class TableReader {
 
   /** Applies a heading to the lines that follow. */
   enter(text: string) {
-    const isGroup = isGroupName(text);
     this.above = undefined;
-    this.genus = !isGroup && startsWithGenus(text) ? text : undefined;
-    const size = sizeInHeading(text);
-    const isLesser =
-      this.genus || size || text.length === 1 || (this.heading.isUpperCase && !isUpperCase(text));
-    if (size || !isLesser) this.headingSize = size;
-    const category = categoryOf(text);
-    if (category || !isLesser) {
-      this.heading = { category: category ?? this.usualCategory, isUpperCase: isUpperCase(text) };
-    }
+    this.heading = nextHeading(this.heading, text, this.ofSheet);
   }
 
   /** The line's rows, or why it has none. Undefined when it is blank in this table. */
@@ -90,7 +74,7 @@ export class TableReader {
 
     const standsAlone = second
       ? isBare && isGroupName(text) && first.role !== 'category'
-      : isGroupName(text) || (plant.size === '' && !isOnlySize(text));
+      : isGroupName(text) || (plant.size === '' && !isOnlySize(text) && !this.isUnderGenus(name));
     const kind =
       standsAlone && kindOfLoneText(text, first, next ? nameOf(plantOn(this.table, next)) : '');
     if (kind === 'heading') this.enter(text);
@@ -102,22 +86,31 @@ export class TableReader {
     return plant.size !== '' || filledOn(line, this.sizeColumns).length > 0;
   }
 
+  private isUnderGenus(name: string): boolean {
+    const { genus } = this.heading;
+    return genus !== undefined && isRestOfName(genus, name) && !isNote(name);
+  }
+
   private isSizeOnly(line: Line): boolean {
     const plant = plantOn(this.table, line);
     return !nameOf(plant) && this.hasSize(line, plant);
   }
 
   private complete(plant: Plant): Plant {
-    const named = this.genus ? underGenus(this.genus, plant) : plant;
+    const named = this.heading.genus ? underGenus(this.heading.genus, plant) : plant;
     return this.above ? continuing(this.above, named) : named;
   }
 
   private rowsOf(line: Line, plant: Plant): ImportRow[] | SkipCode {
     if (nameOf(plant).length < FIELD_LIMITS.commonName.min) return 'no_name';
     this.above = plant;
-    const category = plant.category ?? this.heading.category;
     const isSized = this.hasSize(line, plant) || this.table.sizes.length > 0;
-    const headed = { ...plant, category, size: isSized ? plant.size : (this.headingSize ?? '') };
+    const headed = {
+      ...plant,
+      category: plant.category ?? this.heading.category,
+      size: isSized ? plant.size : (this.heading.size ?? ''),
+      price: this.heading.price,
+    };
     const offered = this.table.sizes.filter(
       ({ priceOfSize, quantityOfSize }) => filledOn(line, [priceOfSize, quantityOfSize]).length > 0,
     );

@@ -1,0 +1,49 @@
+import { isFullPlantName } from '../cells/names';
+import { isFigure, isMoney, isTick } from '../cells/numbers';
+import { assign, hasRole, isHidden, isMostly, undecided, type Column } from './column';
+import { sizeInTitle } from './titles';
+
+/** Beside other sizes this is one too. Alone, it says what its column measures or counts. */
+const KIND_OF_SIZE = /^(gal|gallon|flat|tray)s?\.?$/i;
+
+/** Girths and heights such as `8-10 | 10-12` share their bounds, which price tiers do not. */
+function titledByRanges(columns: Column[]): Column[] {
+  const ranges = columns.flatMap((column) => {
+    const [, low = 0, high = 0] = /^(\d+) ?[-/] ?(\d+)$/.exec(column.title)?.map(Number) ?? [];
+    return low < high && high <= 2 * low ? { column, low, high } : [];
+  });
+  const adjoin = ranges.some(({ high }) => ranges.some(({ low }) => low === high));
+  return adjoin ? ranges.map(({ column }) => column) : [];
+}
+
+/** Finds the columns whose title is a size, and whether they hold its prices or its quantities. */
+export function assignSizesAsColumns(columns: Column[], isPriceList: boolean) {
+  const ranges = titledByRanges(columns);
+  // A size over the first column, or over names, is a heading.
+  const sized = columns
+    .slice(1)
+    .filter((column) => !column.role && (sizeInTitle(column.title) ?? ranges.includes(column)))
+    .filter(
+      (column) => !isHidden(column) && !isMostly(column, ({ text }) => isFullPlantName(text)),
+    );
+  const others = columns.filter((column) => !sized.includes(column));
+  const certain = sized
+    .filter(({ title }) => !KIND_OF_SIZE.test(sizeInTitle(title) ?? ''))
+    .filter(({ sample }) => sample.some(isFigure) || sample.every(isTick));
+  // Beside a size column, a lone `Liner price` is just another price.
+  if (certain.length < (undecided(others, 'size', 'containerSize').length > 0 ? 2 : 1)) return;
+
+  for (const column of undecided(sized, 'unitPrice')) assign(column, 'priceOfSize');
+  for (const column of undecided(sized, 'quantity')) assign(column, 'quantityOfSize');
+  const bare = sized.filter(({ role }) => !role);
+  const holdPrices =
+    bare.some(({ sample }) => sample.some(isMoney)) ||
+    (isPriceList && undecided(others, 'unitPrice').length === 0 && !hasRole(sized, 'priceOfSize'));
+  for (const column of bare) assign(column, holdPrices ? 'priceOfSize' : 'quantityOfSize');
+
+  // Among the prices of sizes, an unknown title is the nursery's own word for a pot.
+  const ownPots = undecided(others, undefined).filter(
+    (column) => column.title && isMostly(column, isMoney),
+  );
+  if (holdPrices && bare.length > 1) for (const column of ownPots) assign(column, 'priceOfSize');
+}
