@@ -40,6 +40,13 @@ describe('matching', () => {
     expect(plan([{ ...line, grade: '6/7"' }]).groups.new).toHaveLength(1);
   });
 
+  test.each(['❀', '🌸', '*', '(NEW)'])('knows a plant whose name gains or loses %s', (mark) => {
+    const { apply, quantities } = nursery();
+    apply([{ commonName: `Inkberry ${mark}`, quantity: 5 }]);
+    apply([{ commonName: 'Inkberry', quantity: 3 }]);
+    expect(quantities()).toEqual([3]);
+  });
+
   test('still finds a listing that was renamed, resized and moved in the app', () => {
     const { apply, edit, listings } = nursery();
     apply([{ ...HOLLY, quantity: 5 }]);

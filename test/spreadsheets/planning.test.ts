@@ -109,6 +109,22 @@ describe('a weekly file', () => {
     expect(apply([{ commonName: 'Elm' }], { sheet: 'Trees' }).groups.absent).toHaveLength(1);
   });
 
+  test('misses a listing when each week is a new sheet beside the old ones', () => {
+    const { apply, listings } = nursery();
+    apply([...saying(5), { commonName: 'Oak', quantity: 9 }], { sheet: 'Week 1' });
+    for (const sheet of ['Week 2', 'Week 3']) {
+      expect(apply(saying(4), { sheet }).groups.absent).toMatchObject([{ listing: listings[1] }]);
+    }
+  });
+
+  test('does not restock a listing that was set to 0 for being blank in an export', () => {
+    const { apply, listings, quantities } = afterSelling30Of100();
+    const absences = { [listings[0].id]: 'zero' };
+    apply([exported(listings[0], { quantity: undefined })], { absences });
+    apply(saying(100));
+    expect(quantities()).toEqual([0]);
+  });
+
   test('is not made to look new by an export imported in between', () => {
     const { apply, listings, quantities } = afterSelling30Of100();
     apply([exported(listings[0])]);

@@ -42,7 +42,7 @@ export function nursery(...stock) {
     return planImport(
       {
         sheet,
-        sheets: ['Shrubs', 'Trees'],
+        sheets: ['Shrubs', 'Trees', 'Week 1', 'Week 2', 'Week 3'],
         lines: placed,
         listings,
         memory,

@@ -16,7 +16,14 @@ const SPELLINGS: [RegExp, string][] = [
 export const comparableSize = (text?: string | null) =>
   text ? SPELLINGS.reduce((size, [from, to]) => size.replace(from, to), text.toLowerCase()) : '';
 
-export const comparableText = (text?: string | null) => (text ? fold(text) : '');
+/** Stars, flowers and `(new)`, which come and go beside a name from week to week. */
+const PASSING_MARKS = /[(*]new!?[)*]|[*†•\u2600-\u27bf]|\ufe0f|[\u{1f300}-\u{1faff}]/giu;
+
+export const comparableText = (text?: string | null) =>
+  text ? fold(text.replace(PASSING_MARKS, ' ')) : '';
+
+/** In a code every sign counts: `AR15*` may be another item than `AR15`. */
+export const comparableCode = (code?: string | null) => fold(code ?? '');
 
 export const sizeKey = ({ containerSize, grade }: SheetFields) =>
   comparableSize(containerSize) + comparableSize(grade);
@@ -27,7 +34,7 @@ export const detailKey = ({ notes, bed }: SheetFields) =>
 
 function identityOf(fields: SheetFields, siteId = ''): string {
   const { sku, botanicalName, commonName, heightCm, spreadCm, caliperMm } = fields;
-  const wording = [sku, botanicalName, commonName].map(comparableText);
+  const wording = [comparableCode(sku), comparableText(botanicalName), comparableText(commonName)];
   return [fingerprint(siteId), ...wording, sizeKey(fields), heightCm, spreadCm, caliperMm].join(
     '|',
   );

@@ -1,5 +1,12 @@
 import type { Listing, SheetFields } from '@stockbed/domain';
-import { comparableSize, comparableText, detailKey, groupBy, sizeKey } from './lines';
+import {
+  comparableCode,
+  comparableSize,
+  comparableText,
+  detailKey,
+  groupBy,
+  sizeKey,
+} from './lines';
 import type { ImportLine, ImportMemory, Matches } from './types';
 
 /** What a line and a listing are compared by, worked out once. '' is unknown. */
@@ -8,7 +15,7 @@ function traitsOf(fields: SheetFields, place: { id?: string; key?: string; site?
     id: place.id ?? '',
     key: place.key ?? '',
     site: place.site ?? '',
-    sku: comparableText(fields.sku),
+    sku: comparableCode(fields.sku),
     botanical: comparableText(fields.botanicalName),
     common: comparableText(fields.commonName),
     container: comparableSize(fields.containerSize),

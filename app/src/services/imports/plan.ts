@@ -1,5 +1,5 @@
 import type { Listing } from '@stockbed/domain';
-import { isRepeat } from './lines';
+import { groupBy, isRepeat } from './lines';
 import { planAbsence, planAddition, planMatch, update, type Planning } from './planListing';
 import type { Comparison, Decisions, ImportLine, ImportPlan } from './types';
 
@@ -32,18 +32,29 @@ function deletedSinceExport({ lines, listings }: Comparison): Set<ImportLine> {
   return new Set(gone.length < exported.length ? gone : []);
 }
 
+/** The file's sheets about other plants. One whose plants are mostly here too is an earlier week's. */
+function companionSheets({ listings, memory, sheet, sheets }: Comparison, claimed: Set<Listing>) {
+  const bySheet = groupBy(listings, ({ id }) => memory.lines[id]?.sheet);
+  return sheets.filter((name) => {
+    const listed = bySheet.get(name) ?? [];
+    return (
+      name !== sheet && listed.filter((listing) => claimed.has(listing)).length < listed.length / 2
+    );
+  });
+}
+
 /** A sheet answers for the listings at its own sites, except those that another sheet lists. */
 function planMissing(planning: Planning, claimed: Set<Listing>) {
-  const { lines, listings, memory, sheet, sheets } = planning.comparison;
+  const { lines, listings, memory } = planning.comparison;
+  const companions = companionSheets(planning.comparison, claimed);
   const sites = new Set(lines.flatMap(({ siteId }) => siteId ?? []));
   const inQuestion = new Set(
     planning.plan.groups.unsure.flatMap(({ candidates, answer }) => (answer ? [] : candidates)),
   );
-  const isExpected = ({ id, locationId, status }: Listing) => {
-    const source = memory.lines[id]?.sheet ?? sheet;
-    const isOnOtherSheet = source !== sheet && sheets.includes(source);
-    return status !== 'withdrawn' && sites.has(locationId ?? '') && !isOnOtherSheet;
-  };
+  const isExpected = ({ id, locationId, status }: Listing) =>
+    status !== 'withdrawn' &&
+    sites.has(locationId ?? '') &&
+    !companions.includes(memory.lines[id]?.sheet ?? '');
   for (const listing of listings.filter(isExpected)) {
     if (claimed.has(listing) || inQuestion.has(listing)) continue;
     update(planning, listing, planAbsence(planning, listing, false));

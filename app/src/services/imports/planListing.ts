@@ -65,7 +65,7 @@ export function update({ plan, comparison }: Planning, listing: Listing, edit: L
 }
 
 export function planAbsence(
-  { plan, decisions }: Planning,
+  { plan, comparison, decisions }: Planning,
   listing: Listing,
   isBlank: boolean,
 ): ListingEdit {
@@ -73,13 +73,12 @@ export function planAbsence(
   const answer = wanted === 'takeDown' && !canAct(listing.status, wanted) ? 'keep' : wanted;
   plan.groups.absent.push({ listing, isBlank, answer });
 
-  // The file is taken to say 0, so that its line is news when it returns with the old figure.
   const known = plan.memory.lines[listing.id];
-  if (answer === 'zero' && known) {
-    plan.memory.lines[listing.id] = {
-      ...known,
-      cells: { ...known.cells, quantity: fingerprint(0) },
-    };
+  const isExport = comparison.lines[0]?.listingId !== undefined;
+  if (known && !isExport) {
+    // The file is taken to say 0, so that its line is news when it returns with the old figure.
+    const cells = answer === 'zero' ? { ...known.cells, quantity: fingerprint(0) } : known.cells;
+    plan.memory.lines[listing.id] = { ...known, sheet: comparison.sheet, cells };
   }
   return answer === 'zero' && listing.quantity === 0 ? {} : ABSENCE_EDITS[answer];
 }
