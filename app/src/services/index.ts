@@ -61,7 +61,8 @@ export async function openServices(platform: Platform) {
   }
   await resume();
   session.state.subscribe((now, before) => {
-    if (now.profile && !before.profile) void resume();
+    // Should the read fail, the engine meets the same fault and reports it in its status.
+    if (now.profile && !before.profile) resume().catch(sync.wake);
   });
   await sweepPhotoFiles(database, platform);
 
