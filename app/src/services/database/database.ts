@@ -4,7 +4,7 @@ import type { SqlConnection } from '../platform';
 import { MIGRATIONS } from './migrations';
 
 /** The connection, for as long as one `read` or `write` holds it. */
-export type Db = SqliteRemoteDatabase;
+export type Db = SqliteRemoteDatabase & { connection: SqlConnection };
 
 export interface Database {
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
@@ -20,6 +20,7 @@ const PRAGMAS = `
   pragma journal_mode = wal;
   pragma synchronous = full;
   pragma cache_size = -16000;
+  pragma temp_store = memory;
 `;
 
 async function transact<Result>(connection: SqlConnection, work: () => Promise<Result>) {
@@ -51,9 +52,10 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   await connection.execute(PRAGMAS);
   await migrate(connection);
 
-  const db = drizzle(async (statement, parameters) => ({
+  const queries = drizzle(async (statement, parameters) => ({
     rows: await connection.query(statement, parameters),
   }));
+  const db = Object.assign(queries, { connection });
   // Statements on one connection share its transaction, so reads take turns with writes too.
   const turn = new Mutex();
   const listeners = new Set<() => void>();
