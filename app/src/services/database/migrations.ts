@@ -42,6 +42,7 @@ export const MIGRATIONS = [
     op text not null
   );
   create index outbox_entity on outbox (entity_id);
+  create index outbox_awaiting_photo on outbox (attempts) where awaited_photo is not null;
 
   create table uploads (local_key text primary key, photo text) without rowid;
   create table kept_thumbnails (key text primary key) without rowid;

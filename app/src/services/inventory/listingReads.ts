@@ -1,7 +1,8 @@
 import { fold, listingIdOfLabel, searchTerms, type ListingFields } from '@stockbed/domain';
-import { count, inArray, sql } from 'drizzle-orm';
+import { count, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { records } from '../database/schema';
+import { prepared } from '../database/statements';
 import type { LocalListing, StockRecord, SyncState } from '../outbox/types';
 import { isListing } from '../outbox/view';
 import { matching, ORDER_BY, type ListingFilter, type ListingSort } from './listingFilter';
@@ -62,9 +63,17 @@ export async function listingIds(
   return rows.map(({ id }) => id);
 }
 
+const selectListing = prepared((db) =>
+  db
+    .select(shownListing)
+    .from(records)
+    .where(eq(records.id, sql.placeholder('id')))
+    .prepare(),
+);
+
 export async function getListing(db: Db, id: string): Promise<LocalListing | null> {
-  const [listing = null] = await findListings(db, { ids: [id] });
-  return listing;
+  const [row] = await selectListing(db).all({ id });
+  return row ? toLocalListing(row) : null;
 }
 
 /** Scanners differ on whether a 12-digit UPC gets the leading zero of its 13-digit form. */

@@ -1,5 +1,5 @@
 import type { Entity, Supplier } from '@stockbed/domain';
-import { sql } from 'drizzle-orm';
+import { eq, or, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { outbox, records } from '../database/schema';
 import { isAmong, prepared, upsertAll } from '../database/statements';
@@ -8,7 +8,7 @@ import { localPhotosOf } from './localPhotos';
 import type { Entry, LocalOp } from './types';
 import { heldOps, isListing, queuedOps, syncStateOf, viewOf } from './view';
 
-/** Entries loaded for one transaction. Change them in place, then `save`. */
+/** The entries that a transaction asked for, and every site. Change them in place, then `save`. */
 export interface Entries {
   /** Gives an empty entry for an id that was asked for but is not stored. */
   get(entity: Entity, id: string): Entry;
@@ -16,32 +16,22 @@ export interface Entries {
   save(): Promise<void>;
 }
 
-const selectRecords = prepared((db) => {
-  const { id, entity, record, deleted, formerEpoch } = records;
-  return db
-    .select({ id, entity, record, deleted, formerEpoch })
-    .from(records)
-    .where(isAmong(id, sql.placeholder('ids')))
-    .prepare();
-});
-
-const selectOps = prepared((db) =>
-  db
-    .select({ op: outbox.op })
-    .from(outbox)
-    .where(isAmong(outbox.entityId, sql.placeholder('ids')))
-    .orderBy(outbox.sequence)
-    .prepare(),
-);
-
 // A literal, since SQLite cannot match a parameter to the partial index on sites.
 export const isSiteRow = sql`${records.entity} = 'location'`;
 
-const selectSiteIds = prepared((db) =>
-  db.select({ id: records.id }).from(records).where(isSiteRow).prepare(),
-);
-
-export const siteIds = async (db: Db) => (await selectSiteIds(db).all()).map(({ id }) => id);
+const selectEntries = prepared((db) => {
+  const { id, entity, record, deleted, formerEpoch } = records;
+  const ownOps = db
+    .select({ list: sql`json_group_array(json(${outbox.op}) order by ${outbox.sequence})` })
+    .from(outbox)
+    .where(eq(outbox.entityId, id));
+  const ops = sql`${ownOps}`.mapWith((list): LocalOp[] => JSON.parse(list)).as('ops');
+  return db
+    .select({ id, entity, record, deleted, formerEpoch, ops })
+    .from(records)
+    .where(or(isAmong(id, sql.placeholder('ids')), isSiteRow))
+    .prepare();
+});
 
 function recordRow(entry: Entry, supplier: Supplier) {
   const view = viewOf(entry, supplier);
@@ -97,14 +87,6 @@ async function saveChanges(db: Db, changes: [Entry, Entry][], supplier: Supplier
 
 /** The one way in which records and ops change, so that what screens read always follows both. */
 export async function loadEntries(db: Db, ids: string[], supplier: Supplier): Promise<Entries> {
-  const list = { ids: JSON.stringify(ids) };
-  const opsById = new Map<string, LocalOp[]>();
-  for (const { op } of await selectOps(db).all(list)) {
-    const ops = opsById.get(op.entityId);
-    if (ops) ops.push(op);
-    else opsById.set(op.entityId, [op]);
-  }
-
   const byId = new Map<string, Entry>();
   const asLoaded = new Map<Entry, Entry>();
   const track = (entry: Entry) => {
@@ -112,10 +94,10 @@ export async function loadEntries(db: Db, ids: string[], supplier: Supplier): Pr
     asLoaded.set(entry, { ...entry });
     return entry;
   };
-  const rows = await selectRecords(db).all(list);
+  const rows = await selectEntries(db).all({ ids: JSON.stringify(ids) });
 
   return {
-    stored: rows.map((row) => track({ ...row, ops: opsById.get(row.id) ?? [] })),
+    stored: rows.map(track),
     get: (entity, id) =>
       byId.get(id) ??
       track({ id, entity, record: null, deleted: false, formerEpoch: null, ops: [] }),

@@ -13,7 +13,7 @@ import {
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Db } from '../database/database';
 import { outbox, records, uploads } from '../database/schema';
-import { isAmong } from '../database/statements';
+import { isAmong, prepared } from '../database/statements';
 import { localPhotosOf } from './localPhotos';
 import type { LocalOp, StockRecord } from './types';
 
@@ -48,13 +48,17 @@ export function nextBatch(db: Db, size: number) {
 }
 
 /** Those that failed least come first, so that one stubborn photo does not keep the rest waiting. */
-export function opsAwaitingPhotos(db: Db) {
+function opsAwaitingPhotos(db: Db) {
   return db
     .select({ op: outbox.op })
     .from(outbox)
     .where(and(isQueued, isNotNull(outbox.awaitedPhoto)))
     .orderBy(outbox.attempts, outbox.sequence);
 }
+
+const selectNextUpload = prepared((db) => opsAwaitingPhotos(db).limit(1).prepare());
+
+export const nextOpAwaitingPhoto = async (db: Db) => (await selectNextUpload(db).all())[0]?.op;
 
 export async function entitiesWithPhoto(db: Db, localKey: string): Promise<string[]> {
   const rows = await db

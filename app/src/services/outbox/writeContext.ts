@@ -3,7 +3,7 @@ import type { Db } from '../database/database';
 import { uploads } from '../database/schema';
 import { readState } from '../database/state';
 import { isAmong } from '../database/statements';
-import { loadEntries, siteIds, type Entries } from './entries';
+import { loadEntries, type Entries } from './entries';
 import { localPhotosOf } from './localPhotos';
 import type { FieldValues } from './types';
 import { expectedRecord } from './view';
@@ -12,7 +12,6 @@ import { expectedRecord } from './view';
 export interface WriteContext extends ListingContext {
   supplier: Supplier;
   epoch: string | undefined;
-  /** The entries that were asked for, and every site. */
   entries: Entries;
   newId(): string;
 }
@@ -20,7 +19,7 @@ export interface WriteContext extends ListingContext {
 export async function openWrite(db: Db, ids: string[], newId: () => string): Promise<WriteContext> {
   const { supplier, epoch } = await readState(db);
   if (!supplier) throw new Error('Nobody has signed in on this phone.');
-  const entries = await loadEntries(db, [...ids, ...(await siteIds(db))], supplier);
+  const entries = await loadEntries(db, ids, supplier);
   return {
     supplier,
     epoch,

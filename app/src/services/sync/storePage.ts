@@ -50,7 +50,7 @@ async function storeFeeds(db: Db, page: SyncPage) {
 
 async function finishRecovery(db: Db, page: SyncPage, restore: Restore) {
   const entries = await loadEntries(db, await uncomparedIds(db), page.supplier);
-  for (const entry of entries.stored) offerLostRecord(entry, restore);
+  for (const entry of entries.stored) if (entry.formerEpoch) offerLostRecord(entry, restore);
   await entries.save();
 }
 

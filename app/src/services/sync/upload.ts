@@ -4,7 +4,7 @@ import type { Db } from '../database/database';
 import { uploads } from '../database/schema';
 import { upsertAll } from '../database/statements';
 import { fileNameOf, localPhotosOf } from '../outbox/localPhotos';
-import { countAttempt, entitiesWithPhoto, opsAwaitingPhotos } from '../outbox/queue';
+import { countAttempt, entitiesWithPhoto, nextOpAwaitingPhoto } from '../outbox/queue';
 import type { Entry, FieldValues, LocalOp } from '../outbox/types';
 import { holdFrom, queuedOps } from '../outbox/view';
 import { openWrite } from '../outbox/writeContext';
@@ -65,11 +65,11 @@ export function createUploader({ database, api, platform, status }: SyncContext)
   /** Uploads waiting photos one at a time, and reports each so that its listing can be sent. */
   return async function upload(signal: AbortSignal, onUploaded: () => void) {
     for (;;) {
-      const [next] = await database.read((db) => opsAwaitingPhotos(db).limit(1));
-      const localKey = next && localPhotosOf(next.op.edit)[0]?.key;
+      const op = await database.read(nextOpAwaitingPhoto);
+      const localKey = op && localPhotosOf(op.edit)[0]?.key;
       if (!localKey) return;
 
-      const photo = await send(next.op, localKey, signal);
+      const photo = await send(op, localKey, signal);
       await database.write(async (db) => {
         await remember(db, localKey, photo);
         await changeEntriesWith(db, localKey, (entry) =>
