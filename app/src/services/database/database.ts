@@ -1,7 +1,7 @@
-import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection } from '../platform';
 import { MIGRATIONS } from './migrations';
+import { createTurns } from './turns';
 
 /** The connection, for as long as one `read` or `write` holds it. */
 export type Db = SqliteRemoteDatabase & { connection: SqlConnection };
@@ -10,6 +10,16 @@ export interface Database {
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
   /** One transaction, on disk when it resolves. A `quiet` one changes nothing that screens show. */
   write<Result>(change: (db: Db) => Promise<Result>, options?: { quiet: boolean }): Promise<Result>;
+  /**
+   * A long write that does not keep the user waiting. It is one transaction unless something else
+   * wants the database, which then gets its turn after the parts so far are committed. Listeners
+   * hear of it once, when it has ended or failed.
+   */
+  writeInParts<Part extends object>(
+    parts: Part[],
+    change: (db: Db, part: Part) => Promise<void>,
+    options?: { quiet: boolean },
+  ): Promise<void>;
   /** Returns how to stop listening. */
   onCommit(listener: () => void): () => void;
 }
@@ -57,15 +67,36 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   }));
   const db = Object.assign(queries, { connection });
   // Statements on one connection share its transaction, so reads take turns with writes too.
-  const turn = new Mutex();
+  const turns = createTurns();
   const listeners = new Set<() => void>();
 
+  const commit = <Result>(change: () => Promise<Result>) =>
+    turns.take(() => transact(connection, change));
+
+  function announce(options = { quiet: false }) {
+    if (!options.quiet) listeners.forEach((listener) => listener());
+  }
+
   return {
-    read: (query) => turn.runExclusive(() => query(db)),
+    read: (query) => turns.take(() => query(db)),
     async write(change, options) {
-      const result = await turn.runExclusive(() => transact(connection, () => change(db)));
-      if (!options?.quiet) listeners.forEach((listener) => listener());
+      const result = await commit(() => change(db));
+      announce(options);
       return result;
+    },
+    async writeInParts(parts, change, options) {
+      const left = [...parts];
+      async function writeUntilAwaited() {
+        for (let part = left.shift(); part; part = left.shift()) {
+          await change(db, part);
+          if (turns.isAwaited()) return;
+        }
+      }
+      try {
+        while (left.length > 0) await commit(writeUntilAwaited);
+      } finally {
+        announce(options);
+      }
     },
     onCommit(listener) {
       listeners.add(listener);

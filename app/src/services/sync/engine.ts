@@ -1,8 +1,9 @@
 import type { SyncPage } from '@stockbed/domain';
-import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { failureOf } from '../api/failure';
+import { createTurns } from '../database/turns';
 import { countOutbox } from '../outbox/queue';
+import type { LocalOp } from '../outbox/types';
 import type { SyncContext, SyncStatus } from './types';
 import { backoffMs, createLane, type Lane } from './lane';
 import { createPuller } from './pull';
@@ -40,7 +41,7 @@ export function createSyncEngine(
     pullProgress: null,
     uploadingKey: null,
   }));
-  const context = { ...parts, status, exchange: new Mutex() };
+  const context = { ...parts, status, exchange: createTurns() };
   const pusher = createPusher(context);
   const puller = createPuller(context);
   const upload = createUploader(context);

@@ -79,9 +79,9 @@ export function createPusher({ database, api, platform, exchange }: SyncContext)
   return {
     resetPace: pace.reset,
     /** Sends all that can be sent. */
-    async push(signal: AbortSignal, onBatch: () => void): Promise<Exclude<Progress, 'more'>> {
+    async push(signal: AbortSignal, onBatch: OnBatch): Promise<Exclude<Progress, 'more'>> {
       let progress: Progress;
-      do progress = await exchange.runExclusive(() => pushBatch(signal, onBatch));
+      do progress = await exchange.take(() => pushBatch(signal, onBatch));
       while (progress === 'more');
       await pushReadMarks(signal);
       return progress;

@@ -15,6 +15,29 @@ import {
   type Restore,
 } from './restore';
 
+/** As many listings as a slow phone stores in a moment too short to notice. */
+const LISTINGS_PER_PART = 256;
+
+/**
+ * Cuts a page into smaller ones that can be committed in turn. Only the last moves the cursor on,
+ * so a phone that stops halfway pulls the page again.
+ */
+export function partsOf(page: SyncPage, formerCursor = ''): SyncPage[] {
+  const unfinished = {
+    cursor: formerCursor,
+    hasMore: true,
+    requests: [],
+    notifications: [],
+    deleted: [],
+  };
+  const parts: SyncPage[] = [];
+  const left = [...page.listings];
+  while (left.length > LISTINGS_PER_PART) {
+    parts.push({ ...page, ...unfinished, listings: left.splice(0, LISTINGS_PER_PART) });
+  }
+  return [...parts, { ...page, listings: left }];
+}
+
 async function storeRecords(db: Db, page: SyncPage, restore: Restore) {
   const ids = [...page.locations, ...page.listings, ...page.deleted].map(({ id }) => id);
   const entries = await loadEntries(db, ids, page.supplier);

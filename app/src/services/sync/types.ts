@@ -1,8 +1,8 @@
-import type { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api/endpoints';
 import type { ApiFailure } from '../api/failure';
 import type { Database } from '../database/database';
+import type { Turns } from '../database/turns';
 import type { Platform } from '../platform';
 
 export interface SyncStatus {
@@ -30,5 +30,5 @@ export interface SyncContext {
    * Held from sending a batch or asking for a page until its reply is stored, so that replies are
    * stored in the order in which the server made them.
    */
-  exchange: Mutex;
+  exchange: Turns;
 }
