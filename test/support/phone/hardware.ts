@@ -9,8 +9,8 @@ function connect(database: sqlite.Database): SqlConnection {
 }
 
 /** What outlasts the app on a phone: its SQLite database, its keychain and its files. */
-export function createHardware() {
-  const database = new sqlite.Database();
+export function createHardware(databaseFile?: string) {
+  const database = new sqlite.Database(databaseFile);
   const keychain = { items: new Map<string, string>(), locked: false };
   const files = {
     folder: '/first-install',
