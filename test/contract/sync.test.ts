@@ -78,6 +78,28 @@ onBothServers((server) => {
     );
   });
 
+  test("a batch moves its sender's cursor past the listings that its results hold", async () => {
+    const supplier = await server.addSupplier();
+    const draft = await addDraft(supplier);
+    const { cursor: since } = await pull(supplier);
+    const ops = [listingOp.update(draft, { quantity: 7 }), listingOp.create({ commonName: 'Box' })];
+    const { body } = await supplier.post('/outbox', { ops, since });
+    expect(body.cursor).toBe((await pull(supplier)).cursor);
+  });
+
+  test('a batch never moves a cursor past a change that its sender has not seen', async () => {
+    const supplier = await server.addSupplier();
+    const cursorAfter = async (op, meanwhile = () => {}) => {
+      const { cursor: since } = await pull(supplier);
+      await meanwhile();
+      return (await supplier.post('/outbox', { ops: [op], since })).body.cursor;
+    };
+    const create = () => listingOp.create({ commonName: 'Box' });
+    expect(await cursorAfter(create(), () => addDraft(supplier))).toBeUndefined();
+    expect(await cursorAfter(create(), server.renewEpoch)).toBeUndefined();
+    expect(await cursorAfter(listingOp.delete(await addDraft(supplier)))).toBeUndefined();
+  });
+
   test('a cursor of another epoch is answered from the beginning', async () => {
     const supplier = await server.addSupplier();
     const draft = await addDraft(supplier);

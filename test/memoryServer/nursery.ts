@@ -66,15 +66,22 @@ export function notify(
   });
 }
 
-/** Up to `limit` records that changed after `start`, and the change number where they end. */
-export function changesAfter(nursery: Nursery, start: number, limit: number) {
-  const { sites, listings, requests, notifications, tombstones, numbers, supplier } = nursery;
+/** Gives each record that has changed its number, and returns all of them. */
+export function numberRecords(nursery: Nursery) {
+  const { sites, listings, requests, notifications, tombstones, numbers } = nursery;
   const records = [sites, listings, requests, notifications, tombstones].flatMap<object>((kind) => [
     ...kind.values(),
   ]);
   for (const record of records) {
     if (!numbers.has(record)) numbers.set(record, ++nursery.counter);
   }
+  return records;
+}
+
+/** Up to `limit` records that changed after `start`, and the change number where they end. */
+export function changesAfter(nursery: Nursery, start: number, limit: number) {
+  const { sites, listings, requests, notifications, tombstones, numbers, supplier } = nursery;
+  const records = numberRecords(nursery);
   const numberOf = (record: object) => numbers.get(record) ?? 0;
   const unseen = records.map(numberOf).filter((number) => number > start);
   const end = unseen.length > limit ? unseen.sort((a, b) => a - b)[limit - 1] : nursery.counter;

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { HttpError } from '../../server/src/http/errors';
 import { encodeCursor, limitSchema, readCursor } from '../../server/src/http/paging';
 import { toPhoto } from '../../server/src/listings/records';
-import { applyOps, changesAfter, holdsId } from './nursery';
+import { applyOps, changesAfter, holdsId, numberRecords } from './nursery';
 import { found, nurseryOf, parse, type MemoryEnv } from './state';
 
 const positionSchema = z.object({ epoch: z.string(), seq: z.int() });
@@ -48,14 +48,21 @@ export const supplierRoutes = new Hono<MemoryEnv>()
   .post('/outbox', async (c) => {
     const body = await c.req.json();
     const nursery = nurseryOf(c);
-    const { ops } = parse(outboxBatchSchema, body);
+    const { ops, since } = parse(outboxBatchSchema, body);
     const others = c.env.nurseries.filter((other) => other !== nursery);
     const ids = ops.map((op) => op.entityId);
     nursery.foreignIds = new Set(ids.filter((id) => others.some((other) => holdsId(other, id))));
 
     const { epoch } = c.env;
+    numberRecords(nursery);
+    const start = nursery.counter;
     const results = applyOps(nursery, ops, { epoch, now: c.env.now() });
-    return c.json({ results, supplier: nursery.supplier, epoch }, batchStatus(results));
+    const { end, listings, ...besideListings } = changesAfter(nursery, start, Infinity);
+    const missesNothing =
+      since === encodeCursor({ epoch, seq: start }) &&
+      Object.values(besideListings).flat().length === 0;
+    const cursor = missesNothing ? encodeCursor({ epoch, seq: end }) : undefined;
+    return c.json({ results, supplier: nursery.supplier, epoch, cursor }, batchStatus(results));
   })
   .post('/media', async (c) => {
     const bytes = await new Response((await c.req.formData()).get('file')).arrayBuffer();

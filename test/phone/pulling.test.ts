@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { listingOp } from '../support/ops';
 import { healthy, loseReply, only, page } from '../support/phone/faults';
 import { openNursery, serverForThisFile } from '../support/phone/nursery';
-import { addListing, addRequest, applied } from '../support/stock';
+import { addListing, addRequest, applied, review } from '../support/stock';
 
 const server = await serverForThisFile();
 
@@ -101,4 +101,36 @@ test("read marks made offline reach a colleague's phone", async () => {
   await phone.app.sync.syncNow();
   await colleague.app.sync.syncNow();
   expect(await colleague.app.notifications.countUnread()).toBe(0);
+});
+
+test("a sync does not pull back what it has just sent, and still pulls a colleague's edit", async () => {
+  const { phone, supplier, site, maple, editElsewhere } = await openNursery(server);
+  const yew = await addListing(supplier, { locationId: site.id });
+  await phone.app.sync.syncNow();
+  const pulled = [];
+  phone.network = only('/sync', async (request, deliver) => {
+    const reply = await deliver(request);
+    pulled.push(...(await reply.clone().json()).listings);
+    return reply;
+  });
+  await phone.edit(maple, { quantity: 15 });
+  await phone.app.sync.syncNow();
+  expect(pulled).toEqual([]);
+
+  await editElsewhere({ quantity: 3 }, yew);
+  await phone.edit(maple, { quantity: 10 });
+  await phone.app.sync.syncNow();
+  expect((await phone.app.listings.get(yew.id)).quantity).toBe(3);
+});
+
+test("what a phone's own batch changes beside its listings is pulled", async () => {
+  const { phone, admin, maple, editElsewhere } = await openNursery(server);
+  await addRequest(await server.addBuyer(), maple);
+  const rejected = await review(admin, await editElsewhere({ unitPrice: '99.00' }), 'Too dear');
+  await phone.app.sync.syncNow();
+  expect(await phone.app.requests.open({})).toHaveLength(1);
+
+  await phone.app.listings.delete(rejected);
+  await phone.app.sync.syncNow();
+  expect(await phone.app.requests.open({})).toEqual([]);
 });

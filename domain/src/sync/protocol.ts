@@ -29,7 +29,12 @@ const outboxOpSchema = z
   .meta({ id: 'OutboxOp' });
 export type OutboxOp = z.infer<typeof outboxOpSchema>;
 
-export const outboxBatchSchema = z.object({ ops: z.array(outboxOpSchema).max(MAX_OPS_PER_BATCH) });
+export const outboxBatchSchema = z.object({
+  ops: z.array(outboxOpSchema).max(MAX_OPS_PER_BATCH),
+  /** The sender's cursor, which the reply may move past this batch. */
+  since: z.string().optional(),
+});
+export type OutboxBatch = z.infer<typeof outboxBatchSchema>;
 
 const opResultSchema = z.object({
   id: idSchema,
@@ -44,6 +49,8 @@ export const outboxReplySchema = z.object({
   results: z.array(opResultSchema),
   supplier: supplierSchema,
   epoch: z.string(),
+  /** Given when `results` hold all that changed after `since`, so that no pull repeats them. */
+  cursor: z.string().optional(),
 });
 export type OutboxReply = z.infer<typeof outboxReplySchema>;
 

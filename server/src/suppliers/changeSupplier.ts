@@ -14,6 +14,8 @@ export interface SupplierChange {
   now: string;
   /** The `seq` for one written row. No two rows share one, so a page can end after any of them. */
   nextSeq(): number;
+  /** The number of the supplier's latest change, this one's rows included. */
+  lastSeq(): number;
 }
 
 /**
@@ -34,7 +36,14 @@ export function changeSupplier<Result>(
     } = await readSupplierState(tx, supplierId, { lock: true });
     let seq = before;
     const now = new Date().toISOString();
-    const result = await write({ tx, supplier, epoch, now, nextSeq: () => ++seq });
+    const result = await write({
+      tx,
+      supplier,
+      epoch,
+      now,
+      nextSeq: () => ++seq,
+      lastSeq: () => seq,
+    });
     if (seq > before) {
       await tx
         .update(suppliers)

@@ -1,8 +1,6 @@
 import { withPrimary, type SyncPage } from '@stockbed/domain';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Database, Transaction } from '../database/connect';
-import { encodeCursor, readCursor } from '../http/paging';
 import { listings } from '../listings/tables';
 import { toRequest } from '../marketplace/requests';
 import { requests } from '../marketplace/tables';
@@ -10,14 +8,11 @@ import { toNotification } from '../notifications/notifications';
 import { notifications } from '../notifications/tables';
 import { readSupplierState, type SupplierState } from '../suppliers/supplierState';
 import { sites } from '../suppliers/tables';
+import { cursorAt, positionOf, type Position } from './position';
 import { tombstones } from './tables';
 
 const SYNCED_TABLES = [listings, sites, requests, notifications, tombstones];
 type SyncedTable = (typeof SYNCED_TABLES)[number];
-
-/** `seq` is the last change that the phone has. `from` is where its present pull began. */
-const positionSchema = z.object({ epoch: z.string(), seq: z.int().min(0), from: z.int().min(0) });
-type Position = z.infer<typeof positionSchema>;
 
 type Changes = Pick<SyncPage, 'locations' | 'requests' | 'notifications' | 'deleted'> & {
   /** Each listing's JSON, as stored. */
@@ -83,7 +78,7 @@ function writePage(state: SupplierState, start: Position, end: number, changes: 
   const { listings: records, ...others } = changes;
   const hasMore = end < state.seq;
   const rest: Omit<SyncPage, 'listings'> = {
-    cursor: encodeCursor({ epoch, seq: end, from: hasMore ? start.from : end } satisfies Position),
+    cursor: cursorAt({ epoch, seq: end, from: hasMore ? start.from : end }),
     hasMore,
     progress: hasMore ? (end - start.from) / (state.seq - start.from) : 1,
     epoch,
@@ -100,7 +95,7 @@ export async function pull(
   supplierId: string,
   { since, limit }: { since?: string; limit: number },
 ): Promise<string> {
-  const position = readCursor(positionSchema, since, 'since');
+  const position = positionOf(since);
 
   // Most pulls find nothing new, which one query can tell.
   const latest = await readSupplierState(db, supplierId);

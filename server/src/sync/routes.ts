@@ -46,7 +46,7 @@ export const syncRoutes = ({ db, settings: { publicUrl } }: ServerContext) =>
       return jsonText(c, withPublicUrls(page, publicUrl), 200);
     })
     .openapi(outbox, async (c) => {
-      const reply = await push(db, c.var.caller, c.req.valid('json').ops);
+      const reply = await push(db, c.var.caller, c.req.valid('json'));
       const json = withPublicUrls(JSON.stringify(reply), publicUrl);
       return jsonText(c, json, batchStatus(reply.results));
     });

@@ -13,7 +13,7 @@ import { opOutcomes, tombstones } from './tables';
 const changedEntries = <Value>(before: Map<string, Value>, after: Map<string, Value>) =>
   [...after].filter(([id, value]) => before.get(id) !== value);
 
-const changedValues = <Value>(before: Map<string, Value>, after: Map<string, Value>) =>
+export const changedValues = <Value>(before: Map<string, Value>, after: Map<string, Value>) =>
   changedEntries(before, after).map(([, value]) => value);
 
 /** An upsert could overwrite a site that another supplier has just made with the same id. */

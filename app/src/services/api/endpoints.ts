@@ -11,7 +11,7 @@ import {
   type Device,
   type Listing,
   type OpResult,
-  type OutboxOp,
+  type OutboxBatch,
 } from '@stockbed/domain';
 import { z } from 'zod';
 import type { Call, Transport } from './transport';
@@ -33,8 +33,8 @@ export function createApi(transport: Transport) {
     pull: (params: { since?: string; limit: number }, limits: Limits) =>
       transport.json({ url: '/sync', params, ...limits }, pageReply),
 
-    push: (ops: OutboxOp[], limits: Limits) =>
-      transport.json({ method: 'POST', url: '/outbox', data: { ops }, ...limits }, batchReply),
+    push: (data: OutboxBatch, limits: Limits) =>
+      transport.json({ method: 'POST', url: '/outbox', data, ...limits }, batchReply),
 
     uploadPhoto(file: Blob, limits: Limits) {
       const data = new FormData();

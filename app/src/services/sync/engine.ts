@@ -87,8 +87,13 @@ export function createSyncEngine(
     if (pushAwaitsPull && !page.hasMore) sending.nudge();
   }
 
+  function onBatch(ops: LocalOp[]) {
+    sending.noteProgress();
+    if (ops.some(({ op, edit }) => op === 'delete' || edit.photos)) fetchingThumbnails.nudge();
+  }
+
   const sending = laneFor(async (signal) => {
-    const outcome = await pusher.push(signal, sending.noteProgress).catch(checkServer);
+    const outcome = await pusher.push(signal, onBatch).catch(checkServer);
     pushAwaitsPull = outcome === 'restored';
     if (pushAwaitsPull) pulling.nudge();
   });

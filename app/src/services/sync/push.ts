@@ -15,6 +15,8 @@ const READ_MARKS_PER_CALL = 500;
 /** `restored`: the server must be pulled and compared before anything more is sent. */
 type Progress = 'more' | 'done' | 'restored';
 
+type OnBatch = (ops: LocalOp[]) => void;
+
 function toWire({ op, attempts }: { op: LocalOp; attempts: number }): OutboxOp {
   const { edit, seen, hold, ...envelope } = op;
   const photos = edit.photos?.map(({ key }) => ({ key }));
@@ -44,15 +46,15 @@ export function createPusher({ database, api, platform, exchange }: SyncContext)
     return 'more';
   }
 
-  async function pushBatch(signal: AbortSignal, onStored: () => void): Promise<Progress> {
-    const { epoch, recovering } = await database.read(readState);
+  async function pushBatch(signal: AbortSignal, onStored: OnBatch): Promise<Progress> {
+    const { cursor, epoch, recovering } = await database.read(readState);
     if (recovering) return 'restored';
     const size = pace.size();
     const batch = await database.read((db) => nextBatch(db, size));
     if (batch.length === 0) return 'done';
 
     const ops = batch.map(({ op }) => op);
-    const send = () => api.push(batch.map(toWire), { signal });
+    const send = () => api.push({ ops: batch.map(toWire), since: cursor }, { signal });
     return pace
       .time(send, () => batch.length === size)
       .then(
@@ -60,7 +62,7 @@ export function createPusher({ database, api, platform, exchange }: SyncContext)
           // The server keeps these outcomes, so they can be asked for again after the comparison.
           if (reply.epoch !== (epoch ?? reply.epoch)) return 'restored';
           await database.write((db) => storeResults(db, ops, reply));
-          onStored();
+          onStored(ops);
           return 'more';
         },
         (error: unknown) => afterFailure(ops, error),

@@ -34,7 +34,7 @@ function settle(entry: Entry, op: LocalOp, result: OpResult, reply: OutboxReply)
 
 /** Stores the server's answer to a batch. The caller makes it one transaction. */
 export async function storeResults(db: Db, sent: LocalOp[], reply: OutboxReply) {
-  const { supplier, epoch } = reply;
+  const { supplier, epoch, cursor } = reply;
   const results = new Map(reply.results.map((result) => [result.id, result]));
   const entityIds = sent.map((op) => op.entityId);
   const entries = await loadEntries(db, entityIds, supplier);
@@ -44,5 +44,5 @@ export async function storeResults(db: Db, sent: LocalOp[], reply: OutboxReply) 
     settle(entries.get(op.entity, op.entityId), op, result, reply);
   }
   await entries.save();
-  await writeState(db, { supplier, epoch });
+  await writeState(db, { supplier, epoch, ...(cursor && { cursor }) });
 }
