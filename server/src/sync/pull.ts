@@ -15,12 +15,12 @@ const SYNCED_TABLES = [listings, sites, requests, notifications, tombstones];
 type SyncedTable = (typeof SYNCED_TABLES)[number];
 
 type Changes = Pick<SyncPage, 'locations' | 'requests' | 'notifications' | 'deleted'> & {
-  /** Each listing's JSON, as stored. */
-  listings: string[];
+  /** The listings' JSON as it is stored, with commas between. */
+  listings: string;
 };
 
 const NO_CHANGES: Changes = {
-  listings: [],
+  listings: '',
   locations: [],
   requests: [],
   notifications: [],
@@ -53,8 +53,9 @@ async function readChanges(
 ): Promise<Changes> {
   const onPage = (table: SyncedTable) =>
     and(eq(table.supplierId, supplier.id), gt(table.seq, start), lte(table.seq, end));
+  const joined = sql<string | null>`string_agg(${listings.record}, ',')`;
   const rows = {
-    listings: await tx.select({ record: listings.record }).from(listings).where(onPage(listings)),
+    listings: await tx.select({ joined }).from(listings).where(onPage(listings)),
     sites: await tx.select().from(sites).where(onPage(sites)).orderBy(sites.seq),
     requests: await tx.select().from(requests).where(onPage(requests)).orderBy(requests.seq),
     news: await tx
@@ -65,7 +66,7 @@ async function readChanges(
     deleted: await tx.select().from(tombstones).where(onPage(tombstones)).orderBy(tombstones.seq),
   };
   return {
-    listings: rows.listings.map(({ record }) => record),
+    listings: rows.listings[0]?.joined ?? '',
     locations: rows.sites.map(({ record }) => withPrimary(record, supplier.primaryLocationId)),
     requests: rows.requests.map(toRequest),
     notifications: rows.news.map(toNotification),
@@ -86,7 +87,7 @@ function writePage(state: SupplierState, start: Position, end: number, changes: 
     supplier,
     ...others,
   };
-  return `${JSON.stringify(rest).slice(0, -1)},"listings":[${records.join()}]}`;
+  return `${JSON.stringify(rest).slice(0, -1)},"listings":[${records}]}`;
 }
 
 /** The JSON of a `SyncPage`: up to `limit` rows that changed after `since`, from one snapshot. */
