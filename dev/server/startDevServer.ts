@@ -30,6 +30,7 @@ export async function startDevServer({ host, publicUrl, pageOrigins = [] }: Opti
     mediaDir,
     mailer: printingMailer,
     log: createLog('warn'),
+    workerEntry: new URL('sourceWorker.js', import.meta.url),
     settings: { publicUrl, geocoderUrl, trustedProxies: 0 },
   };
   await seedOnce(parts);

@@ -1,6 +1,7 @@
 import type { Database } from './database/connect';
 import type { Log } from './log';
 import type { Mailer } from './mail/mailer';
+import type { WorkerPool } from './workers/pool';
 
 /** What an entry point hands to `createServer`. */
 export interface ServerParts {
@@ -8,6 +9,8 @@ export interface ServerParts {
   mailer: Mailer;
   mediaDir: string;
   log: Log;
+  /** The module that a worker thread loads, which exports `runTask` of workers/tasks.ts. */
+  workerEntry: URL;
   settings: {
     /** Without a trailing slash. */
     publicUrl: string;
@@ -19,6 +22,7 @@ export interface ServerParts {
 
 /** What each subject's routes are made from. */
 export interface ServerContext extends ServerParts {
+  workers: WorkerPool;
   /** Aborts when shutdown begins. A response that never ends by itself must end on it. */
   stopping: AbortSignal;
   /** Registers work for after the last request, while the database is still open. */

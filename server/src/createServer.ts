@@ -20,6 +20,7 @@ import { mediaRoutes } from './media/routes';
 import { notificationRoutes } from './notifications/routes';
 import { reviewRoutes } from './review/routes';
 import { syncRoutes } from './sync/routes';
+import { createWorkerPool } from './workers/pool';
 
 const SUBJECTS: ((context: ServerContext) => Router | Promise<Router>)[] = [
   healthRoutes,
@@ -69,9 +70,11 @@ export async function createServer(parts: ServerParts) {
   const stop = new AbortController();
   // Every open event stream listens.
   setMaxListeners(0, stop.signal);
-  const releases: (() => unknown)[] = [];
+  const workers = createWorkerPool(parts.workerEntry);
+  const releases: (() => unknown)[] = [workers.close];
   const context: ServerContext = {
     ...parts,
+    workers,
     stopping: stop.signal,
     onClose: (release) => releases.unshift(release),
   };

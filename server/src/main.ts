@@ -14,7 +14,9 @@ async function serve() {
   const db = openDatabase(settings.databaseUrl, log);
   await migrateDatabase(db);
   const mailer = createSmtpMailer(settings);
-  const server = await createServer({ db, mailer, mediaDir: settings.mediaDir, log, settings });
+  const { mediaDir } = settings;
+  const workerEntry = new URL('worker.js', import.meta.url);
+  const server = await createServer({ db, mailer, mediaDir, log, workerEntry, settings });
   const listener = await listen(server.app.fetch, settings);
   // The listeners stay, because npm passes on a signal that its whole process group also got.
   const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));

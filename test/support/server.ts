@@ -38,6 +38,7 @@ export async function startTestServer({ databaseUrl, settings, ...parts }: Optio
     mediaDir,
     mailer: { send: async (mail) => void mails.push(mail) },
     log: createLog('error'),
+    workerEntry: new URL('../../dev/server/sourceWorker.js', import.meta.url),
     settings: { publicUrl: url, trustedProxies: 0, ...settings },
     ...parts,
   });

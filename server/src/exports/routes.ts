@@ -13,7 +13,6 @@ import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { MB } from '../http/limits';
 import { createRouter, jsonBody, route } from '../http/router';
-import { runInWorker } from '../workers/pool';
 import { createFileSender } from './sendFile';
 
 const BINARY = { schema: { type: 'string', format: 'binary' } } as const;
@@ -51,7 +50,7 @@ const labels = route({
   responses: { 200: fileReply(['pdf']) },
 });
 
-export function exportRoutes({ db, mediaDir }: ServerContext) {
+export function exportRoutes({ db, mediaDir, workers }: ServerContext) {
   const sendFile = createFileSender(db);
   return createRouter()
     .openapi(availability, (c) => {
@@ -59,7 +58,7 @@ export function exportRoutes({ db, mediaDir }: ServerContext) {
       return sendFile(c, c.var.caller, {
         request: { ...query, kind: 'availability' },
         selection: { locationId: query.locationId, statuses: availableStatuses(query) },
-        write: (job, signal) => runInWorker('writeAvailability', { ...job, mediaDir }, signal),
+        write: (job, signal) => workers.run('writeAvailability', { ...job, mediaDir }, signal),
       });
     })
     .openapi(inventory, (c) => {
@@ -67,7 +66,7 @@ export function exportRoutes({ db, mediaDir }: ServerContext) {
       return sendFile(c, c.var.caller, {
         request: { ...query, kind: 'inventory' },
         selection: { locationId: query.locationId },
-        write: (job, signal) => runInWorker('writeInventory', job, signal),
+        write: (job, signal) => workers.run('writeInventory', job, signal),
       });
     })
     .openapi(labels, (c) => {
@@ -78,7 +77,7 @@ export function exportRoutes({ db, mediaDir }: ServerContext) {
       return sendFile(c, c.var.caller, {
         request: { ...order, kind: 'labels', format: 'pdf' },
         selection: { ids: order.listingIds },
-        write: (job, signal) => runInWorker('writeLabels', job, signal),
+        write: (job, signal) => workers.run('writeLabels', job, signal),
       });
     });
 }

@@ -12,7 +12,6 @@ import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { createRouter, jsonReply, route } from '../http/router';
 import { readSupplierState } from '../suppliers/supplierState';
-import { runInWorker } from '../workers/pool';
 import { RefusedFile } from './refusals';
 
 const FORM_OVERHEAD_BYTES = 32 * 1024;
@@ -72,14 +71,14 @@ function refusalBehind(error: Error): RefusedFile | undefined {
   return gaveUp ? new RefusedFile('unpacks_too_large') : undefined;
 }
 
-export function importRoutes({ db }: ServerContext) {
+export function importRoutes({ db, workers }: ServerContext) {
   const router = createRouter().openapi(preview, async (c) => {
     const { file, ...choices } = c.req.valid('form');
     if (file.size > IMPORT_LIMITS.maxBytes) throw new RefusedFile('file_too_large');
     const { supplier } = await readSupplierState(db, c.var.caller.supplierId);
     const bytes = new Uint8Array(await file.arrayBuffer());
 
-    const result = await runInWorker(
+    const result = await workers.run(
       'previewSpreadsheet',
       { bytes, choices, currency: supplier.currency },
       AbortSignal.timeout(READING_LIMIT_MS),
