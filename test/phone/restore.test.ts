@@ -55,6 +55,23 @@ test("after a restore from yesterday's pg_dump, the phone offers all that the se
   });
 });
 
+test('lost sites are sent again before the listings that stand on them', async () => {
+  const server = serverInMemory();
+  const { phone, supplier } = await openNursery(server);
+  const restore = server.backUp();
+  for (let n = 0; n < 12; n++) {
+    const site = await phone.app.sites.create(siteFields({ name: `Yard ${n}` }));
+    await phone.app.listings.create({ commonName: 'Yew', locationId: site.id });
+  }
+  await phone.app.sync.syncNow();
+  restore();
+  await phone.app.sync.syncNow();
+
+  expect(await phone.app.reviews.applyStraightforward()).toBe(24);
+  expect(await reviewsAfterSync(phone)).toEqual([]);
+  expect((await wholeStock(supplier)).listings).toHaveLength(13);
+});
+
 test('an unsent edit does not overwrite the version that a restored server has reused', async () => {
   const server = serverInMemory();
   const { phone, maple, editElsewhere, onServer } = await openNursery(server);

@@ -67,5 +67,5 @@ export function enqueue(entry: Entry, change: Change, context: WriteContext) {
     createdAt: context.now,
     hold: conflicts ? { cause: 'conflict' } : undefined,
   };
-  entry.ops = [...entry.ops, next];
+  context.entries.addOp(entry, next);
 }

@@ -13,6 +13,8 @@ export interface Entries {
   /** Gives an empty entry for an id that was asked for but is not stored. */
   get(entity: Entity, id: string): Entry;
   stored: Entry[];
+  /** Ops are sent in the order of these calls, so that a listing never goes before its new site. */
+  addOp(entry: Entry, op: LocalOp): void;
   save(): Promise<void>;
 }
 
@@ -69,18 +71,16 @@ const isUnchanged = (before: Entry, after: Entry) =>
   before.formerEpoch === after.formerEpoch &&
   before.ops === after.ops;
 
-async function saveChanges(db: Db, changes: [Entry, Entry][], supplier: Supplier) {
+async function saveOps(db: Db, changes: [Entry, Entry][], placeOf: (op: LocalOp) => number) {
   const removedOps: string[] = [];
   const writtenOps: LocalOp[] = [];
   for (const [after, before] of changes) {
-    dropFulfilledDeletion(after, supplier);
     const remaining = new Set(after.ops.map((op) => op.id));
     const untouched = new Set(before.ops);
     removedOps.push(...before.ops.map((op) => op.id).filter((id) => !remaining.has(id)));
     writtenOps.push(...after.ops.filter((op) => !untouched.has(op)));
   }
-  const rows = changes.map(([entry]) => recordRow(entry, supplier));
-  await upsertAll(db, records, records.id, rows);
+  writtenOps.sort((a, b) => placeOf(a) - placeOf(b));
   if (removedOps.length > 0) await db.delete(outbox).where(isAmong(outbox.id, removedOps));
   await upsertAll(db, outbox, outbox.id, writtenOps.map(outboxRow));
 }
@@ -89,6 +89,7 @@ async function saveChanges(db: Db, changes: [Entry, Entry][], supplier: Supplier
 export async function loadEntries(db: Db, ids: string[], supplier: Supplier): Promise<Entries> {
   const byId = new Map<string, Entry>();
   const asLoaded = new Map<Entry, Entry>();
+  const places = new Map<LocalOp, number>();
   const track = (entry: Entry) => {
     byId.set(entry.id, entry);
     asLoaded.set(entry, { ...entry });
@@ -101,9 +102,16 @@ export async function loadEntries(db: Db, ids: string[], supplier: Supplier): Pr
     get: (entity, id) =>
       byId.get(id) ??
       track({ id, entity, record: null, deleted: false, formerEpoch: null, ops: [] }),
-    save() {
+    addOp(entry, op) {
+      entry.ops = [...entry.ops, op];
+      places.set(op, places.size);
+    },
+    async save() {
       const changes = [...asLoaded].filter(([after, before]) => !isUnchanged(before, after));
-      return saveChanges(db, changes, supplier);
+      for (const [entry] of changes) dropFulfilledDeletion(entry, supplier);
+      const changedRows = changes.map(([entry]) => recordRow(entry, supplier));
+      await upsertAll(db, records, records.id, changedRows);
+      await saveOps(db, changes, (op) => places.get(op) ?? -1);
     },
   };
 }
