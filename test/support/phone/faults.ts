@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 type Deliver = (request: Request) => Promise<Response>;
 
 /** What the network does with one request. `deliver` takes it to the server. */
@@ -10,9 +12,16 @@ export const offline = (): Promise<never> =>
 
 export const loseReply: Fault = (request, deliver) => deliver(request).then(offline);
 
+/** A request that is garbage-collected never hears that its sender gave up. */
+const hanging = new Set<Request>();
+
 /** The connection claims to be up, and nothing comes back until the phone gives up. */
-export const hang: Fault = ({ signal }) =>
-  new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+export const hang: Fault = async (request) => {
+  hanging.add(request);
+  await once(request.signal, 'abort');
+  hanging.delete(request);
+  throw request.signal.reason;
+};
 
 export const page =
   (status: number): Fault =>
