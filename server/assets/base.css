@@ -146,7 +146,8 @@ button {
 }
 .chip {
   display: inline-block;
-  padding: 2px 8px;
+  padding: 1px 8px;
+  border: 1px solid color-mix(in srgb, currentColor 25%, transparent);
   border-radius: 6px;
   font-size: 0.75rem;
   font-weight: 600;

@@ -58,6 +58,10 @@ test('an administrator works through the queue, oldest first', async ({ page, ad
 
   expect(await nursery.listingOnServer(box)).toMatchObject({ rejectionReason: 'Photo unclear' });
   expect(await nursery.listingOnServer(maple)).toMatchObject({ status: 'approved' });
+
+  await page.goto(`/admin/review/${randomUUID()}`);
+  await expect(title).toHaveText('There is no such listing');
+  await expectFinishedAtEveryWidth(page);
 });
 
 test('price changes are approved together, except those unticked or changed meanwhile', async ({
@@ -98,6 +102,7 @@ test('an administrator sets a password with a mailed code, signs in and signs ou
   await page.goto('/admin');
   await page.getByRole('link', { name: 'Set or reset your password' }).click();
   await expect(button(page, 'Email me a code')).toBeVisible();
+  await expectFinishedAtEveryWidth(page);
   await page.getByLabel('Email').fill(email);
   await button(page, 'Email me a code').click();
   await expect.poll(mailedCode).toBeDefined();

@@ -73,7 +73,7 @@ function DecisionForm({ item, nursery, form }: Pick<Props, 'item' | 'nursery' | 
       <Field
         name="reason"
         label="Reason for rejection"
-        hint="Needed only to reject. The nursery reads it as you write it."
+        hint="Needed only to reject. The nursery sees your exact words."
         error={error}
         control={(attributes) => (
           <textarea {...attributes} rows={2} maxlength={FIELD_LIMITS.reason.max}>
