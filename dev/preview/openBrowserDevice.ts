@@ -31,7 +31,11 @@ export async function openBrowserDevice(): Promise<DeviceServices> {
   };
   let services: Promise<Services> | undefined;
   return {
-    openServices: () => (services ??= openServices(platform)),
+    openServices: () =>
+      (services ??= openServices(platform).catch((error: unknown) => {
+        services = undefined;
+        throw error;
+      })),
     onConnectivity: withAirplaneMode(createConnectivity(platform.apiUrl)),
     photoFiles,
     thumbnails,

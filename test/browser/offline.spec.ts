@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { drawPlant } from '../../dev/sample/pictures/drawPlant';
 import { addPhoto, review } from '../support/stock';
-import { expect, test } from './fixtures';
+import { expect, expectAccessible, test } from './fixtures';
 import { addSiteByGps, expectTiles, rowOf, startListing, takePhoto } from './support/steps';
 
 const expectPicture = (row: Locator) =>
@@ -83,4 +83,26 @@ test('thumbnails show offline, including those never scrolled to', async ({
     await page.getByRole('searchbox').fill(name);
     await expectPicture(rowOf(phone, name));
   }
+});
+
+test('a database that will not open is explained, and opens at the next try', async ({
+  phone,
+  page,
+}) => {
+  // In a browser, SQLite runs in a worker.
+  await page.addInitScript(() => {
+    const { Worker } = window;
+    window.Worker = new Proxy(Worker, {
+      construct() {
+        window.Worker = Worker;
+        throw new Error('The disk is full');
+      },
+    });
+  });
+  await phone.restart();
+  await expect(phone.text('Stockbed could not open your inventory')).toBeVisible();
+  await expectAccessible(page);
+
+  await phone.tap('Try again');
+  await expect(phone.button('Sign in')).toBeVisible();
 });
