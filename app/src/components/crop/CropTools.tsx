@@ -43,6 +43,7 @@ export function CropTools({ crop, onChange }: { crop: Crop; onChange(crop: Crop)
         {CROP_SHAPES.map((shape) => (
           <Chip
             key={shape}
+            fill
             role="radio"
             label={t(`listing.crop.shapes.${shape}`)}
             selected={crop.shape === shape}

@@ -10,7 +10,14 @@ export function ActionBar({ actions }: { actions: (Action | false | undefined)[]
   return (
     <View style={styles.row}>
       {actions.map(
-        (action) => action && <Button key={action.label} {...action} style={styles.button} />,
+        (action) =>
+          action && (
+            <Button
+              key={action.label}
+              {...action}
+              style={[styles.button, !action.variant && styles.main]}
+            />
+          ),
       )}
     </View>
   );
@@ -19,4 +26,5 @@ export function ActionBar({ actions }: { actions: (Action | false | undefined)[]
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.xs },
+  main: { flexGrow: 2 },
 });

@@ -87,6 +87,7 @@ function QuantityControls(props: ControlsProps & { autoFocus: boolean }) {
           {ADJUST_REASONS.map((each) => (
             <Chip
               key={each}
+              fill
               role="checkbox"
               label={t(`stockReason.${each}`)}
               selected={each === reason}

@@ -11,6 +11,8 @@ interface ChipProps {
   icon?: IconName;
   /** Shows a chevron: the chip opens a list of choices. */
   dropdown?: boolean;
+  /** Shares a line's width with its neighbours, so that four fit the smallest phone. */
+  fill?: boolean;
   /** A filter is a `checkbox`, and one of several choices a `radio`. */
   role?: 'button' | 'checkbox' | 'radio';
   accessibilityLabel?: string;
@@ -21,6 +23,7 @@ export function Chip({
   selected = false,
   icon,
   dropdown,
+  fill,
   role = 'button',
   accessibilityLabel,
   onPress,
@@ -32,9 +35,9 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, fill && styles.fill]}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
+      <View style={[styles.pill, fill && styles.tight, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         {role === 'checkbox' && selected && !icon && (
           <Icon name="checkmark" size={16} color={color} />
@@ -67,6 +70,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.well,
   },
+  fill: { flexGrow: 1 },
+  tight: { paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.accent, backgroundColor: colors.tint },
   label: { flexShrink: 1 },
 });

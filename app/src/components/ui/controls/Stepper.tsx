@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 const REPEAT_MS = 80;
 const KEY_SIZE = 60;
+/** As many characters as fit between the keys of the smallest phone in the large type. */
+const SHORT_NUMBER = 7;
 
 const KINDS = {
   count: { inputMode: 'numeric', write: String, read: parseCount },
@@ -41,6 +43,7 @@ export function Stepper({
   min = 0,
   max,
   step = 1,
+  prefix = '',
   ...input
 }: StepperProps) {
   const { t } = useTranslation();
@@ -48,6 +51,8 @@ export function Stepper({
   // What was typed stays as typed ("45,") for as long as it still means `value`.
   const [typed, setTyped] = useState<{ text: string; value: number | null }>();
   const written = value === null ? '' : write(value);
+  const shown = typed?.value === value ? typed.text : written;
+  const isLong = shown.length + prefix.length > SHORT_NUMBER;
 
   const type = (text: string) => {
     const number = read(text);
@@ -68,12 +73,13 @@ export function Stepper({
         <Input
           {...input}
           label={label}
-          value={typed?.value === value ? typed.text : written}
+          prefix={isLong ? undefined : prefix}
+          value={shown}
           onChangeText={type}
           inputMode={inputMode}
           selectTextOnFocus
           maxLength={12}
-          style={styles.number}
+          style={[styles.number, isLong && styles.longNumber]}
         />
       </View>
       <RepeatingKey icon="add" label={t('common.increase', { label })} onStep={() => move(step)} />
@@ -118,6 +124,7 @@ const styles = StyleSheet.create({
     fontVariant: ['tabular-nums'],
     textAlign: 'center',
   },
+  longNumber: { fontSize: typography.heading.fontSize },
   key: {
     width: KEY_SIZE,
     alignItems: 'center',

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, spacing, tones, type Tone } from '../../../constants';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
+
+/** A local read is over sooner than this, and a spinner would only flash. */
+const SPINNER_DELAY_MS = 250;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -49,8 +52,14 @@ export function EmptyState({
 
 export function LoadingState({ label }: { label?: string }) {
   const { t } = useTranslation();
+  const [isEarly, setIsEarly] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEarly(false), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
-    <View style={styles.area}>
+    <View style={[styles.area, isEarly && styles.unseen]}>
       <ActivityIndicator
         aria-label={label ?? t('common.loading')}
         size="large"
@@ -97,6 +106,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  unseen: { opacity: 0 },
   disc: {
     width: 72,
     height: 72,

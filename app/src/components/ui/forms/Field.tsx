@@ -1,8 +1,16 @@
 import { Children, use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { spacing } from '../../../constants';
 import { Text } from '../display/Text';
 import { RevealContext } from '../layout/Screen';
+
+const SHORT_FIELD = 130;
 
 export interface FieldProps {
   label?: string;
@@ -45,11 +53,15 @@ export function Field({ label, hint, error, overline, style, ref, children }: Fi
   );
 }
 
-/** Short fields side by side, in equal widths. They wrap on a narrow phone. */
+/** Short fields side by side, in equal widths. Large text puts them one above the other. */
 export function FieldRow({ children }: { children: ReactNode }) {
+  const cell = {
+    flexGrow: 1,
+    flexBasis: SHORT_FIELD * Math.min(useWindowDimensions().fontScale, 2),
+  };
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}
     </View>
   );
 }
@@ -57,5 +69,4 @@ export function FieldRow({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  cell: { flexGrow: 1, flexBasis: 130 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { spacing } from '../../../constants';
+import { colors, spacing } from '../../../constants';
 import { OverlayLayer } from './OverlayLayer';
 import { dismissPrompt } from './prompts';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
@@ -41,7 +41,7 @@ export function Sheet({ visible = true, scroll = true, footer, children, ...pane
             ) : (
               children
             )}
-            {footer ? <View style={styles.content}>{footer}</View> : null}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
           </SheetPanel>
         </KeyboardAvoidingView>
       </OverlayLayer>
@@ -51,5 +51,12 @@ export function Sheet({ visible = true, scroll = true, footer, children, ...pane
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.gap },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.gap,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 });
