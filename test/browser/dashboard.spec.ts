@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { addRequest } from '../support/stock';
 import { expect, expectAccessible, test } from './fixtures';
 
@@ -58,11 +59,19 @@ test('requests come soonest first, marked when overdue or beyond stock', async (
   });
   await addRequest(buyer, listing, { projectName: 'Old Quay', neededBy: '2020-01-01' });
   const rows = phone.button(/Needed by/);
+  async function lookBeforeFirstSync(route: Route) {
+    await phone.openTab('Requests');
+    await expect(phone.text('Loading your inventory')).toBeVisible();
+    await expect(phone.text('No open requests')).toBeHidden();
+    await phone.openTab('Dashboard');
+    await route.continue();
+  }
+  await page.route('**/sync*', lookBeforeFirstSync, { times: 1 });
 
   await phone.signIn();
   await phone.tap('Open requests: 2');
   await expect(rows).toHaveText([
-    /Old Quay.*Needed by 1 Jan 2020.*Open.*Overdue$/,
+    /45L · 180 cm.*Old Quay.*Needed by 1 Jan 2020.*Open.*Overdue$/,
     /Ring Road.*Needed by 1 Apr 2091.*Open.*Only 20 in stock$/,
   ]);
   await expectAccessible(page);

@@ -34,12 +34,18 @@ test('search, chips, the site and the sort narrow and order the list', async ({
   await expect(rows).toHaveText([/Árbol/, /Hornbeam/]);
   await chip('Pending').click();
   await expect(rows).toHaveText([/Hornbeam/]);
+  await phone.tap('Clear filter: Pending');
+  await expect(rows).toHaveText([/Árbol/, /Hornbeam/]);
+  await chip('Pending').click();
 
   await phone.tap('Location: All locations');
   await page.getByRole('radio', { name: 'Yard' }).click();
   await expect(phone.text('No listings match')).toBeVisible();
   await phone.tap('Show all listings');
   await expect(rows).toHaveCount(4);
+
+  await phone.tap('More actions');
+  await expectAccessible(page);
 });
 
 test('any place among 10,000 listings shows its rows, and only those', async ({

@@ -45,6 +45,7 @@ test('selling out offers to take the listing down, and it can be relisted', asyn
 
   await phone.tap('Quick adjust');
   await phone.tap('Decrease Quantity');
+  await expectAccessible(page);
   await phone.tap('Save');
   await phone.tap('Keep listed');
   await expect
@@ -62,13 +63,22 @@ test('a draft that cannot be submitted says what it lacks, and can be deleted', 
   nursery,
   phone,
 }) => {
-  const draft = await nursery.addListing({ status: 'draft', photos: [] });
+  const draft = await nursery.addListing({
+    status: 'draft',
+    photos: [],
+    heightCm: null,
+    unitPrice: null,
+  });
   await phone.signIn();
   await openListing(phone, 'Japanese Maple');
 
   await phone.tap('Submit for review');
-  await expect(phone.text(/Add at least one photo/)).toBeVisible();
+  await expect(phone.text('Add at least one photo Fill in: height, unit price')).toBeVisible();
+  await expectAccessible(phone.page);
   await phone.tap('Cancel');
+  await phone.tap('Add a photo');
+  await expect(phone.button('Take photo')).toBeVisible();
+  await phone.tap('Back');
 
   await phone.tap('Delete');
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();

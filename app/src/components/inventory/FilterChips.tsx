@@ -1,10 +1,8 @@
 import { LISTING_STATUSES, type ListingStatus } from '@stockbed/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { colors, spacing } from '../../constants';
 import { ACTIVE_STATUSES, type ListingFilter } from '../../services';
-import { Chip } from '../ui';
+import { Chip, ChipStrip } from '../ui';
 
 interface FilterChipsProps {
   filter: ListingFilter;
@@ -27,13 +25,7 @@ export function FilterChips({ filter, onChange, children }: FilterChipsProps) {
     });
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip>
       {children}
       {soldOut && (
         <Chip
@@ -66,11 +58,6 @@ export function FilterChips({ filter, onChange, children }: FilterChipsProps) {
           onPress={() => toggle(status)}
         />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.border },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: 2 },
-});

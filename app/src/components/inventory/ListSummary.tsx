@@ -2,8 +2,8 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../constants';
-import { LISTING_SORTS } from '../../services';
-import { useInventoryFilter } from '../../stores/inventoryFilter';
+import { ACTIVE_STATUSES, LISTING_SORTS } from '../../services';
+import { changeFilter, useInventoryFilter } from '../../stores/inventoryFilter';
 import { useSyncStatus } from '../../stores/syncStatus';
 import { Icon, ProgressBar, SelectSheet, Text, Touchable } from '../ui';
 
@@ -11,9 +11,6 @@ import { Icon, ProgressBar, SelectSheet, Text, Touchable } from '../ui';
 export const ListSummary = memo(function ListSummary({ total }: { total: number }) {
   const { t } = useTranslation();
   const sort = useInventoryFilter((state) => state.sort);
-  const statuses = useInventoryFilter((state) => state.filter.statuses);
-  // Its chip may have scrolled out of sight.
-  const onlyStatus = statuses?.length === 1 ? statuses[0] : undefined;
   const progress = useSyncStatus(({ pullProgress }) => pullProgress);
   const [choosing, setChoosing] = useState(false);
   const order = t(`inventory.sort.${sort}`);
@@ -23,9 +20,7 @@ export const ListSummary = memo(function ListSummary({ total }: { total: number 
       <Text aria-live="polite" variant="caption" color="muted">
         {t('common.listings', { count: total })}
       </Text>
-      {onlyStatus && (
-        <Text variant="captionStrong" color="muted">{` · ${t(`status.${onlyStatus}`)}`}</Text>
-      )}
+      <ChosenStatuses />
       <View style={styles.progress}>
         {progress !== null && (
           <ProgressBar label={t('inventory.firstSync')} done={progress} total={1} />
@@ -34,10 +29,10 @@ export const ListSummary = memo(function ListSummary({ total }: { total: number 
       <Touchable
         aria-label={`${t('inventory.sortBy')}: ${order}`}
         onPress={() => setChoosing(true)}
-        style={styles.sort}
+        style={styles.action}
       >
         <Icon name="swap-vertical" size={16} color="accent" />
-        <Text variant="captionStrong" color="accent" style={styles.order}>
+        <Text variant="captionStrong" color="accent" style={styles.label}>
           {order}
         </Text>
       </Touchable>
@@ -53,22 +48,43 @@ export const ListSummary = memo(function ListSummary({ total }: { total: number 
   );
 });
 
+/** Names the chosen statuses and clears them, since their chips may have scrolled out of sight. */
+function ChosenStatuses() {
+  const { t } = useTranslation();
+  const statuses = useInventoryFilter((state) => state.filter.statuses);
+  if (!statuses?.length || statuses === ACTIVE_STATUSES) return null;
+
+  const names = statuses.map((status) => t(`status.${status}`)).join(', ');
+  return (
+    <Touchable
+      aria-label={t('inventory.clearFilter', { names })}
+      onPress={() => changeFilter({ statuses: [] })}
+      style={styles.action}
+    >
+      <Text variant="captionStrong" numberOfLines={1} style={styles.label}>
+        {names}
+      </Text>
+      <Icon name="close-circle" size={18} color="muted" />
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.gap,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gap,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  progress: { flex: 1, paddingLeft: spacing.gap },
-  sort: {
+  progress: { flex: 1 },
+  action: {
     flexShrink: 1,
     minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.gap,
   },
-  order: { flexShrink: 1 },
+  label: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, spacing, statusTones, tones } from '../../constants';
 import { useFormat } from '../../hooks/useFormat';
 import type { LocalListing } from '../../services';
-import { BotanicalName, Icon, Photo, StatusChip, SyncBadge, Text, Touchable } from '../ui';
+import { BotanicalLine, Icon, Photo, StatusChip, SyncBadge, Text, Touchable } from '../ui';
 import { shortageOf, StockBadge, type Shortage } from './StockBadge';
 
 const ROW_HEIGHT = 92;
@@ -52,11 +52,7 @@ export const ListingRow = memo(function ListingRow(props: ListingRowProps) {
         <View style={styles.fill}>
           <Description listing={listing} />
           <View style={[styles.line, styles.lastLine]}>
-            <Badges
-              status={listing.status}
-              shortage={shortageOf(listing)}
-              syncState={listing.syncState}
-            />
+            <Badges status={listing.status} shortage={shortageOf(listing)} />
             {onPressQuantity ? (
               <View style={{ width }} />
             ) : (
@@ -67,6 +63,11 @@ export const ListingRow = memo(function ListingRow(props: ListingRowProps) {
               ))
             )}
           </View>
+          {listing.syncState !== 'synced' && (
+            <View style={styles.onThumbnail}>
+              <SyncBadge state={listing.syncState} compact />
+            </View>
+          )}
         </View>
       </Touchable>
       {/* It lies over the row and not inside it, where a screen reader could not reach it. */}
@@ -91,8 +92,8 @@ function Description({ listing }: { listing: LocalListing }) {
   const format = useFormat();
   return (
     <>
-      <View style={styles.line}>
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+      <View style={[styles.line, styles.firstLine]}>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.fill}>
           {listing.commonName}
         </Text>
         {listing.unitPrice !== null && (
@@ -102,7 +103,7 @@ function Description({ listing }: { listing: LocalListing }) {
         )}
       </View>
       <View style={styles.line}>
-        <BotanicalName name={listing.botanicalName ?? ''} numberOfLines={1} style={styles.fill} />
+        <BotanicalLine name={listing.botanicalName ?? ''} />
         <Text variant="caption" color="muted" numberOfLines={1} style={styles.size}>
           {format.size(listing)}
         </Text>
@@ -111,15 +112,14 @@ function Description({ listing }: { listing: LocalListing }) {
   );
 }
 
-type BadgesProps = Pick<LocalListing, 'status' | 'syncState'> & { shortage: Shortage };
+type BadgesProps = Pick<LocalListing, 'status'> & { shortage: Shortage };
 
 /** A recycled row usually gets the badges that it already has. */
-const Badges = memo(function Badges({ status, shortage, syncState }: BadgesProps) {
+const Badges = memo(function Badges({ status, shortage }: BadgesProps) {
   return (
     <View style={styles.badges}>
       <StatusChip status={status} />
       <StockBadge shortage={shortage} plain />
-      <SyncBadge state={syncState} compact />
     </View>
   );
 });
@@ -152,6 +152,7 @@ const styles = StyleSheet.create({
   thumbnail: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: radius.control },
   fill: { flex: 1, minWidth: 0 },
   line: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  firstLine: { alignItems: 'flex-start' },
   lastLine: { minHeight: PILL_HEIGHT, marginTop: spacing.xs, gap: spacing.xs },
   size: { maxWidth: '55%' },
   badges: {
@@ -160,6 +161,15 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
+  },
+  onThumbnail: {
+    position: 'absolute',
+    top: '50%',
+    left: -spacing.xl,
+    marginTop: spacing.sm,
+    padding: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
   },
   quantity: {
     position: 'absolute',

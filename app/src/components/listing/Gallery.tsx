@@ -1,12 +1,13 @@
-import type { Photo as ListingPhoto } from '@stockbed/domain';
+import type { Listing } from '@stockbed/domain';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { radius, sizes, spacing } from '../../constants';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSyncStatus } from '../../stores/syncStatus';
 import { fitInside } from '../../utils/listings/crop';
-import { Badge, Icon, Photo, Text } from '../ui';
+import { Badge, Icon, Photo, Text, Touchable } from '../ui';
 
 const UPLOAD_LOOKS = {
   local: { icon: 'phone-portrait-outline', tone: 'neutral' },
@@ -18,8 +19,9 @@ const UPLOAD_LOOKS = {
 const SHARE_OF_HEIGHT = 0.29;
 
 /** Each photo whole, as a reviewer sees it. The next one peeps in from the edge. */
-export function Gallery({ photos }: { photos: ListingPhoto[] }) {
+export function Gallery({ listing: { id, photos } }: { listing: Listing }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const screen = useSafeAreaFrame();
   const room = {
     width: Math.min(screen.width, sizes.content) - 2 * spacing.xl,
@@ -34,12 +36,12 @@ export function Gallery({ photos }: { photos: ListingPhoto[] }) {
 
   if (photos.length === 0) {
     return (
-      <View style={styles.none}>
-        <Icon name="camera-outline" size={28} color="muted" />
-        <Text variant="callout" color="muted">
-          {t('listing.photos.none')}
+      <Touchable onPress={() => navigation.navigate('ListingEditor', { id })} style={styles.none}>
+        <Icon name="camera-outline" size={28} color="accent" />
+        <Text variant="calloutStrong" color="accent">
+          {t('listing.photos.addFirst')}
         </Text>
-      </View>
+      </Touchable>
     );
   }
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants';
 import type { ListingForm } from '../../hooks/listings/useListingForm';
-import { Card, FieldRow, Icon, Row, Section, Text } from '../ui';
+import { Card, FieldRow, Icon, Row, Section } from '../ui';
 import { ListingTextField } from './ListingTextField';
 
 const FIELDS = ['grade', 'sku', 'barcode', 'bed', 'reserved'] as const;
@@ -26,20 +26,21 @@ export function MoreFields({ form, opening }: ListingForm) {
     );
   }
   return (
-    <Section flat padded title={t('listing.form.more')}>
-      <ListingTextField form={form} name="grade" hint={t('listing.form.gradeHint')} />
-      <Text variant="caption" color="muted">
-        {t('listing.form.private')}
-      </Text>
-      <FieldRow>
-        <ListingTextField form={form} name="sku" />
-        <ListingTextField form={form} name="barcode" />
-      </FieldRow>
-      <FieldRow>
-        <ListingTextField form={form} name="bed" hint={t('listing.form.bedHint')} />
-        <ListingTextField form={form} name="reserved" hint={t('listing.form.reservedHint')} />
-      </FieldRow>
-    </Section>
+    <>
+      <Section flat padded title={t('listing.form.more')}>
+        <ListingTextField form={form} name="grade" hint={t('listing.form.gradeHint')} />
+      </Section>
+      <Section flat padded title={t('listing.form.private')}>
+        <FieldRow>
+          <ListingTextField form={form} name="sku" />
+          <ListingTextField form={form} name="barcode" />
+        </FieldRow>
+        <FieldRow>
+          <ListingTextField form={form} name="bed" hint={t('listing.form.bedHint')} />
+          <ListingTextField form={form} name="reserved" hint={t('listing.form.reservedHint')} />
+        </FieldRow>
+      </Section>
+    </>
   );
 }
 

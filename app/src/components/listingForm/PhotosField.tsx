@@ -115,7 +115,6 @@ const styles = StyleSheet.create({
   sources: { flexGrow: 1, flexBasis: TILE * 2, flexDirection: 'row', gap: spacing.sm },
   add: {
     flex: 1,
-
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -31,8 +31,8 @@ export function RequestRow({ request, onPress }: { request: OpenRequest; onPress
             <Text variant="bodyStrong" numberOfLines={2}>
               {plantName}
             </Text>
-            <Text variant="caption" color="muted" numberOfLines={2}>
-              {projectName}
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {listing && format.size(listing)}
             </Text>
           </View>
           <View>
@@ -44,6 +44,9 @@ export function RequestRow({ request, onPress }: { request: OpenRequest; onPress
             </Text>
           </View>
         </View>
+        <Text variant="callout" numberOfLines={2}>
+          {projectName}
+        </Text>
         <Text variant="captionStrong">
           {t('requests.neededBy', { date: format.date(neededBy) })}
         </Text>

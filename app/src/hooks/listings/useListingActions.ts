@@ -1,8 +1,14 @@
-import { isSoldOut, type Listing, type ListingAction, type Problems } from '@stockbed/domain';
+import {
+  isSoldOut,
+  LISTING_FIELDS,
+  type Listing,
+  type ListingAction,
+  type Problems,
+} from '@stockbed/domain';
 import { useTranslation } from 'react-i18next';
 import { confirm, showToast } from '../../components/ui';
 import type { LocalListing } from '../../services';
-import { refusalMessage } from '../../utils/messages';
+import { problemMessage } from '../../utils/messages';
 import { useAppNavigation } from '../useAppNavigation';
 import { useLocalWrite } from '../useLocalWrite';
 
@@ -25,10 +31,16 @@ export function useListingActions() {
     });
   }
 
-  async function offerToComplete({ id }: Listing, problems: Problems) {
+  async function offerToComplete({ id }: Listing, { photos, ...others }: Problems) {
+    const blanks = LISTING_FIELDS.filter((field) => field in others);
+    const fields = blanks.map((field) => t(`label.${field}`).toLowerCase()).join(', ');
+    const steps = [
+      photos && problemMessage('photos', photos),
+      fields && t('listing.fillIn', { fields }),
+    ];
     const wantsToEdit = await confirm({
       title: t('listing.incomplete'),
-      message: refusalMessage({ code: 'invalid', problems }),
+      message: steps.filter(Boolean).join('\n'),
       confirmLabel: t('listing.completeIt'),
     });
     if (wantsToEdit) navigation.navigate('ListingEditor', { id });

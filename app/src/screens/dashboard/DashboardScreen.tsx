@@ -72,7 +72,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-
     marginBottom: -spacing.sm,
   },
   rule: { width: 40, height: 2, backgroundColor: colors.accent },

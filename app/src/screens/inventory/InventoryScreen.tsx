@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { FilterChips } from '../../components/inventory/FilterChips';
 import { InventoryHeader } from '../../components/inventory/InventoryHeader';
 import { InventoryList } from '../../components/inventory/InventoryList';
 import { SiteSwitcher } from '../../components/SiteSwitcher';
-import { IconButton, Screen, SearchBox } from '../../components/ui';
-import { colors, radius, spacing } from '../../constants';
+import { IconButton, ListPanel, Screen, SearchBox } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import { changeFilter, useInventoryFilter } from '../../stores/inventoryFilter';
@@ -16,13 +14,10 @@ export function InventoryScreen() {
   const refreshControl = usePullToSync();
   return (
     <Screen scroll={false} header={<InventoryHeader />}>
-      <View style={styles.content}>
-        <Search />
-        <View style={styles.panel}>
-          <Chips />
-          <InventoryList refreshControl={refreshControl} />
-        </View>
-      </View>
+      <ListPanel search={<Search />}>
+        <Chips />
+        <InventoryList refreshControl={refreshControl} />
+      </ListPanel>
     </Screen>
   );
 }
@@ -58,17 +53,3 @@ function Chips() {
     </FilterChips>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.sm },
-  panel: {
-    flex: 1,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-    overflow: 'hidden',
-  },
-});

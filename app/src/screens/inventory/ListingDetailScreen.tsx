@@ -26,7 +26,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
         {(listing) =>
           listing ? (
             <>
-              <Gallery photos={listing.photos} />
+              <Gallery listing={listing} />
               <Summary listing={listing} />
               <ListingRequests listingId={id} />
               <Specifications listing={listing} />

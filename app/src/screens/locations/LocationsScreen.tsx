@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AfterFirstSync } from '../../components/AfterFirstSync';
 import { SiteRow } from '../../components/locations/SiteRow';
 import {
   Button,
@@ -41,12 +42,14 @@ export function LocationsScreen({ route, navigation }: TabProps<'Locations'>) {
       <Loaded query={query}>
         {(sites) =>
           sites.length === 0 ? (
-            <EmptyState
-              icon="location-outline"
-              title={t('locations.empty')}
-              message={t('locations.emptyHint')}
-              action={{ label: t('locations.addFirst'), onPress: openEditor }}
-            />
+            <AfterFirstSync>
+              <EmptyState
+                icon="location-outline"
+                title={t('locations.empty')}
+                message={t('locations.emptyHint')}
+                action={{ label: t('locations.addFirst'), onPress: openEditor }}
+              />
+            </AfterFirstSync>
           ) : (
             <Card>
               {sites

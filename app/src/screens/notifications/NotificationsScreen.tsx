@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { Notification } from '@stockbed/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AfterFirstSync } from '../../components/AfterFirstSync';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
 import { EmptyState, IconButton, Loaded, Screen, StackHeader } from '../../components/ui';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -50,11 +51,13 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       <Loaded query={query}>
         {(items) =>
           items.length === 0 ? (
-            <EmptyState
-              icon="notifications-outline"
-              title={t('notifications.empty')}
-              message={t('notifications.emptyHint')}
-            />
+            <AfterFirstSync>
+              <EmptyState
+                icon="notifications-outline"
+                title={t('notifications.empty')}
+                message={t('notifications.emptyHint')}
+              />
+            </AfterFirstSync>
           ) : (
             <FlashList
               data={items}

@@ -1,10 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { AfterFirstSync } from '../../components/AfterFirstSync';
 import { RequestRow } from '../../components/requests/RequestRow';
 import { SiteSwitcher } from '../../components/SiteSwitcher';
-import { Card, Chip, EmptyState, Loaded, Screen, TabHeader, Text } from '../../components/ui';
-import { spacing } from '../../constants';
+import {
+  Chip,
+  ChipStrip,
+  EmptyState,
+  ListPanel,
+  Loaded,
+  Screen,
+  TabHeader,
+  Text,
+} from '../../components/ui';
+import { colors, spacing } from '../../constants';
 import { useOpenRequests } from '../../hooks/useOpenRequests';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import type { TabProps } from '../../navigation/types';
@@ -38,23 +48,16 @@ export function RequestsScreen({ route, navigation }: TabProps<'Requests'>) {
 
   return (
     <Screen scroll={false} header={<TabHeader title={t('tab.Requests')} />}>
-      <Card style={styles.panel}>
-        <View>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.chips}
-          >
-            <SiteSwitcher />
-            <Chip
-              role="checkbox"
-              label={t('requests.beyondStock')}
-              selected={beyondStock}
-              onPress={() => navigation.setParams({ beyondStock: !beyondStock })}
-            />
-          </ScrollView>
-        </View>
+      <ListPanel>
+        <ChipStrip>
+          <SiteSwitcher />
+          <Chip
+            role="checkbox"
+            label={t('requests.beyondStock')}
+            selected={beyondStock}
+            onPress={() => navigation.setParams({ beyondStock: !beyondStock })}
+          />
+        </ChipStrip>
         {count > 0 && (
           <View style={styles.summary}>
             <Text variant="caption" color="muted">
@@ -68,7 +71,7 @@ export function RequestsScreen({ route, navigation }: TabProps<'Requests'>) {
         <Loaded query={query}>
           {(requests) =>
             count === 0 ? (
-              empty
+              <AfterFirstSync>{empty}</AfterFirstSync>
             ) : (
               <FlashList
                 data={requests}
@@ -85,24 +88,18 @@ export function RequestsScreen({ route, navigation }: TabProps<'Requests'>) {
             )
           }
         </Loaded>
-      </Card>
+      </ListPanel>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    flex: 1,
-    marginHorizontal: spacing.gap,
-
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-  },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: 2 },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     padding: spacing.gap,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
   },
 });
