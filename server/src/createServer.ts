@@ -4,7 +4,7 @@ import { findCaller } from './accounts/sessions';
 import { accountRoutes } from './accounts/routes';
 import { startBackgroundWork } from './backgroundWork';
 import type { ServerContext, ServerParts } from './context';
-import { deskRoutes } from './desk/routes';
+import { deskRoutes, leadStraysToQueue } from './desk/routes';
 import { eventRoutes } from './events/routes';
 import { exportRoutes } from './exports/routes';
 import { geocodingRoutes } from './geocoding/routes';
@@ -52,6 +52,7 @@ async function createApp(context: ServerContext) {
     return next();
   });
   for (const routesOf of SUBJECTS) app.route('/', await routesOf(context));
+  app.use(leadStraysToQueue);
 
   app.openAPIRegistry.registerComponent('securitySchemes', 'bearer', {
     type: 'http',

@@ -40,8 +40,19 @@ async function openDesk(nursery = 'Alder Creek Nursery') {
 }
 
 const pages = server.app.routes
-  .filter(({ method, path }) => method !== 'ALL' && /^\/admin(?!\/(listings|assets|$))/.test(path))
+  .filter(({ method, path }) => method !== 'ALL' && /^\/admin(?!\/(listings|assets))/.test(path))
   .map(({ method, path }) => ({ method, route: path, path: path.replace(':id', randomUUID()) }));
+
+test('a mistyped address leads a browser to the queue, and is a 404 for an API client', async () => {
+  for (const path of ['/admin/', '/admin/nothing']) {
+    const page = await fetch(server.url + path, {
+      headers: { Accept: 'text/html' },
+      redirect: 'manual',
+    });
+    expect(page.headers.get('Location')).toBe('/admin');
+    expect((await server.anonymous.get(path)).body.error.code).toBe('not_found');
+  }
+});
 
 describe('access', () => {
   test.each(pages.filter(({ path }) => !/sign-in|password/.test(path)))(

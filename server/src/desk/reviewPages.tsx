@@ -11,7 +11,7 @@ import { findQueueItem, readQueue } from '../review/queue';
 import { readForm, readQuery, refusalOf, type FormState } from './forms';
 import type { SignedIn } from './guards';
 import { link, PATHS, reviewLink } from './links';
-import { findNextId, readPriceChanges, readWaitingNurseries } from './queries';
+import { findNextId, readWaitingNurseries } from './queries';
 import { PricesPage } from './views/PricesPage';
 import { QueuePage } from './views/QueuePage';
 import { ReviewPage } from './views/ReviewPage';
@@ -88,12 +88,18 @@ async function takeDecision(db: Database, c: Context<SignedIn>) {
 
 async function showPrices(db: Database, c: Context<SignedIn>) {
   const { nursery, approved, outdated } = readQuery(c);
+  const { items } = await readQueue(db, SAME_ORIGIN, {
+    status: 'pending',
+    supplierId: nursery,
+    onlyPrices: true,
+    limit: PRICES_PAGE_SIZE,
+  });
   return c.html(
     <PricesPage
       admin={c.var.caller.account}
       nurseries={await readWaitingNurseries(db, { onlyPrices: true })}
       nursery={nursery}
-      changes={await readPriceChanges(db, PRICES_PAGE_SIZE, nursery)}
+      changes={items}
       outcome={{ approved, outdated }}
     />,
   );

@@ -1,6 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { serveStatic } from '@hono/node-server/serve-static';
+import type { MiddlewareHandler } from 'hono';
 import type { ServerContext } from '../context';
 import { handleErrors } from '../http/errors';
 import { createRouter } from '../http/router';
@@ -39,6 +40,11 @@ export function deskRoutes(context: ServerContext) {
   for (const path of ADMIN_PAGES) desk.use(path, ...guards, requireAdmin);
   desk.route('/', signInPages(context));
   desk.route('/', reviewPages(context));
-  desk.get(`${PATHS.queue}/`, (c) => c.redirect(PATHS.queue));
   return desk;
 }
+
+/** Goes after every route. A browser at a mistyped address gets the queue, an API client its 404. */
+export const leadStraysToQueue: MiddlewareHandler = async (c, next) =>
+  c.req.path.startsWith(PATHS.queue) && c.req.header('Accept')?.includes('text/html')
+    ? c.redirect(PATHS.queue, 303)
+    : next();

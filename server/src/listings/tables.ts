@@ -15,6 +15,8 @@ export const listings = pgTable(
     statusSince: instant().notNull(),
     locationId: uuid(),
     searchName: text().notNull(),
+    /** From `contentDigestOf`, while a listing waits for a review that is not its first. */
+    contentDigest: text(),
     /** JSON as it travels, but for relative photo addresses. Sync sends it on without parsing it. */
     record: text().notNull(),
   },

@@ -2,17 +2,17 @@ import { reviewListing, type Listing, type ReviewDecision } from '@stockbed/doma
 import type { Database, Transaction } from '../database/connect';
 import { HttpError } from '../http/errors';
 import { changeListing } from '../listings/changeListing';
-import { updateListings } from '../listings/storeListings';
+import { contentDigestOf, updateListings } from '../listings/storeListings';
 import { makeSearchable } from '../marketplace/search';
 import { addNotification } from '../notifications/notifications';
 import { approvals } from './tables';
 
 async function keepApproval(tx: Transaction, listing: Listing) {
-  const record = JSON.stringify(listing);
+  const approval = { contentDigest: contentDigestOf(listing), record: JSON.stringify(listing) };
   await tx
     .insert(approvals)
-    .values({ listingId: listing.id, record })
-    .onConflictDoUpdate({ target: approvals.listingId, set: { record } });
+    .values({ listingId: listing.id, ...approval })
+    .onConflictDoUpdate({ target: approvals.listingId, set: approval });
 }
 
 /**

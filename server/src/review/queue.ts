@@ -32,6 +32,8 @@ export type QueueItem = z.infer<typeof queueItemSchema>;
 
 const positionSchema = z.object({ since: timestampSchema.startsWith('2'), id: idSchema });
 
+export const differsOnlyInPrice = eq(listings.contentDigest, approvals.contentDigest);
+
 const selectItems = (db: Queryable) =>
   db
     .select({
@@ -61,11 +63,17 @@ function toItem(
   return { ...listing, nurseryName, statusSince, epoch, lastApproved, changedFields };
 }
 
+interface QueueQuery extends PageQuery {
+  status: ListingStatus;
+  supplierId?: string;
+  onlyPrices?: boolean;
+}
+
 /** Listings of one status, those that have had it longest first. */
 export async function readQueue(
   db: Queryable,
   publicUrl: string,
-  { status, supplierId, cursor, limit }: PageQuery & { status: ListingStatus; supplierId?: string },
+  { status, supplierId, onlyPrices, cursor, limit }: QueueQuery,
 ) {
   const from = readCursor(positionSchema, cursor);
   const rows = await selectItems(db)
@@ -73,6 +81,7 @@ export async function readQueue(
       and(
         eq(listings.status, status),
         supplierId ? eq(listings.supplierId, supplierId) : undefined,
+        onlyPrices ? differsOnlyInPrice : undefined,
         from &&
           sql`(${listings.statusSince}, ${listings.id}) >= (${new Date(from.since)}, ${from.id})`,
       ),

@@ -6,5 +6,6 @@ export const approvals = pgTable('approvals', {
   listingId: uuid()
     .primaryKey()
     .references(() => listings.id, { onDelete: 'cascade' }),
+  contentDigest: text().notNull(),
   record: text().notNull(),
 });

@@ -1,7 +1,8 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
+import type { QueueItem } from '../../review/queue';
 import { link, PATHS } from '../links';
-import type { PriceChange, WaitingNursery } from '../queries';
+import type { WaitingNursery } from '../queries';
 import { counted, figure, money, priceShift, signedPercent } from './format';
 import { ListingRow } from './ListingRow';
 import { countWaiting, NurseryFilter } from './NurseryFilter';
@@ -11,8 +12,9 @@ import { Chip, Empty, Notice } from './parts';
 /** A move this large may be a slipped decimal point, so it stands out. */
 const LARGE_SHIFT = 0.25;
 
-function PriceRow({ change }: { change: PriceChange }) {
-  const { approvedPrice, unitPrice, currency } = change;
+function PriceRow({ change }: { change: QueueItem }) {
+  const { unitPrice, currency } = change;
+  const approvedPrice = change.lastApproved?.unitPrice ?? null;
   const shift = priceShift(approvedPrice, unitPrice);
   const isLarge = Math.abs(shift) > LARGE_SHIFT;
   return (
@@ -33,7 +35,7 @@ function PriceRow({ change }: { change: PriceChange }) {
 
 interface Props extends DeskProps {
   nurseries: WaitingNursery[];
-  changes: PriceChange[];
+  changes: QueueItem[];
   outcome: { approved: number; outdated: number };
 }
 
