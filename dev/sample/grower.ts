@@ -20,9 +20,9 @@ export function actAsGrower(store: PhotoStore, account: Account & { supplierId: 
   async function save(entity: Entity, record: Tracked, payload: object) {
     const { id: entityId, version: baseVersion } = record;
     const op = baseVersion === 0 ? 'create' : 'update';
-    const { results } = await push(store.db, caller, [
-      { id: randomUUID(), entity, entityId, op, baseVersion, payload },
-    ]);
+    const { results } = await push(store.db, caller, {
+      ops: [{ id: randomUUID(), entity, entityId, op, baseVersion, payload }],
+    });
     if (results[0]?.outcome !== 'applied') throw new Error(JSON.stringify(results));
     record.version++;
   }
