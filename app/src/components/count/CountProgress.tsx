@@ -5,6 +5,7 @@ import { sizes, spacing } from '../../constants';
 import type { Walk } from '../../hooks/field/useWalk';
 import { useWording } from '../../hooks/sync/useWording';
 import { useFormat } from '../../hooks/useFormat';
+import type { LocalListing } from '../../services';
 import { filterOf } from '../../services/field/count';
 import { ListingPicker } from '../scan/ListingPicker';
 import { RecordRow } from '../sync/RecordRow';
@@ -12,7 +13,7 @@ import { Badge, Button, Icon, ProgressBar, Text, Touchable } from '../ui';
 
 interface CountProgressProps {
   walk: Walk;
-  onOpen(listingId: string): void;
+  onOpen(listing: LocalListing): void;
   onReview(): void;
 }
 
@@ -26,9 +27,9 @@ export function CountProgress({ walk, onOpen, onReview }: CountProgressProps) {
   const progress = { done: lines.size, total: walk.order.length };
   const summary = t('field.count.progress', progress);
 
-  function open(listingId: string) {
+  function open(listing: LocalListing) {
     setListOpen(false);
-    onOpen(listingId);
+    onOpen(listing);
   }
 
   return (
@@ -61,10 +62,10 @@ export function CountProgress({ walk, onOpen, onReview }: CountProgressProps) {
                 subtitle={wording.detailsOnSite(listing)}
                 trailing={
                   line && (
-                    <Badge tone="success" icon="checkmark" label={format.number(line.counted)} />
+                    <Badge tone="info" icon="checkmark" label={format.number(line.counted)} />
                   )
                 }
-                onPress={() => open(listing.id)}
+                onPress={() => open(listing)}
               />
             );
           }}

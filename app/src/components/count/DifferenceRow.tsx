@@ -20,14 +20,14 @@ export function DifferenceRow({ difference, answers, onAnswer, onRecount }: Diff
   const { t } = useTranslation();
   const wording = useWording();
   const { listing, line, found, question } = difference;
-  const change = (found.quantity ?? 0) - (listing.quantity ?? 0);
+  const change = listing.quantity === null ? 0 : (found.quantity ?? 0) - listing.quantity;
   const shortfall = shortfallOf(line);
 
   function describe(from: Stock, to: Stock) {
-    const figures = (field: keyof Stock) => ({ from: from[field] ?? 0, to: to[field] ?? 0 });
-    const reserved = figures('reserved');
+    const quantity = { from: wording.value(from, 'quantity'), to: wording.value(to, 'quantity') };
+    const reserved = { from: from.reserved ?? 0, to: to.reserved ?? 0 };
     return [
-      from.quantity !== to.quantity && t('field.count.quantityChange', figures('quantity')),
+      quantity.from !== quantity.to && t('field.count.quantityChange', quantity),
       reserved.from !== reserved.to && t('field.count.reservedChange', reserved),
     ]
       .filter(Boolean)

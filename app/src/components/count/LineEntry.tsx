@@ -15,8 +15,8 @@ import { Keypad } from './Keypad';
 interface LineEntryProps {
   listing: Listing;
   line: CountLine | undefined;
-  /** Called at every key, so that a killed app loses not even a digit. True once it is stored. */
-  onRecord(line: CountLine | null): Promise<boolean>;
+  /** Called at every key, so that a killed app loses not even a digit. */
+  onRecord(line: CountLine | null): void;
   onDone(): void;
 }
 
@@ -28,6 +28,7 @@ export function LineEntry({ listing, line, onRecord, onDone }: LineEntryProps) {
   const [tally, setTally] = useState(() =>
     openTally(line?.counted ?? null, (line ?? listing).reserved ?? 0),
   );
+  const [firstCount] = useState(line?.counted);
   const [tooMany, setTooMany] = useState(false);
   const counted = countedOf(tally);
   const before = standingOf(listing);
@@ -40,21 +41,29 @@ export function LineEntry({ listing, line, onRecord, onDone }: LineEntryProps) {
     if (!next) return;
     setTally(next);
     const figure = countedOf(next);
-    void onRecord(figure === null ? null : lineOf(listing, figure, next.reserved));
+    onRecord(figure === null ? null : lineOf(listing, figure, next.reserved));
   }
 
-  async function confirm() {
+  function confirm() {
     const figure = counted ?? before;
     // Merely passing a counted line again must not make it look newer than a sale since.
     const isKept =
       figure === null || (figure === line?.counted && tally.reserved === line.reserved);
     buzz('key');
-    if (isKept || (await onRecord(lineOf(listing, figure, tally.reserved)))) onDone();
+    if (!isKept) onRecord(lineOf(listing, figure, tally.reserved));
+    onDone();
+  }
+
+  function warning() {
+    if (tooMany) return t('problem.out_of_range', FIELD_LIMITS.quantity);
+    // A plant that stands in two places is scanned twice, and the second figure is not its total.
+    if (firstCount !== undefined && counted !== firstCount && tally.earlier === null) {
+      return t('field.count.replaces', { firstCount });
+    }
+    return shortfall > 0 ? t('field.count.shortfall', { count: shortfall }) : null;
   }
 
   function remark() {
-    if (tooMany) return t('problem.out_of_range', FIELD_LIMITS.quantity);
-    if (shortfall > 0) return t('field.count.shortfall', { count: shortfall });
     if (tally.earlier !== null) {
       return `${format.number(tally.earlier)} + ${tally.typed === null ? '…' : format.number(tally.typed)}`;
     }
@@ -70,11 +79,11 @@ export function LineEntry({ listing, line, onRecord, onDone }: LineEntryProps) {
       <Equation tally={tally} onTurnTo={(field) => setTally(turnTo(tally, field))} />
       <Text
         variant="calloutStrong"
-        color={tooMany || shortfall > 0 ? 'warning' : 'ink'}
+        color={warning() ? 'warning' : 'ink'}
         align="center"
         tabular
       >
-        {remark()}
+        {warning() ?? remark()}
       </Text>
       <Keypad onPress={type} />
       <Button

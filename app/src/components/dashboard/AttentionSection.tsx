@@ -3,6 +3,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOutboxCounts } from '../../hooks/useOutboxCounts';
 import { useLeftForms } from '../../hooks/dashboard/useLeftForms';
 import { useOpenCounted } from '../../hooks/dashboard/useOpenCounted';
+import { useUnsavedCount } from '../../hooks/field/useUnsavedCount';
 import type { DashboardCounts } from '../../services';
 import { useOpenRequests } from '../../hooks/useOpenRequests';
 import { Row, Section } from '../ui';
@@ -13,11 +14,22 @@ export function AttentionSection({ counts }: { counts: DashboardCounts }) {
   const open = useOpenCounted();
   const { toReview } = useOutboxCounts();
   const leftForms = useLeftForms();
+  const counted = useUnsavedCount();
   const { rejected, requestsBeyondStock, soldOut, lowStock } = counts;
-  if (leftForms.length + toReview + rejected + requestsBeyondStock + lowStock === 0) return null;
+  const unfinished = counted + leftForms.length + toReview;
+  if (unfinished + rejected + requestsBeyondStock + lowStock === 0) return null;
 
   return (
     <Section title={t('dashboard.attention.title')}>
+      {counted > 0 && (
+        <Row
+          icon="clipboard-outline"
+          iconColor="warning"
+          title={t('field.count.unsaved')}
+          subtitle={t('field.count.unsavedHint', { count: counted })}
+          onPress={() => navigation.navigate('StockCount')}
+        />
+      )}
       {leftForms.map(({ key, title, offer }) => (
         <Row
           key={key}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { confirm, showToast } from '../../components/ui';
 import type { ListingChange } from '../../services';
 import { finishCount } from '../../services/field/count';
+import { useFormat } from '../useFormat';
 import { useLocalWrite } from '../useLocalWrite';
 import { useOneAtATime } from '../useOneAtATime';
 import { useReportSaved } from './useReportSaved';
@@ -13,13 +14,16 @@ const NAMED = 3;
 /** Saves or discards the count, and calls `leave` once it is gone. */
 export function useFinishCount(leave: () => void) {
   const { t } = useTranslation();
+  const format = useFormat();
   const report = useReportSaved();
   const write = useLocalWrite();
   const [progress, setProgress] = useState<number | null>(null);
 
   async function offerTakeDown(soldOut: Listing[]) {
     const count = soldOut.length;
-    const names = soldOut.slice(0, NAMED).map(({ commonName }) => commonName);
+    const names = soldOut
+      .slice(0, NAMED)
+      .map((listing) => `${listing.commonName} (${format.size(listing)})`);
     if (count > NAMED) names.push('…');
     const agreed = await confirm({
       title: t('listing.takeDownNow'),

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
-import { filterOf, keepLine, keepPlace, type Count } from '../../services/field/count';
+import { useServices } from '../../context';
+import { filterOf, keepLine, keepPlace, readLines, type Count } from '../../services/field/count';
 import type { CountLine } from '../../services/field/countLine';
 import { useLocalQuery } from '../useLocalQuery';
 import { useLocalWrite } from '../useLocalWrite';
@@ -8,6 +9,7 @@ export type Walk = ReturnType<typeof useWalk>;
 
 /** A count in progress: its lines in walking order, what has been found, and where the user is. */
 export function useWalk(resumed: Count) {
+  const services = useServices();
   const write = useLocalWrite();
   const [count, setCount] = useState(resumed);
   const { scope, lines } = count;
@@ -21,27 +23,28 @@ export function useWalk(resumed: Count) {
     [query.data, inScope, lines],
   );
 
+  /** Shows at once, since the next key will not wait. A failure goes back to what is stored. */
   async function record(listingId: string, line: CountLine | null) {
-    const { ok } = await write((services) => keepLine(services, listingId, line));
-    if (!ok) return false;
     setCount((before) => {
       const after = new Map(before.lines);
       if (line) after.set(listingId, line);
       else after.delete(listingId);
       return { ...before, lines: after };
     });
-    return true;
+    if ((await write(() => keepLine(services, listingId, line))).ok) return;
+    const stored = await readLines(services);
+    setCount((before) => ({ ...before, lines: stored, place: listingId }));
   }
 
   function goTo(place: string) {
     setCount((before) => ({ ...before, place }));
-    void write((services) => keepPlace(services, place));
+    void write(() => keepPlace(services, place));
   }
 
-  /** The next line that is still to count. After null, that is the first. */
+  /** The later lines that are still to count. After null, that is all of them. */
   function uncountedAfter(listingId: string | null) {
     const position = listingId === null ? -1 : order.indexOf(listingId);
-    return order.find((id, index) => index > position && !lines.has(id));
+    return order.filter((id, index) => index > position && !lines.has(id));
   }
 
   return { query, count, order, inScope, record, goTo, uncountedAfter };

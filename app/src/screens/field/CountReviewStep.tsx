@@ -51,7 +51,7 @@ export function CountReviewStep({ walk, answers, onAnswer, onBack }: CountReview
 
   /** From the end of the list, counting on means the lines that were skipped. */
   function keepCounting() {
-    const next = walk.uncountedAfter(count.place) ?? walk.uncountedAfter(null);
+    const next = walk.uncountedAfter(count.place)[0] ?? walk.uncountedAfter(null)[0];
     if (next && count.lines.has(count.place ?? '')) recount(next);
     else onBack();
   }

@@ -82,6 +82,7 @@ function ScopeForm({
       count: listings,
     })),
   ].map(({ count, ...part }) => ({ ...part, detail: t('common.listings', { count }) }));
+  const chosenPart = parts.find(({ value }) => value === scope.bed);
 
   const start = useOneAtATime(async () => {
     const started = await write((services) => startCount(services, scope));
@@ -105,7 +106,7 @@ function ScopeForm({
         {beds.some(({ bed }) => bed !== null) && (
           <Select
             label={t('label.bed')}
-            hint={t('field.count.bedHint')}
+            hint={scope.bed === undefined ? t('field.count.bedHint') : chosenPart?.detail}
             options={parts}
             value={scope.bed}
             onChange={(bed) => setScope({ ...scope, bed })}

@@ -10,9 +10,9 @@ import { Viewfinder } from '../../components/scan/Viewfinder';
 import { confirm, EmptyState, IconButton, Loaded, Screen, Text } from '../../components/ui';
 import { sizes, spacing } from '../../constants';
 import { useCodeLookup } from '../../hooks/field/useCodeLookup';
+import { useOpenListing } from '../../hooks/field/useOpenListing';
 import type { Walk } from '../../hooks/field/useWalk';
 import { useWording } from '../../hooks/sync/useWording';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { LocalListing } from '../../services';
 
 /** `aiming` waits for a label. `scanned` has its line open, and the camera still on. */
@@ -27,18 +27,17 @@ export function CountingStep({ walk, onReview }: { walk: Walk; onReview(): void 
   const [camera, setCamera] = useState<Camera>('off');
   const compact = useSafeAreaFrame().height < SHORT_SCREEN;
   const { order, inScope } = walk;
-  const { scope, lines, place } = walk.count;
-
-  const [first] = order;
-  const current = useLocalQuery(
-    ['countLine', place, first],
-    async ({ listings }) => (await listings.get(place ?? '')) ?? listings.get(first ?? ''),
-    { keepPrevious: true, enabled: walk.query.isFetched },
-  );
+  const { scope, lines } = walk.count;
+  const [picked, setPicked] = useState<LocalListing>();
+  const current = useOpenListing(walk, picked);
 
   function open(listingId: string) {
     walk.goTo(listingId);
     if (camera === 'aiming') setCamera('scanned');
+  }
+  function pick(listing: LocalListing) {
+    setPicked(listing);
+    open(listing.id);
   }
   const openOrReview = (listingId?: string) => (listingId ? open(listingId) : onReview());
 
@@ -52,7 +51,7 @@ export function CountingStep({ walk, onReview }: { walk: Walk; onReview(): void 
           message: `${listing.commonName} · ${t(`status.${listing.status}`)}\n${wording.details(listing)}`,
           confirmLabel: t('field.count.countAnyway'),
         }));
-      if (belongs) open(listing.id);
+      if (belongs) pick(listing);
     },
   });
 
@@ -60,7 +59,7 @@ export function CountingStep({ walk, onReview }: { walk: Walk; onReview(): void 
     const position = order.indexOf(listing.id);
     const previous = order[position - 1];
     const moveOn = () =>
-      camera === 'off' ? openOrReview(walk.uncountedAfter(listing.id)) : setCamera('aiming');
+      camera === 'off' ? openOrReview(walk.uncountedAfter(listing.id)[0]) : setCamera('aiming');
     return (
       <>
         <LineCard
@@ -95,7 +94,7 @@ export function CountingStep({ walk, onReview }: { walk: Walk; onReview(): void 
     >
       <View style={styles.content}>
         {!(compact && camera === 'scanned') && (
-          <CountProgress walk={walk} onOpen={open} onReview={onReview} />
+          <CountProgress walk={walk} onOpen={pick} onReview={onReview} />
         )}
         {camera !== 'off' && (
           <Viewfinder sight={camera === 'aiming'} onScan={lookUp} style={styles.camera} />

@@ -9,15 +9,15 @@ import { CountingStep } from './CountingStep';
 import { CountReviewStep } from './CountReviewStep';
 import { CountSetupStep } from './CountSetupStep';
 
-/** Opens on the count in progress, if there is one. Leaving the screen only pauses it. */
+/** Opens on the count in progress, if it has a line. Leaving the screen only pauses it. */
 export function StockCountScreen() {
   const { t } = useTranslation();
   const [count, setCount] = useState<Count | null>(null);
   const stored = useLocalQuery(['count', useId()], readCount, { enabled: !count });
-  if (stored.data && !count) setCount(stored.data);
+  if (stored.data?.lines.size && !count) setCount(stored.data);
 
   if (count) return <CountInProgress resumed={count} />;
-  if (stored.data === null) return <CountSetupStep onStarted={setCount} />;
+  if (stored.data !== undefined) return <CountSetupStep onStarted={setCount} />;
   return (
     <Screen header={<StackHeader title={t('field.count.title')} />}>
       <Loaded query={stored}>{() => null}</Loaded>

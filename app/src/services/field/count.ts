@@ -40,16 +40,21 @@ export const filterOf = (scope: CountScope): ListingFilter => ({
 export async function startCount({ listings, scratch }: Stores, scope: CountScope): Promise<Count> {
   const standing = await listings.find(filterOf(scope));
   const opening = Object.fromEntries(standing.map((listing) => [listing.id, standingOf(listing)]));
+  await scratch.remove(PLACE);
   await scratch.set(START, { scope, opening } satisfies CountStart);
   return { scope, opening, lines: new Map(), place: null };
 }
 
-export async function readCount({ scratch }: Stores): Promise<Count | null> {
-  const start = await scratch.get<CountStart>(START);
-  if (!start) return null;
+export async function readLines({ scratch }: Stores): Promise<Count['lines']> {
   const stored = await scratch.list<CountLine>(LINE);
-  const lines = new Map(stored.map(({ value }) => [value.listingId, value]));
-  return { ...start, lines, place: await scratch.get<string>(PLACE) };
+  return new Map(stored.map(({ value }) => [value.listingId, value]));
+}
+
+export async function readCount(stores: Stores): Promise<Count | null> {
+  const start = await stores.scratch.get<CountStart>(START);
+  if (!start) return null;
+  const place = await stores.scratch.get<string>(PLACE);
+  return { ...start, place, lines: await readLines(stores) };
 }
 
 /** Null makes the listing uncounted again. */
