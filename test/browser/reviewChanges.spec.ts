@@ -133,7 +133,7 @@ test('Sync shows what waits, and a refused listing is mended in the editor', asy
 
   await applied(nursery, siteOp.delete(north));
   await phone.setAirplaneMode(false);
-  await phone.tap(/^Hornbeam Not accepted. Location: That location was deleted/);
+  await phone.tap(/^Hornbeam .* Not accepted. Location: That location was deleted/);
   await phone.tap('Fix it in the editor');
   await phone.tap(/^Location:/);
   await choice(phone, /^South Field/).click();

@@ -1,11 +1,20 @@
 import { labelCode } from '@stockbed/domain';
 import { expect, expectAccessible, test } from './fixtures';
 import type { Phone } from './support/phone';
-import { openListing, quickAdjust } from './support/steps';
+import { openListing, quickAdjust, rowOf } from './support/steps';
 
 async function key(phone: Phone, digits: string) {
   for (const digit of digits) await phone.tap(digit);
 }
+
+/** Presses the digit before the database can have answered the first tap. */
+const tapThenAtOnce = (phone: Phone, button: string, digit: string) =>
+  phone.button(button).evaluate(async (first: HTMLElement, label) => {
+    first.click();
+    await Promise.resolve();
+    const keys = [...document.querySelectorAll('button')];
+    keys.findLast(({ textContent }) => textContent === label).click();
+  }, digit);
 
 async function startCountOffline(phone: Phone, bed?: string) {
   await phone.signIn();
@@ -40,13 +49,14 @@ test('a count goes in bed order, outlives a restart and is saved once', async ({
   });
   expect(taps).toBe(1);
   await key(phone, '12');
-  await phone.tap('Next');
-  await expect(phone.text('Elm')).toBeVisible();
-  await key(phone, '0');
+  await tapThenAtOnce(phone, 'Next', '0');
   await expect(phone.text('3 of 5 counted')).toBeVisible();
+  await phone.tap('Back');
+  const reminder = /^Your count is not saved yet 3 lines counted/;
+  await expect(phone.button(reminder)).toBeVisible();
 
   await phone.restart();
-  await phone.tap(/^Count stock/);
+  await phone.tap(reminder);
   await expect(phone.text('3 of 5 counted')).toBeVisible();
   await expect(phone.text('Elm')).toBeVisible();
   await phone.tap('Previous line');
@@ -78,6 +88,7 @@ test('a count goes in bed order, outlives a restart and is saved once', async ({
       { quantity: 0, status: 'withdrawn' },
       { quantity: 20, version: listings[4].version },
     ]);
+  await expect(phone.button(/^Your count is not saved/)).toBeHidden();
   await phone.tap(/^Count stock/);
   await expect(phone.button('Start counting')).toBeVisible();
 });
@@ -103,7 +114,11 @@ test('a sale recorded during a count is asked about', async ({ nursery, phone, p
   await expect.poll(() => nursery.listingOnServer(maple)).toMatchObject({ quantity: 13 });
 });
 
-test('scans follow one another while counting a bed', async ({ nursery, phone, page }) => {
+test('scans follow one another in a bed that a colleague counts too', async ({
+  nursery,
+  phone,
+  page,
+}) => {
   const listings = await nursery.addListings([
     { commonName: 'Yew', bed: 'A1' },
     { commonName: 'Oak', bed: 'A1', sku: 'OAK-45' },
@@ -124,12 +139,22 @@ test('scans follow one another while counting a bed', async ({ nursery, phone, p
   await phone.tap('Count it anyway');
   await expect(phone.text('Elm')).toBeVisible();
   await key(phone, '7');
-  await expect(phone.text('3 of 3 counted')).toBeVisible();
+  await phone.tap('3 of 3 counted. All lines');
+  await expect(rowOf(phone, 'Yew')).toBeVisible();
+  await expectAccessible(page);
+  await rowOf(phone, 'Yew').click();
+  await key(phone, '8');
+  await expect(phone.text('Replaces your count of 5')).toBeVisible();
 
   await phone.tap('Review');
   await phone.tap('Save count');
+  for (const listing of listings.slice(0, 2)) await nursery.edit(listing, { quantity: 9 });
   await phone.setAirplaneMode(false);
+  await phone.tap(/^2 changes to review/);
+  await expect(phone.text('Quantity: 8 here, 9 elsewhere')).toBeVisible();
+  await phone.tap('Settle them together');
+  await phone.tap('Use my counts');
   await expect
     .poll(() => Promise.all(listings.map(nursery.listingOnServer)))
-    .toMatchObject([5, 6, 20, 7].map((quantity) => ({ quantity })));
+    .toMatchObject([8, 6, 20, 7].map((quantity) => ({ quantity })));
 });

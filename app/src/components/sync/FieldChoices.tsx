@@ -21,7 +21,7 @@ interface FieldChoicesProps extends Pick<ComponentProps<typeof Field>, 'error' |
 export function FieldChoices({ review, field, chosen, onChoose, ...rest }: FieldChoicesProps) {
   const { t } = useTranslation();
   const wording = useWording();
-  const { subject, was, mine, bothQuantity } = review;
+  const { subject, was, mine, bothQuantity, adjusted } = review;
   const theirs: FieldValues = subject;
   const label = t(`label.${field}`);
   const title =
@@ -30,8 +30,10 @@ export function FieldChoices({ review, field, chosen, onChoose, ...rest }: Field
   const change = ({ quantity }: FieldValues) =>
     wording.signed((quantity ?? 0) - (was.quantity ?? 0));
 
+  const offersBoth = field === 'quantity' && bothQuantity !== null;
+
   function aboutMine() {
-    if (field === 'quantity' && bothQuantity !== null) return t('sync.side.counted');
+    if (offersBoth) return t(adjusted ? 'sync.side.counted' : 'sync.side.latest');
     const hidesListing = isListing(subject) && needsNewApproval(subject, pickFields(mine, [field]));
     return t(hidesListing ? 'sync.side.needsApproval' : 'sync.side.mine');
   }
@@ -46,18 +48,22 @@ export function FieldChoices({ review, field, chosen, onChoose, ...rest }: Field
     />
   );
 
+  const both = (about: 'sync.side.both' | 'sync.side.afterwards') =>
+    offersBoth &&
+    option(
+      'both',
+      { quantity: bothQuantity },
+      t(about, { mine: change(mine), theirs: change(theirs) }),
+    );
+
+  // The sum is the usual answer to two sales, and the rare one to two counts.
   return (
     <Field {...rest}>
       <Section title={title} role="radiogroup" aria-label={label}>
-        {field === 'quantity' &&
-          bothQuantity !== null &&
-          option(
-            'both',
-            { quantity: bothQuantity },
-            t('sync.side.both', { mine: change(mine), theirs: change(theirs) }),
-          )}
+        {adjusted && both('sync.side.both')}
         {option('mine', mine, aboutMine())}
         {option('theirs', theirs, t('sync.side.theirs'))}
+        {!adjusted && both('sync.side.afterwards')}
       </Section>
     </Field>
   );

@@ -13,7 +13,7 @@ const COLORS: Record<UploadState, ColorName> = {
   local: 'muted',
   uploading: 'accent',
   failed: 'warning',
-  done: 'success',
+  done: 'muted',
 };
 
 export function PhotoProgress() {

@@ -22,17 +22,13 @@ export function ReviewSummary({ review }: { review: Review }) {
   return (
     <>
       <Card>
-        {isListing(subject) ? (
-          <RecordRow record={subject} subtitle={wording.details(subject)}>
-            {intent !== 'recreate' && (
-              <View style={styles.status}>
-                <StatusChip status={subject.status} />
-              </View>
-            )}
-          </RecordRow>
-        ) : (
-          <RecordRow record={subject} subtitle={subject.city} />
-        )}
+        <RecordRow record={subject} subtitle={wording.details(subject)}>
+          {isListing(subject) && intent !== 'recreate' && (
+            <View style={styles.status}>
+              <StatusChip status={subject.status} />
+            </View>
+          )}
+        </RecordRow>
       </Card>
       <Text variant="callout" color="muted">
         {happened} {t(`sync.intent.${intent}`)}

@@ -12,7 +12,7 @@ import { Banner, ProgressBar, Text, type IconName } from '../ui';
 type State = NonNullable<SyncStatus['trouble']> | 'syncing' | 'review' | 'synced';
 
 const LOOKS: Record<State, { icon: IconName; tone: Tone }> = {
-  synced: { icon: 'cloud-done-outline', tone: 'success' },
+  synced: { icon: 'cloud-done-outline', tone: 'info' },
   syncing: { icon: 'sync-outline', tone: 'info' },
   review: { icon: 'git-compare-outline', tone: 'info' },
   unreachable: { icon: 'cloud-offline-outline', tone: 'warning' },

@@ -4,7 +4,7 @@ import { useWording } from '../../hooks/sync/useWording';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { LocalOp } from '../../services/outbox/types';
 import { actionName, fieldsIn } from '../../utils/sync/wording';
-import { Button, Row, Section } from '../ui';
+import { Button, Row, Section, Text } from '../ui';
 import { RecordRow } from './RecordRow';
 
 const PAGE = 20;
@@ -38,7 +38,9 @@ export function WaitingList({ total }: { total: number }) {
     <Section title={t('sync.waiting', { count: total })}>
       {waiting.map(({ op, subject }) =>
         subject ? (
-          <RecordRow key={op.id} record={subject} subtitle={describe(op)} />
+          <RecordRow key={op.id} record={subject} subtitle={wording.details(subject)}>
+            <Text variant="captionStrong">{describe(op)}</Text>
+          </RecordRow>
         ) : (
           <Row key={op.id} title={t('sync.unnamed')} subtitle={describe(op)} />
         ),

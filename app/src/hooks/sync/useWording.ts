@@ -1,6 +1,7 @@
 import type { Listing } from '@stockbed/domain';
 import { useTranslation } from 'react-i18next';
-import type { FieldValues } from '../../services/outbox/types';
+import type { FieldValues, StockRecord } from '../../services/outbox/types';
+import { isListing } from '../../services/outbox/view';
 import { usePreferences } from '../../stores/preferences';
 import { countryOptions } from '../../utils/countries';
 import { useSiteNames } from '../listings/useSiteNames';
@@ -42,8 +43,9 @@ export function useWording() {
     /** "+5" or "−5" */
     signed: (difference: number) =>
       (difference < 0 ? '−' : '+') + format.number(Math.abs(difference)),
-    /** What tells a listing from others of its name: "45L · 175 cm · North Field · Bed B2". */
-    details: (listing: Listing) => describe(listing, siteNames[listing.locationId ?? '']),
+    /** What tells a record from others of its name: "45L · 175 cm · North Field · Bed B2". */
+    details: (record: StockRecord) =>
+      isListing(record) ? describe(record, siteNames[record.locationId ?? '']) : record.city,
     /** The same, where the site goes without saying. */
     detailsOnSite: (listing: Listing) => describe(listing),
   };

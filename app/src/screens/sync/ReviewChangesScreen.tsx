@@ -1,4 +1,4 @@
-import { deleteListing, deleteSite, type Refusal } from '@stockbed/domain';
+import { deleteListing, deleteSite, statusAfter, type Refusal } from '@stockbed/domain';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldChoices } from '../../components/sync/FieldChoices';
@@ -42,6 +42,12 @@ async function readReview({ reviews, listings }: Services, id: string): Promise<
   return { review, obstacle: ruling.ok ? null : ruling.refusal };
 }
 
+const isAlreadyDone = ({ subject, action }: Review) =>
+  action &&
+  action.name !== 'makePrimary' &&
+  isListing(subject) &&
+  subject.status === statusAfter(action.name);
+
 export function ReviewChangesScreen({ route, navigation }: ScreenProps<'ReviewChanges'>) {
   const { t } = useTranslation();
   const { entityId } = route.params;
@@ -57,7 +63,6 @@ export function ReviewChangesScreen({ route, navigation }: ScreenProps<'ReviewCh
         {() => (
           <EmptyState
             icon="checkmark-circle-outline"
-            tone="success"
             title={t('sync.settled')}
             action={{ label: t('common.done'), onPress: navigation.goBack }}
           />
@@ -149,7 +154,7 @@ function ReviewForm({ review, obstacle, header }: OpenReview & { header: ReactNo
               icon="remove-circle-outline"
               iconColor="muted"
               title={actionName(action.name)}
-              subtitle={t('sync.noLongerPossible')}
+              subtitle={t(isAlreadyDone(review) ? 'sync.alreadyDone' : 'sync.noLongerPossible')}
             />
           )}
         </Section>

@@ -86,3 +86,14 @@ export function reviewOf(entry: Entry, supplier: Supplier): Review | null {
     stamp: [current?.version, current?.updatedAt, ...draft.map((op) => op.id)].join(),
   };
 }
+
+/** A stock count's figures and nothing else, on a listing whose stock was also changed elsewhere. */
+export const isDisputedCount = ({ cause, action, stockReason, choices }: Review) =>
+  cause === 'conflict' &&
+  stockReason === 'recount' &&
+  action === null &&
+  choices.some(({ overlaps }) => overlaps) &&
+  choices.every(
+    ({ field, suggested }) =>
+      suggested !== 'both' && (field === 'quantity' || field === 'reserved'),
+  );

@@ -1,22 +1,38 @@
 import type { Db } from '../database/database';
 import { allowed } from '../outbox/enqueue';
 import { entitiesInReview } from '../outbox/queue';
+import { isListing } from '../outbox/view';
 import { openWrite } from '../outbox/writeContext';
 import type { Writer } from '../outbox/writer';
 import { resolve, type Decision } from './resolve';
 import { reviewOf, type Review } from './review';
 
+const compareText = new Intl.Collator().compare;
+
+/** Sites come first, because listings may need them. */
+const sortKeyOf = ({ subject }: Review) => (isListing(subject) ? subject.commonName : '');
+
 export function createReviews({ database, commit, newId }: Writer) {
-  /** Sites come first, because listings may need them. */
   async function load(db: Db, ids: string[]) {
     const context = await openWrite(db, ids, newId);
     const wanted = new Set(ids);
     const reviews = context.entries.stored
       .filter((entry) => wanted.has(entry.id))
       .flatMap((entry) => reviewOf(entry, context.supplier) ?? [])
-      .sort((a, b) => Number(a.entity === 'listing') - Number(b.entity === 'listing'));
+      .sort((a, b) => compareText(sortKeyOf(a), sortKeyOf(b)));
     return { context, reviews };
   }
+
+  const applyEach = (isWanted: (review: Review) => boolean, decision: Decision) =>
+    commit({}, async (db) => {
+      const { context, reviews } = await load(db, await entitiesInReview(db));
+      let applied = 0;
+      for (const review of reviews.filter(isWanted)) {
+        if ((await resolve(db, review, decision, context)).ok) applied += 1;
+      }
+      await context.entries.save();
+      return applied;
+    });
 
   return {
     list: () => database.read(async (db) => (await load(db, await entitiesInReview(db))).reviews),
@@ -40,16 +56,14 @@ export function createReviews({ database, commit, newId }: Writer) {
       }),
 
     /** Applies every `straightforward` review that the rules allow, and says how many. */
-    applyStraightforward: () =>
-      commit({}, async (db) => {
-        const { context, reviews } = await load(db, await entitiesInReview(db));
-        let applied = 0;
-        for (const review of reviews.filter(({ straightforward }) => straightforward)) {
-          if ((await resolve(db, review, {}, context)).ok) applied += 1;
-        }
-        await context.entries.save();
-        return applied;
-      }),
+    applyStraightforward: () => applyEach(({ straightforward }) => straightforward, {}),
+
+    /** Takes one side of these counts, except any that has moved on since it was read. */
+    settleCounts(shown: Review[], side: 'mine' | 'theirs') {
+      const stamps = new Set(shown.map(({ stamp }) => stamp));
+      const sides = { quantity: side, reserved: side };
+      return applyEach(({ stamp }) => stamps.has(stamp), { sides });
+    },
 
     discard: ({ entityId }: Review) =>
       commit({ replacesReviewOf: entityId }, async () => undefined),

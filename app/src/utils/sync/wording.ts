@@ -3,6 +3,7 @@ import { i18n } from '../../i18n';
 import type { Review } from '../../services';
 import type { FieldValues } from '../../services/outbox/types';
 import { isListing } from '../../services/outbox/view';
+import type { ReviewField } from '../../services/reviews/fieldChoices';
 import type { ReviewAction } from '../../services/reviews/review';
 import { refusalMessage } from '../messages';
 
@@ -11,6 +12,8 @@ const SERVER_PROBLEMS: Record<string, Problem> = {
   photos: 'unknown_photo',
   locationId: 'unknown_site',
 };
+
+const FIGURES: ReviewField[] = ['quantity', 'reserved', 'unitPrice'];
 
 export const fieldsIn = (values: FieldValues) =>
   [...LISTING_FIELDS, ...SITE_FIELDS].filter((field) => values[field] !== undefined);
@@ -34,19 +37,30 @@ export function refusalReason({ error, subject }: Pick<Review, 'error' | 'subjec
   return i18n.t(code === 'site_in_use' ? 'sync.siteInUse' : 'sync.otherRefusal');
 }
 
-/** Why a change waits for the user, in one line. */
-export function whyInReview(review: Review): string {
+/** Why a change waits for the user, with the two sides of any figure in dispute. */
+export function whyInReview(
+  review: Review,
+  write: (values: FieldValues, field: ReviewField) => string,
+): string {
   const { cause, intent, action, choices } = review;
   if (cause === 'refused') return i18n.t('sync.why.refused', { reason: refusalReason(review) });
   if (cause !== 'conflict') return i18n.t(`sync.why.${cause}`);
   if (intent === 'delete') return i18n.t('sync.why.deletion');
 
-  const labelsOf = (some: typeof choices) => some.map(({ field }) => i18n.t(`label.${field}`));
-  const disputed = labelsOf(choices.filter(({ overlaps }) => overlaps));
-  if (disputed.length > 0) return i18n.t('sync.why.overlap', { changes: disputed.join(', ') });
+  const labelOf = ({ field }: { field: ReviewField }) => i18n.t(`label.${field}`);
+  const disputes = choices
+    .filter(({ overlaps }) => overlaps)
+    .map(({ field }) =>
+      i18n.t(FIGURES.includes(field) ? 'sync.why.figures' : 'sync.why.overlap', {
+        label: labelOf({ field }),
+        mine: write(review.mine, field),
+        theirs: write(review.subject, field),
+      }),
+    );
+  if (disputes.length > 0) return disputes.join('\n');
   if (action?.possible === false) return i18n.t('sync.why.status');
 
-  const changes = intent === 'recreate' ? [i18n.t('sync.apply.recreate')] : labelsOf(choices);
+  const changes = intent === 'recreate' ? [i18n.t('sync.apply.recreate')] : choices.map(labelOf);
   if (action) changes.push(actionName(action.name));
   return i18n.t('sync.why.straightforward', { changes: changes.join(', ') });
 }
