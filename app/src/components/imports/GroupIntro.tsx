@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
 import type { Decide } from '../../hooks/imports/useImportPlan';
-import type { Decisions, PlanGroup, PlanGroups } from '../../services/imports/types';
+import type { Decisions, PlanGroup, PlanGroups, PlanItem } from '../../services/imports/types';
 import { Chip, Text } from '../ui';
 
 const forLines = <const Answer,>(items: { line: { key: string } }[], answer: Answer) =>
@@ -10,6 +10,8 @@ const forLines = <const Answer,>(items: { line: { key: string } }[], answer: Ans
 
 const forListings = <const Answer,>(items: { listing: { id: string } }[], answer: Answer) =>
   Object.fromEntries(items.map(({ listing }) => [listing.id, answer]));
+
+const canMerge = ({ differences }: PlanItem<'clash'>) => differences.some(({ merge }) => merge);
 
 const BULK_ANSWERS = [
   {
@@ -24,6 +26,11 @@ const BULK_ANSWERS = [
   },
   { group: 'clash', name: 'keepApp', of: ({ clash }) => ({ clashes: forLines(clash, 'app') }) },
   { group: 'clash', name: 'useFile', of: ({ clash }) => ({ clashes: forLines(clash, 'file') }) },
+  {
+    group: 'clash',
+    name: 'both',
+    of: ({ clash }) => ({ clashes: forLines(clash.filter(canMerge), 'both') }),
+  },
   { group: 'new', name: 'addAll', of: (groups) => ({ additions: forLines(groups.new, true) }) },
   { group: 'new', name: 'addNone', of: (groups) => ({ additions: forLines(groups.new, false) }) },
   {
@@ -57,7 +64,12 @@ interface GroupIntroProps {
 /** What a group's rows mean, and the answers that can be given to all of them at once. */
 export function GroupIntro({ group, groups, decide }: GroupIntroProps) {
   const { t } = useTranslation();
-  const answers = BULK_ANSWERS.filter((each) => each.group === group && groups[group].length > 1);
+  const answers = BULK_ANSWERS.filter(
+    (each) =>
+      each.group === group &&
+      groups[group].length > 1 &&
+      (each.name !== 'both' || groups.clash.some(canMerge)),
+  );
   return (
     <View style={styles.intro}>
       <Text variant="caption" color="muted">

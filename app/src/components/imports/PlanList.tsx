@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ComponentType, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
 import type { Decide } from '../../hooks/imports/useImportPlan';
 import { usePlanWording } from '../../hooks/imports/usePlanWording';
 import type { PlanGroup, PlanGroups } from '../../services/imports/types';
-import { Chip, Divider, type IconName } from '../ui';
+import { Divider } from '../ui';
 import { GroupIntro } from './GroupIntro';
+import { GroupTiles } from './GroupTiles';
 import type { PlanItemProps } from './PlanRow';
 import { AbsentRow, ClashRow, NewRow, RelistRow, UnsureRow } from './QuestionRows';
 import { ChangedRow, ProblemRow, SkippedRow, UnchangedRow } from './ReportRows';
@@ -37,12 +37,6 @@ const ROWS: { [Group in PlanGroup]: ComponentType<PlanItemProps<Group>> } = {
   skipped: SkippedRow,
 };
 
-const ICONS: Partial<Record<PlanGroup, IconName>> = {
-  unsure: 'help-circle-outline',
-  clash: 'git-compare-outline',
-  problem: 'warning-outline',
-};
-
 function GroupRow<Group extends PlanGroup>({
   group,
   row,
@@ -62,7 +56,6 @@ interface PlanListProps {
 }
 
 export function PlanList({ groups, decide, children }: PlanListProps) {
-  const { t } = useTranslation();
   const wording = usePlanWording();
   const filled = ORDER.filter((each) => groups[each].length > 0);
   const [chosen, setChosen] = useState<PlanGroup>();
@@ -80,18 +73,7 @@ export function PlanList({ groups, decide, children }: PlanListProps) {
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
-          <View role="radiogroup" aria-label={t('imports.show')} style={styles.groups}>
-            {filled.map((each) => (
-              <Chip
-                key={each}
-                role="radio"
-                icon={ICONS[each]}
-                label={t(`imports.group.${each}`, { total: groups[each].length })}
-                selected={each === group}
-                onPress={() => setChosen(each)}
-              />
-            ))}
-          </View>
+          <GroupTiles groups={groups} offered={filled} value={group} onChange={setChosen} />
           <GroupIntro group={group} groups={groups} decide={decide} />
         </View>
       }
@@ -101,5 +83,4 @@ export function PlanList({ groups, decide, children }: PlanListProps) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
-  groups: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingTop: spacing.sm },
 });

@@ -48,7 +48,11 @@ export function DoneStep({ reading, outcome, onAnotherSheet }: DoneStepProps) {
       }
     >
       {inReview > 0 && (
-        <Banner tone="warning" message={t('imports.inReview', { count: inReview })} />
+        <Banner
+          tone="warning"
+          message={t('imports.inReview', { count: inReview })}
+          onPress={() => navigation.navigate('Sync')}
+        />
       )}
       <EmptyState
         icon="checkmark-done-outline"

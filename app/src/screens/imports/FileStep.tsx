@@ -30,7 +30,7 @@ export function FileStep({ onRead }: { onRead(reading: Reading): void }) {
           label={t('imports.chooseFile')}
           icon="folder-open-outline"
           disabled={read.isPending}
-          onPress={pick.mutate}
+          onPress={() => pick.isPending || pick.mutate()}
         />
       }
     >

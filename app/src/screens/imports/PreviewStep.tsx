@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PlanList } from '../../components/imports/PlanList';
 import {
-  Banner,
   Button,
   Card,
+  confirm,
   ProgressBar,
   Screen,
   StackHeader,
@@ -18,6 +18,7 @@ import { useImportPlan } from '../../hooks/imports/useImportPlan';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { applyImport, type ImportOutcome } from '../../services/imports/importing';
+import { NO_DECISIONS } from '../../services/imports/plan';
 import type { Reading } from '../../services/imports/reading';
 import type { Comparison } from '../../services/imports/types';
 
@@ -38,7 +39,19 @@ export function PreviewStep({ reading, comparison, onBack, onApplied }: PreviewS
   const { groups, changes, offered, backToReview } = plan;
   const scopes = OPTIONAL_SCOPES.filter((scope) => offered[scope] > 0);
   const unanswered = [...groups.unsure, ...groups.clash].filter(({ answer }) => !answer).length;
-  useStepBack(() => progress === null && onBack());
+
+  useStepBack(async () => {
+    if (progress !== null) return;
+    const mayGo =
+      decisions === NO_DECISIONS ||
+      (await confirm({
+        title: t('imports.leave.title'),
+        message: t('imports.leave.message'),
+        confirmLabel: t('form.discard'),
+        destructive: true,
+      }));
+    if (mayGo) onBack();
+  });
 
   const apply = useOneAtATime(async () => {
     setProgress(0);
@@ -50,11 +63,9 @@ export function PreviewStep({ reading, comparison, onBack, onApplied }: PreviewS
   const actions = (
     <>
       {backToReview > 0 && (
-        <Banner
-          tone="warning"
-          icon="eye-off-outline"
-          message={t('imports.backToReview', { count: backToReview })}
-        />
+        <Text aria-live="polite" variant="captionStrong" color="warning" align="center">
+          {t('sync.backToReview', { count: backToReview })}
+        </Text>
       )}
       {unanswered > 0 && (
         <Text variant="caption" color="warning" align="center">
