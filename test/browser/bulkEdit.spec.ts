@@ -109,6 +109,7 @@ test('category, height and threshold are set for many, and labels are offered', 
   await phone.field('Height, cm').fill('9000');
   await phone.tap('Preview');
   await expect(phone.text('Enter a number from 1 to 3,000')).toBeVisible();
+  await expectAccessible(page);
   await phone.field('Height, cm').fill('90');
   await phone.tap('Preview');
   await expect(phone.text('180 cm → 90 cm')).toHaveCount(2);

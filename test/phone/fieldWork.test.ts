@@ -9,7 +9,10 @@ import {
 } from '../../app/src/services/field/count';
 import { lineOf } from '../../app/src/services/field/countLine';
 import { countChanges } from '../../app/src/services/field/countPlan';
+import { walkingOrder } from '../../app/src/services/field/walkingOrder';
+import { isDisputedCount } from '../../app/src/services/reviews/review';
 import { openNursery, serverForThisFile, sold } from '../support/phone/nursery';
+import { addSite } from '../support/stock';
 
 const server = await serverForThisFile();
 
@@ -31,6 +34,43 @@ test('a sale on a phone that this one has not heard from sends the count to revi
   expect(await phone.app.reviews.list()).toMatchObject([
     { bothQuantity: 13, straightforward: false, choices: [{ field: 'quantity', suggested: null }] },
   ]);
+});
+
+test.each([
+  ['mine', 18],
+  ['theirs', 17],
+] as const)('disputed counts are settled together as %s, but a sale is not', async (side, kept) => {
+  const { phone, editElsewhere, onServer } = await openNursery(server);
+  const { listings, reviews, sync } = phone.app;
+  const plant = (commonName: string) => listings.create({ commonName, quantity: 20 });
+  const [ash, box, elm] = [await plant('Ash'), await plant('Box'), await plant('Elm')];
+  await sync.syncNow();
+  for (const counted of [ash, box]) {
+    await phone.edit(counted, { quantity: 18, stockReason: 'recount' });
+  }
+  await phone.edit(elm, sold(18));
+  for (const listing of [ash, box, elm]) await editElsewhere({ quantity: 17 }, listing);
+  await sync.syncNow();
+
+  const shown = (await reviews.list()).filter(isDisputedCount);
+  expect(shown.map(({ entityId }) => entityId)).toEqual([ash.id, box.id]);
+  await editElsewhere(sold(3), box);
+  await sync.syncNow();
+  expect(await reviews.settleCounts(shown, side)).toBe(1);
+  await sync.syncNow();
+  expect(await onServer(ash)).toMatchObject({ quantity: kept });
+  expect(await reviews.list()).toMatchObject([{ entityId: box.id }, { entityId: elm.id }]);
+});
+
+test('a walk finishes one site before it starts the next', async () => {
+  const { phone, supplier, site, maple } = await openNursery(server);
+  const yard = await addSite(supplier, { name: 'Yard' });
+  await phone.app.sync.syncNow();
+  const plant = async (locationId: string | null, bed: string) =>
+    (await phone.app.listings.create({ commonName: 'Box', locationId, bed })).id;
+  const [nowhere, yardA1] = [await plant(null, 'A1'), await plant(yard.id, 'A1')];
+  const [fieldB10, fieldB2] = [await plant(site.id, 'B10'), await plant(site.id, 'B2')];
+  expect(await walkingOrder(phone.app, {})).toEqual([fieldB2, fieldB10, maple.id, yardA1, nowhere]);
 });
 
 test('killed at any step of its save, a count is either whole or saved', async () => {

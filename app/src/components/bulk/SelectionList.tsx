@@ -39,6 +39,7 @@ export function SelectionList({ initialFilter, selected, onChange }: SelectionLi
     ({ listings }) => listings.ids(filter),
     { keepPrevious: true },
   );
+  const { data: listed } = useLocalQuery(['everListed'], ({ listings }) => listings.count({}));
 
   const markedHere = shown.filter((id) => selected.has(id));
   const allMarked = shown.length > 0 && markedHere.length === shown.length;
@@ -81,11 +82,15 @@ export function SelectionList({ initialFilter, selected, onChange }: SelectionLi
           )}
           renderRow={renderRow}
           empty={
-            <EmptyState
-              icon="search-outline"
-              title={t('inventory.noMatches')}
-              message={t('inventory.noMatchesMessage')}
-            />
+            listed === 0 ? (
+              <EmptyState icon="leaf-outline" title={t('documents.noListings')} />
+            ) : (
+              <EmptyState
+                icon="search-outline"
+                title={t('inventory.noMatches')}
+                message={t('inventory.noMatchesMessage')}
+              />
+            )
           }
         />
         {outOfSight > 0 && (

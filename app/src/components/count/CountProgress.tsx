@@ -61,9 +61,7 @@ export function CountProgress({ walk, onOpen, onReview }: CountProgressProps) {
                 record={listing}
                 subtitle={wording.detailsOnSite(listing)}
                 trailing={
-                  line && (
-                    <Badge tone="info" icon="checkmark" label={format.number(line.counted)} />
-                  )
+                  line && <Badge tone="info" icon="checkmark" label={format.number(line.counted)} />
                 }
                 onPress={() => open(listing)}
               />

@@ -77,12 +77,7 @@ export function LineEntry({ listing, line, onRecord, onDone }: LineEntryProps) {
   return (
     <>
       <Equation tally={tally} onTurnTo={(field) => setTally(turnTo(tally, field))} />
-      <Text
-        variant="calloutStrong"
-        color={warning() ? 'warning' : 'ink'}
-        align="center"
-        tabular
-      >
+      <Text variant="calloutStrong" color={warning() ? 'warning' : 'ink'} align="center" tabular>
         {warning() ?? remark()}
       </Text>
       <Keypad onPress={type} />

@@ -63,7 +63,7 @@ function DraftCard({ draft }: { draft: Listing }) {
     unitPrice && format.money(unitPrice),
     quantity !== null && t('listing.adjust.inStock', { before: quantity }),
   ];
-  const place = [locationId && siteNames[locationId], bed];
+  const place = [locationId && siteNames[locationId], bed && t('field.inBed', { bed })];
   const lines = [facts, place].map((parts) => parts.filter(Boolean).join(' · ')).filter(Boolean);
 
   return (

@@ -14,6 +14,7 @@ import { Banner, Card, Field, Loaded, RadioRow, Section, Stepper } from '../../c
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSites } from '../../hooks/useSites';
 import type { ScreenProps } from '../../navigation/types';
+import { walkingOrder } from '../../services/field/walkingOrder';
 import { usePreferences } from '../../stores/preferences';
 
 /** A number that is being typed. `valid` is null for as long as it is out of bounds. */
@@ -44,8 +45,8 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
   const { t } = useTranslation();
   const { units } = usePreferences();
   const ids = route.params.listingIds;
-  // In bed order, so that whoever sticks them on walks the rows once.
-  const query = useLocalQuery(['labelOrder', ids], ({ listings }) => listings.ids({ ids }, 'bed'));
+  // Whoever sticks them on walks the rows once.
+  const query = useLocalQuery(['labelOrder', ids], (services) => walkingOrder(services, { ids }));
   const listingIds = query.data ?? [];
 
   const homeCountry = useSites().data?.find((site) => site.isPrimary)?.country;

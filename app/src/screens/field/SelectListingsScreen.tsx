@@ -5,13 +5,11 @@ import { BulkTools, type BulkTool } from '../../components/bulk/BulkTools';
 import { SelectionList, type Selection } from '../../components/bulk/SelectionList';
 import { ValueSheet, type ValueTool } from '../../components/bulk/ValueSheet';
 import { Screen, StackHeader } from '../../components/ui';
-import { useServices } from '../../context';
 import type { ScreenProps } from '../../navigation/types';
 import type { BulkEdit } from '../../services/field/bulkEdit';
 
 export function SelectListingsScreen({ route, navigation }: ScreenProps<'SelectListings'>) {
   const { t } = useTranslation();
-  const { listings } = useServices();
   const focused = useIsFocused();
   const [selected, setSelected] = useState<Selection>(new Set());
   const [asking, setAsking] = useState<ValueTool | null>(null);
@@ -24,17 +22,10 @@ export function SelectListingsScreen({ route, navigation }: ScreenProps<'SelectL
       bulk,
     });
 
-  /** Labels are printed in the order in which they will be put out. */
-  async function printLabels() {
-    navigation.navigate('Labels', {
-      listingIds: await listings.ids({ ids: [...selected] }, 'bed'),
-    });
-  }
-
   function choose(tool: BulkTool) {
     switch (tool) {
       case 'labels':
-        return printLabels();
+        return navigation.navigate('Labels', { listingIds: [...selected] });
       case 'delete':
         return preview(tool, { kind: 'delete' });
       case 'submit':

@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftFinder } from '../../components/drafts/DraftFinder';
 import { DraftStep } from '../../components/drafts/DraftStep';
 import {
   EmptyState,
@@ -13,6 +14,7 @@ import {
 import { useFormOpening } from '../../hooks/listings/useFormOpening';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { walkingOrder } from '../../services/field/walkingOrder';
 import { useSelectedSiteId } from '../../stores/inventoryFilter';
 
 const FORM_KEY = 'form:listing:finish:';
@@ -21,10 +23,12 @@ const FORM_KEY = 'form:listing:finish:';
 export function FinishDraftsScreen() {
   const { t } = useTranslation();
   const siteId = useSelectedSiteId();
-  const ids = useLocalQuery(['draftIds', siteId], async ({ listings, scratch }) => {
+  const ids = useLocalQuery(['draftIds', siteId], async (services) => {
     // The draft that was open when the app was killed comes first.
-    const interrupted = (await scratch.list(FORM_KEY)).map(({ key }) => key.slice(FORM_KEY.length));
-    const drafts = await listings.ids({ siteId, statuses: ['draft'] }, 'bed');
+    const interrupted = (await services.scratch.list(FORM_KEY)).map(({ key }) =>
+      key.slice(FORM_KEY.length),
+    );
+    const drafts = await walkingOrder(services, { siteId, statuses: ['draft'] });
     return [...new Set([...interrupted, ...drafts])];
   });
   if (ids.data) return <Round draftIds={ids.data} />;
@@ -44,17 +48,24 @@ function Round({ draftIds }: { draftIds: string[] }) {
 
   const next = (wasSubmitted: boolean) =>
     setTally({ done: done + 1, submitted: submitted + Number(wasSubmitted) });
-  return <Draft key={id} id={id} done={done} total={ids.length} onNext={next} />;
+  const finder = (
+    <DraftFinder
+      ids={ids}
+      onPick={(picked) => setTally({ done: ids.indexOf(picked), submitted })}
+    />
+  );
+  return <Draft key={id} id={id} done={done} total={ids.length} finder={finder} onNext={next} />;
 }
 
 interface DraftProps {
   id: string;
   done: number;
   total: number;
+  finder: ReactNode;
   onNext(submitted: boolean): void;
 }
 
-function Draft({ id, done, total, onNext }: DraftProps) {
+function Draft({ id, done, total, finder, onNext }: DraftProps) {
   const { t } = useTranslation();
   const { data: opening, isError, refetch } = useFormOpening(`${FORM_KEY}${id}`, { id });
   const draft = opening?.seen?.status === 'draft' ? opening.seen : null;
@@ -66,7 +77,9 @@ function Draft({ id, done, total, onNext }: DraftProps) {
   }, [finishedElsewhere]);
 
   const position = t('inventory.drafts.position', { position: done + 1, total });
-  const header = <StackHeader title={t('inventory.drafts.title')} subtitle={position} />;
+  const header = (
+    <StackHeader title={t('inventory.drafts.title')} subtitle={position} action={finder} />
+  );
   if (!opening || !draft) {
     return (
       <Screen header={header}>
