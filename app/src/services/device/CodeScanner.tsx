@@ -18,6 +18,9 @@ const BARCODES: BarcodeSettings = {
   ],
 };
 
+/** GS1 marks, which each system reports in its own way and no spreadsheet holds. */
+const withoutMarks = (code: string) => code.replace(/^\]C1/, '').replaceAll('\x1d', '');
+
 export function CodeScanner({ onCode, onDenied }: CodeScannerProps) {
   const [permission] = useCameraPermissions({ request: true });
   const granted = permission?.granted;
@@ -33,7 +36,7 @@ export function CodeScanner({ onCode, onDenied }: CodeScannerProps) {
       style={StyleSheet.absoluteFill}
       barcodeScannerSettings={BARCODES}
       // On Android `data` is reworded for display, and `raw` is what iOS gives as `data`.
-      onBarcodeScanned={({ raw, data }) => onCode(raw ?? data)}
+      onBarcodeScanned={({ raw, data }) => onCode(withoutMarks(raw ?? data))}
     />
   );
 }
