@@ -54,7 +54,7 @@ export function createNotificationFeed({ database, commit }: Writer) {
       const rows = await database.write(claim, { quiet: true });
       return rows
         .map(({ notification }) => notification)
-        .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+        .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
     },
   };
 }
