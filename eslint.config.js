@@ -48,6 +48,11 @@ const forbid = (files, patterns, ignores = []) => ({
   },
 });
 
+const NOT_ON_PHONES = 'Phones lack this. See docs/phone.md.';
+const browserGlobals = ['crypto', 'document', 'localStorage', 'location', 'navigator', 'window'];
+const fullIntl = ['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'];
+const missingMethods = ['formatRange', 'formatToParts', 'throwIfAborted'];
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -76,6 +81,21 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['{app,dev/preview}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['{app,domain}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...browserGlobals.map((name) => ({ name, message: NOT_ON_PHONES })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...fullIntl.map((property) => ({ object: 'Intl', property, message: NOT_ON_PHONES })),
+        ...missingMethods.map((property) => ({ property, message: NOT_ON_PHONES })),
+      ],
+    },
+  },
   forbid(['domain/**/*.ts'], [server, app]),
   forbid(['server/**/*.{ts,tsx}'], [app]),
   SERVER_FOLDERS.map((folder, place) =>
