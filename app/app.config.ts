@@ -15,7 +15,7 @@ const english = {
 const spanish: typeof english = {
   NSCameraUsageDescription:
     'Stockbed usa la cámara para fotografiar sus plantas y escanear sus etiquetas.',
-  NSPhotoLibraryUsageDescription: 'Stockbed añade a sus anuncios las fotos que usted elija.',
+  NSPhotoLibraryUsageDescription: 'Stockbed agrega a sus anuncios las fotos que usted elija.',
   NSLocationWhenInUseUsageDescription: 'Stockbed usa su posición para situar su vivero en el mapa.',
 };
 
