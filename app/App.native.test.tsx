@@ -1,28 +1,23 @@
 import '../test/native/modules';
 import { labelCode } from '@stockbed/domain';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
-import { createMemoryServer } from '../test/memoryServer/createMemoryServer';
-import { answerNativeRequests } from '../test/native/network';
+import { connectServer } from '../test/native/server';
+import { signIn, tap, type } from '../test/native/user';
 import { App } from './App';
 import { notificationCenter } from './src/services/device/notificationCenter';
 import { createServicesOpener } from './src/services/device/phoneServices';
 
-configure({ asyncUtilTimeout: 60_000 });
-
+let mockLaunchLink = null;
 jest.mock('expo-linking', () => ({
-  getInitialURL: jest.fn(async () => null),
+  getLinkingURL: () => mockLaunchLink,
+  clearInitialURL: () => (mockLaunchLink = null),
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
 
 async function newPhone() {
-  const server = createMemoryServer();
+  const server = connectServer();
   const { email, password } = await server.addSupplier();
-  answerNativeRequests(async (reply, { url, method, headers, body }) => {
-    if (url.endsWith('/events')) return reply.stream();
-    const response = await server.app.fetch(new Request(url, { method, headers, body }));
-    reply.text(await response.text(), 'application/json', response.status);
-  });
   const device = {
     openServices: createServicesOpener(server.url),
     onConnectivity: () => () => {},
@@ -30,8 +25,6 @@ async function newPhone() {
   };
   return { device, services: await device.openServices(), login: { email, password } };
 }
-
-const tap = async (words) => fireEvent.press(await screen.findByText(words));
 
 /** Leaves nothing in flight for the next test. */
 function close(services) {
@@ -49,21 +42,23 @@ test('a database that will not open says what to do, and can be tried again', as
   expect(await screen.findByText('Sign in')).toBeOnTheScreen();
 });
 
-test("a label's link waits for sign-in, and later links open at once", async () => {
+test("a label's link waits for sign-in and opens once, and later links open at once", async () => {
   const { device, services, login } = await newPhone();
   await services.session.signIn(login);
   const hornbeam = await services.listings.create({ commonName: 'Hornbeam' });
   const yew = await services.listings.create({ commonName: 'Yew' });
   await services.session.signOut();
 
-  Linking.getInitialURL.mockResolvedValueOnce(labelCode(hornbeam.id));
+  mockLaunchLink = labelCode(hornbeam.id);
   render(<App device={device} />);
-  fireEvent.changeText(await screen.findByLabelText('Email'), login.email);
-  fireEvent.changeText(screen.getByLabelText('Password'), login.password);
-  await tap('Sign in');
+  await signIn(login);
   expect(await screen.findByText('Hornbeam')).toBeOnTheScreen();
 
-  const [[, onLink]] = Linking.addEventListener.mock.calls;
+  screen.unmount();
+  render(<App device={device} />);
+  expect(await screen.findByText('Total listings')).toBeOnTheScreen();
+
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
   act(() => onLink({ url: labelCode(yew.id) }));
   expect(await screen.findByText('Yew')).toBeOnTheScreen();
   await close(services);
@@ -78,11 +73,11 @@ test('a screen that crashes gives way to recovery, which leads back to its form'
   }
   render(<App device={{ ...device, PinMap }} />);
   await tap(/Add your first site/);
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Hill Beds');
-  fireEvent.changeText(screen.getByLabelText('Latitude'), '45');
+  await type('Name', 'Hill Beds');
+  await type('Latitude', '45');
 
   const report = jest.spyOn(console, 'error').mockImplementation(() => {});
-  fireEvent.changeText(screen.getByLabelText('Longitude'), '7');
+  await type('Longitude', '7');
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   report.mockRestore();
 

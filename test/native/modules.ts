@@ -15,7 +15,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -24,6 +23,32 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: jest.fn(),
 }));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+
+// Its own mock loads the whole library, which takes longer to compile than the app.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  default: { View: 'View', createAnimatedComponent: (component) => component },
+  useSharedValue: (value) => ({ get: () => value, set() {} }),
+  useAnimatedStyle: (style) => style(),
+  useEvent() {},
+  withTiming: (value) => value,
+}));
+
+// Nothing is laid out here, and a list that measures no room draws no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(800),
+    measureFirstChildLayout: box(800),
+    measureItemLayout: box(90),
+  };
+});
+
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  useCameraPermissions: () => [{ granted: true }],
+}));
 
 jest.mock('expo-secure-store', () => {
   const items = new Map();
@@ -45,3 +70,8 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   dismissAllNotificationsAsync: jest.fn(),
 }));
+
+// React Navigation's stack reads this deprecated module, which warns the first time.
+const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+void jest.requireActual('react-native').InteractionManager;
+warn.mockRestore();

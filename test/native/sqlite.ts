@@ -1,5 +1,6 @@
 // The native half of expo-sqlite, on SQLite in memory. Import it before the app's modules.
 import { Database } from 'node-sqlite3-wasm';
+import { Platform } from 'react-native';
 
 /** Prepared and not yet finalized. */
 export const liveStatements = new Set();
@@ -17,11 +18,19 @@ class NativeDatabase {
   }
 }
 
+/** iOS binds every number as a real. Android, like this SQLite, binds a whole one as an integer. */
+function asBound(sql, values) {
+  if (Platform.OS !== 'ios') return sql;
+  const left = [...values];
+  return sql.replaceAll('?', () => (typeof left.shift() === 'number' ? '(? + 0.0)' : '?'));
+}
+
 class NativeStatement {
   async runAsync({ sqlite }, parameters) {
     this.failed = true;
+    const values = Object.values(parameters);
     const [firstRowValues = [], ...rest] = sqlite
-      .all(this.sql, Object.values(parameters))
+      .all(asBound(this.sql, values), values)
       .map(Object.values);
     Object.assign(this, { failed: false, rest });
     return { firstRowValues };

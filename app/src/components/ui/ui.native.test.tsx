@@ -1,4 +1,5 @@
 import '../../../../test/native/modules';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal, Platform, TextInput } from 'react-native';
@@ -10,6 +11,7 @@ function Stepped({ start, ...props }) {
   return <Stepper label="Amount" value={value} onChange={setValue} {...props} />;
 }
 
+beforeAll(() => Ionicons.loadFont());
 beforeEach(() => jest.useFakeTimers());
 
 test('holding a stepper key repeats until it is let go, and stops at the limit', () => {

@@ -16,10 +16,12 @@ export function useListingLinks(navigation: NavigationContainerRef<RootParams>, 
 
   useEffect(() => {
     const receive = (url: string | null) => {
+      // Or recovering from a crash would lead back to the listing that caused it.
+      Linking.clearInitialURL();
       waitingId.current = listingIdOfLabel(url ?? '');
       openWaiting();
     };
-    void Linking.getInitialURL().then(receive);
+    receive(Linking.getLinkingURL());
     const subscription = Linking.addEventListener('url', ({ url }) => receive(url));
     return () => subscription.remove();
   }, []);
