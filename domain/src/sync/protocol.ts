@@ -32,7 +32,7 @@ export type OutboxOp = z.infer<typeof outboxOpSchema>;
 export const outboxBatchSchema = z.object({
   ops: z.array(outboxOpSchema).max(MAX_OPS_PER_BATCH),
   /** The sender's cursor, which the reply may move past this batch. */
-  since: z.string().optional(),
+  since: z.string().nullish(),
 });
 export type OutboxBatch = z.infer<typeof outboxBatchSchema>;
 

@@ -18,7 +18,7 @@ export function createSmtpMailer({
   const transport = createTransport(
     {
       url: smtpUrl,
-      tls: { rejectUnauthorized: !isOnThisMachine(smtpUrl) },
+      ...(isOnThisMachine(smtpUrl) && { tls: { rejectUnauthorized: false } }),
       connectionTimeout: PATIENCE_MS,
       greetingTimeout: PATIENCE_MS,
       socketTimeout: PATIENCE_MS,

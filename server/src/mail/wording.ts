@@ -14,7 +14,8 @@ const en = {
       `It works once, within ${minutes} minutes. If you did not ask for it, you need do nothing.`,
   },
   whereToEnter: {
-    supplier: () => 'Open the Stockbed app and tap "Set or reset your password".',
+    supplier: () =>
+      'Open the Stockbed app and tap "Set or reset your password", then "I already have a code".',
     admin: (publicUrl: string) => `Enter it at ${publicUrl}/admin/password`,
     buyer: () => 'Enter it where you sign in to the marketplace.',
   },
@@ -40,7 +41,8 @@ const es: typeof en = {
       `Sirve una sola vez y vence en ${minutes} minutos. Si no lo pidió, no tiene que hacer nada.`,
   },
   whereToEnter: {
-    supplier: () => 'Abra la aplicación Stockbed y toque “Crear o cambiar contraseña”.',
+    supplier: () =>
+      'Abra la aplicación Stockbed y toque “Crear o cambiar contraseña” y luego “Ya tengo un código”.',
     admin: (publicUrl) => `Escríbalo en ${publicUrl}/admin/password`,
     buyer: () => 'Escríbalo donde inicia sesión en el mercado.',
   },
