@@ -57,7 +57,11 @@ test('the same bytes give one supplier the same key, and another supplier its ow
   const [first, second, third, rivals] = replies.map(({ body }) => body.key);
   expect([second, third]).toEqual([first, first]);
   expect(rivals).not.toBe(first);
-  expect((await filesOf(grower)).sort()).toEqual([`${first}.jpg`, `${first}.thumb.jpg`]);
+  expect((await filesOf(grower)).sort()).toEqual([
+    `${first}.jpg`,
+    `${first}.print.jpg`,
+    `${first}.thumb.jpg`,
+  ]);
 });
 
 test('uploading again mends a photo whose files were lost', async () => {
@@ -135,7 +139,7 @@ describe('the nightly sweep', () => {
     expect((await download(unused)).status).toBe(404);
     expect((await download(current)).status).toBe(200);
     expect((await download(approved.photos[0])).status).toBe(200);
-    expect(await filesOf(grower)).toHaveLength(4);
+    expect(await filesOf(grower)).toHaveLength(6);
   });
 });
 

@@ -2,10 +2,14 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
-export const PHOTO_SIZES = ['thumb', 'full'] as const;
+export const PHOTO_SIZES = ['print', 'thumb', 'full'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
-const ENDINGS: Record<PhotoSize, string> = { thumb: '.thumb.jpg', full: '.jpg' };
+const ENDINGS: Record<PhotoSize, string> = {
+  print: '.print.jpg',
+  thumb: '.thumb.jpg',
+  full: '.jpg',
+};
 
 interface OwnedPhoto {
   supplierId: string;
@@ -42,7 +46,7 @@ async function flushFolder(path: string) {
   await folder.sync().finally(() => folder.close());
 }
 
-/** Resolves once both files are safely on disk. The full size appears last. */
+/** Resolves once every size is safely on disk. The full size appears last. */
 export async function writePhotoFiles(
   mediaDir: string,
   photo: OwnedPhoto,

@@ -5,6 +5,8 @@ import { MB } from '../http/limits';
 
 const MAX_MEGAPIXELS = 25;
 const THUMB_EDGE_PX = 320;
+/** About 220 dots an inch on an availability list, where a thousand must go in one e-mail. */
+const PRINT_SIDE_PX = 128;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 function refuseAsDamaged(): never {
@@ -39,6 +41,10 @@ export async function processPhoto(upload: Buffer) {
   await checkLimits(upload);
   const full = await fitWithin(upload, PHOTO_LIMITS.longEdgePx, 86);
   const thumb = await fitWithin(full.data, THUMB_EDGE_PX, 72);
+  const print = await sharp(thumb.data)
+    .resize(PRINT_SIDE_PX, PRINT_SIDE_PX)
+    .jpeg({ quality: 72 })
+    .toBuffer();
   const { width, height } = full.info;
-  return { width, height, files: { full: full.data, thumb: thumb.data } };
+  return { width, height, files: { full: full.data, thumb: thumb.data, print } };
 }
