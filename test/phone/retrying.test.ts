@@ -80,6 +80,16 @@ test.each([
   },
 );
 
+test('a batch that gets through ends the report of no connection', async () => {
+  const { phone, maple } = await openApp();
+  phone.network = offline;
+  await pass(60);
+  phone.network = healthy;
+  await phone.edit(maple, sold(15));
+  await pass(0);
+  expect(phone.app.sync.status.getState()).toMatchObject({ reachable: true, trouble: null });
+});
+
 test('an upload that stalls is given up and sent again', async () => {
   const { phone, maple, waiting } = await openApp();
   phone.network = only('/media', hang);

@@ -89,6 +89,7 @@ export function createSyncEngine(
 
   function onBatch(ops: LocalOp[]) {
     sending.noteProgress();
+    if (status.getState().reachable === false) void pulling.restart();
     if (ops.some(({ op, edit }) => op === 'delete' || edit.photos)) fetchingThumbnails.nudge();
   }
 

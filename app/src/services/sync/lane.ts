@@ -77,9 +77,10 @@ export function createLane({ task, waitAfter, onChange }: LaneOptions) {
       return run('now');
     },
 
-    /** Part of the task went through, so a failure of the rest counts as a first one. */
+    /** Part of the task went through, so its trouble is over and a new failure is a first one. */
     noteProgress() {
-      failures = 0;
+      [failures, error] = [0, null];
+      onChange();
     },
 
     idle: () => running ?? Promise.resolve(),
