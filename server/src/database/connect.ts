@@ -9,6 +9,9 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** Either of the two, for a query that runs inside or outside a transaction. */
 export type Queryable = Database | Transaction;
 
+/** For a transaction whose reads must all show the same moment. */
+export const ONE_SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
+
 /** `pg` takes its default user from $USER, which a service or a container may not set. */
 export function withUser(databaseUrl: string): string {
   const url = new URL(databaseUrl);

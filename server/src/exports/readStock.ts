@@ -1,6 +1,7 @@
 import type { ListingStatus } from '@stockbed/domain';
 import { and, eq, inArray } from 'drizzle-orm';
-import type { Database } from '../database/connect';
+import { ONE_SNAPSHOT, type Database } from '../database/connect';
+import { isAnyOf } from '../database/sets';
 import { HttpError, notFound } from '../http/errors';
 import { listings } from '../listings/tables';
 import { readSupplierState } from '../suppliers/supplierState';
@@ -25,28 +26,25 @@ export function readStock(
     eq(listings.supplierId, supplierId),
     locationId ? eq(listings.locationId, locationId) : undefined,
     statuses && inArray(listings.status, statuses),
-    ids && inArray(listings.id, ids),
+    ids && isAnyOf(listings.id, ids),
   );
 
-  return db.transaction(
-    async (tx) => {
-      const siteRows = await tx.select().from(sites).where(eq(sites.supplierId, supplierId));
-      if (locationId && !siteRows.some((site) => site.id === locationId)) throw notFound();
-      if ((await tx.$count(listings, selected)) > max) {
-        throw new HttpError(
-          'too_large',
-          `This kind of file holds at most ${max} listings. Choose one location at a time.`,
-        );
-      }
-      const { supplier } = await readSupplierState(tx, supplierId);
-      const rows = await tx.select({ record: listings.record }).from(listings).where(selected);
-      if (ids && rows.length < new Set(ids).size) throw notFound();
-      return {
-        supplier,
-        sites: siteRows.map((row) => row.record),
-        records: rows.map((row) => row.record),
-      };
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+  return db.transaction(async (tx) => {
+    const siteRows = await tx.select().from(sites).where(eq(sites.supplierId, supplierId));
+    if (locationId && !siteRows.some((site) => site.id === locationId)) throw notFound();
+    if ((await tx.$count(listings, selected)) > max) {
+      throw new HttpError(
+        'too_large',
+        `This kind of file holds at most ${max} listings. Choose one location at a time.`,
+      );
+    }
+    const { supplier } = await readSupplierState(tx, supplierId);
+    const rows = await tx.select({ record: listings.record }).from(listings).where(selected);
+    if (ids && rows.length < new Set(ids).size) throw notFound();
+    return {
+      supplier,
+      sites: siteRows.map((row) => row.record),
+      records: rows.map((row) => row.record),
+    };
+  }, ONE_SNAPSHOT);
 }

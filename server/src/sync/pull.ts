@@ -1,6 +1,6 @@
 import { withPrimary, type SyncPage } from '@stockbed/domain';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
-import type { Database, Transaction } from '../database/connect';
+import { ONE_SNAPSHOT, type Database, type Transaction } from '../database/connect';
 import { listings } from '../listings/tables';
 import { toRequest } from '../marketplace/requests';
 import { requests } from '../marketplace/tables';
@@ -103,13 +103,10 @@ export async function pull(
   const known = startOf(position, latest);
   if (known.seq === latest.seq) return writePage(latest, known, latest.seq, NO_CHANGES);
 
-  return db.transaction(
-    async (tx) => {
-      const state = await readSupplierState(tx, supplierId);
-      const start = startOf(position, state);
-      const end = await findEnd(tx, state, start.seq, limit);
-      return writePage(state, start, end, await readChanges(tx, state, start.seq, end));
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+  return db.transaction(async (tx) => {
+    const state = await readSupplierState(tx, supplierId);
+    const start = startOf(position, state);
+    const end = await findEnd(tx, state, start.seq, limit);
+    return writePage(state, start, end, await readChanges(tx, state, start.seq, end));
+  }, ONE_SNAPSHOT);
 }
