@@ -99,6 +99,15 @@ describe('a size', () => {
     expect(read('Size', '4"', 'Trees')).toEqual({ grade: '4"', caliperMm: 102 });
   });
 
+  test.each([
+    ['1G', '4"'],
+    ['2.5"', undefined],
+    ["8' B&B", undefined],
+  ])('of bare inches, in a list that also sells %s, has the pot %s', (other, pot) => {
+    const { rows } = readList(table('Name | Size', 'Oak | 4"', 'Oak | 5G', `Oak | ${other}`));
+    expect(rows[0].fields.containerSize).toBe(pot);
+  });
+
   test.each(['12-Oct', 'Oct-12', '10. Dez', '10/12/2026', '2026-10-12'])(
     'that became the date %s is flagged',
     (text) => {

@@ -75,6 +75,11 @@ test.each([
   },
 );
 
+test('does not take a code that is the same on every line for the SKU', () => {
+  const { columns } = readList(table('Name | Report', 'Acer rubrum | v2.1', 'Ilex glabra | v2.1'));
+  expect(columns[1].role).toBe('ignore');
+});
+
 test('follows corrected columns and units', () => {
   const file = table('Name | Height | Qty | Back field', 'Ilex glabra | 3 | 5 | 70');
   expect(readList(file).rows[0].problems).toMatchObject([{ field: 'heightCm', code: 'no_unit' }]);

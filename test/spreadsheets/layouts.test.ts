@@ -40,7 +40,7 @@ test.each([
   ['Gallon | Qty', '3 | 12', ['3 gal / 12 / ? / ?']],
   ['1 gal | 5 gal | 15 gal', 'x | | X', ['1 gal / ? / ? / ?', '15 gal / ? / ? / ?']],
   ['1 gal | 5 gal', 'call | $20', ['1 gal / ? / ? / ?', '5 gal / ? / 20.00 / ?']],
-  ['Price1gal | Price5gal', '6.00 | 20.00', ['1gal / ? / 6.00 / ?', '5gal / ? / 20.00 / ?']],
+  ['Price1gal | Price5gal', '6 | 20', ['1gal / ? / 6.00 / ?', '5gal / ? / 20.00 / ?']],
   ['8-10 | 10-12', '20 | 30', ['? / 20 / ? / 8-10', '? / 30 / ? / 10-12']],
   ['25-49 | 50-99', '1.10 | 0.90', ['? / ? / 1.10 / ?']],
 ])('tells which of the titles %s are sizes', (titles, cells, rows) => {
@@ -112,6 +112,10 @@ test('recognises the columns of a list with no header by what they hold', () => 
 test('takes titles in an unknown language for titles, and judges their columns by content', () => {
   const file = table('Växt | Kruka | Antal | Pris', 'Taxus baccata | C5 | 40 | 12,50');
   expect(summary(file)).toEqual(['Taxus baccata / C5 / 40 / 12.50']);
+});
+
+test('keeps the first plant of a list with no header, though it has no figures', () => {
+  expect(summary(table('Redbud | #5', 'Pin oak | #7 | 12'))).toHaveLength(2);
 });
 
 test('does not guess which of two untitled columns of whole numbers is the stock', () => {

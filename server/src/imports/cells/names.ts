@@ -18,11 +18,12 @@ export function startsWithGenus(text: string): boolean {
   return LATIN_GENUS.test(word) || OTHER_GENERA.has(word);
 }
 
-export const hasEpithet = (text: string) => LATIN_EPITHET.test(fold(text).split(' ')[1] ?? '');
+/** Whether the second word is a species, in lower case as a heading's would not be. */
+export const hasEpithet = (text: string) => LATIN_EPITHET.test(text.split(' ')[1] ?? '');
 
 /** A genus with its species, or any name with a cultivar: surely a plant, not a heading. */
 export const isFullPlantName = (text: string) =>
-  QUOTED_CULTIVAR.test(text) || (startsWithGenus(text) && hasEpithet(text));
+  QUOTED_CULTIVAR.test(text) || (startsWithGenus(text) && hasEpithet(fold(text)));
 
 const SIZE_WORDS =
   /\b(?:tf|ms|std|stnd|standard|esp|espal\w*|stk|staked|multi\w*|single|stem|clump|heavy|lb|cal|caliper|ht|tall|high|wide|pot|ct|oa|[chwx])\b/gi;

@@ -17,6 +17,8 @@ export interface SizeHints {
   category?: Category;
   container?: string;
   unit?: LengthUnit;
+  /** The list sells pots, and nothing dug or by caliper. */
+  isAmongPots?: boolean;
 }
 
 interface Clues extends SizeHints {
@@ -50,6 +52,7 @@ function meaningOfInches({ low, high, isFraction }: Measure, clues: Clues): Mean
   const { container, category } = clues;
   if (container && low >= 12) return 'heightCm';
   if (clues.isHerbaceous) return container || low < 2 || low > 14 ? 'unclear' : 'pot';
+  if (clues.isAmongPots && !container && !clues.hasTrunk && low >= 4 && low <= 8) return 'pot';
   if (category === 'shrub' && low >= 18) return 'heightCm';
 
   const isDug = container !== undefined && isRootForm(container) && category !== 'shrub';
@@ -118,7 +121,7 @@ export function readSize(text: string, hints: SizeHints = {}): Size {
   const pot = container ?? hints.container;
   const measures = findMeasures(rest, hints.unit).map((found) => withImpliedUnit(found, pot));
   const clues: Clues = {
-    category: hints.category,
+    ...hints,
     container: pot,
     isHerbaceous: hints.category !== undefined && !['tree', 'shrub'].includes(hints.category),
     hasTrunk:

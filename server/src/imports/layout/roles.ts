@@ -52,6 +52,8 @@ const TRAYS = /\b(tray|flat)s?\b/;
 const isSize = ({ text }: Cell) => isOnlySize(text);
 const isGroup = ({ text }: Cell) => isGroupName(text);
 
+const countDistinct = ({ sample }: Column) => new Set(sample.map(({ text }) => text)).size;
+
 const titledWith = (columns: Column[], words: RegExp) =>
   columns.filter(({ title }) => words.test(titleWords(title)));
 
@@ -108,8 +110,8 @@ function correctByContent(columns: Column[]) {
     );
   }
   for (const column of undecided(columns, 'location')) {
-    const places = new Set(column.sample.map(({ text }) => text));
-    if (places.size > 20 || (places.size > 3 && isMostly(column, isCode))) assign(column, 'bed');
+    const places = countDistinct(column);
+    if (places > 20 || (places > 3 && isMostly(column, isCode))) assign(column, 'bed');
   }
 }
 
@@ -152,7 +154,11 @@ function assignByContent(columns: Column[]) {
   if (lacks('unitPrice', 'priceOfSize')) assign(prices[0], 'unitPrice');
   if (lacks('category')) assign(holding(isGroup)[0], 'category');
   if (lacks('sku')) {
-    assign(holding((cell) => isCode(cell) && /^0\d+$|^[a-z]/i.test(cell.text))[0], 'sku');
+    const codes = holding((cell) => isCode(cell) && /^0\d+$|^[a-z]/i.test(cell.text));
+    assign(
+      codes.find((column) => countDistinct(column) > column.sample.length / 2),
+      'sku',
+    );
   }
   // Of two columns of whole numbers, nothing says which is the stock.
   const [counts, rival] = holding(isCount).filter((column) => !countsLines(column));

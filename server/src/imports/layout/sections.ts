@@ -51,12 +51,14 @@ function headerScore(lines: Line[], position: number): number {
 
 /** Where too few titles are known: the last line of several cells that stands over the data. */
 function findUnknownHeader(lines: Line[]): number {
-  const start = lines.findIndex(holdsData);
-  const nameAt = lines[start]?.cells.findIndex((cell) => cell && isFullPlantName(cell.text)) ?? -1;
-  return lines.findLastIndex(
-    ({ cells }, position) =>
-      position < start && filledCells(cells).length > 1 && !meaningOfTitle(textOf(cells[nameAt])),
+  const start = lines.findIndex(
+    (line) => holdsData(line) || filledCells(line.cells).some(({ text }) => isOnlySize(text)),
   );
+  const wide = lines.filter(({ cells }, position) => position < start && filledCells(cells)[1]);
+  const header = wide.at(-1);
+  // Many such lines are plants without figures, and `Availability list` is a letterhead.
+  const isLikely = header && wide.length <= 2 && !meaningOfTitle(textOf(header.cells[0]));
+  return isLikely ? lines.indexOf(header) : -1;
 }
 
 function findFirstHeader(lines: Line[]): number {

@@ -79,7 +79,7 @@ export const TITLE_RULES = [
   having('ignore', 0, 'production|potted|planted|sown|dead|lost|not|unavailable|po|purchase\\w*'),
   having('ignore', 0, 'orders?|ordered|requested|wanted|pedido|bestel\\w*|commande'),
   having('ignore', 0, 'date|when|eta|fecha|datum|mature|moq|minimum|min (qty|quantity)'),
-  having('ignore', 0, '(?<!option\\d? )value|discount|descuento|weight|status|estado|currency'),
+  having('ignore', 0, '(?<!option (\\d )?)value|discount|descuento|weight|status|estado|currency'),
   having('ignore', 0, 'zones?|hardiness|spacing|colou?r|photos?|pictures?|images?|foto|link|url'),
   having('ignore', 0, 'handle|phone|fax|e ?mail|customer|supplier|vendor|year|page|lot|batch'),
   having('ignore', 0, 'per (tray|flat|pallet|rack|shelf|case|box|layer|trolley)'),
@@ -97,7 +97,7 @@ export const TITLE_RULES = [
   being('quantity', 1, 'current( #)?|(# )?ready|now|\\w*bestand|stue?ck\\w*'),
   having('quantity', 3, QUANTITY, 'in stock|(#|no|number) of plants'),
 
-  having('barcode', 0, 'bar ?code?|upc|ean ?\\d*|gtin|codigo de barras|code barres?'),
+  having('barcode', 0, 'bar ?code?|upc|ean|gtin|codigo de barras|code barres?'),
   having('sku', 0, 'sku'),
   being(
     'sku',

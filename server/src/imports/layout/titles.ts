@@ -11,6 +11,7 @@ export const titleWords = (title: string) =>
     .replace('ł', 'l')
     .replace(/[/&+] ?(?=size)/, ' and ')
     .replace(/\/ ?(?=1000?$)/, ' per ')
+    .replace(/(?<=[a-z])(?=\d)/g, ' ')
     .replace(/[#$€£]/g, ' $& ')
     .replace(/[^a-z\d#$€£]+/g, ' ')
     .trim();

@@ -1,4 +1,4 @@
-import { DIMENSIONS, type ImportRow, type SheetField } from '@stockbed/domain';
+import { DIMENSIONS, type ImportRow, type LengthUnit, type SheetField } from '@stockbed/domain';
 import { rangeBehindDate } from '../cells/dates';
 import { readContainer, readDimension, readSize, type Size } from '../cells/sizes';
 import type { Line } from '../files/sheet';
@@ -47,11 +47,11 @@ export function putSizes(
       add(textAt(column), dimension, (text) => readDimension(dimension, text, column.unit));
     }
   }
+  const readAnySize = (text: string, unit?: LengthUnit) =>
+    readSize(text, { category, container: container(), unit, isAmongPots: table.sellsOnlyPots });
   for (const column of table.byRole.size ?? []) {
-    const hints = { category, container: container(), unit: column.unit };
-    add(textAt(column), 'grade', (text) => readSize(text, hints));
+    add(textAt(column), 'grade', (text) => readAnySize(text, column.unit));
   }
-  const readAnySize = (text: string) => readSize(text, { category, container: container() });
   if (titled) add(titled.size, 'grade', titled.isPot ? readPot : readAnySize);
   add(plant.size, 'grade', readAnySize);
   for (const column of table.byRole.grade ?? []) add(textAt(column), 'grade', readGrade);

@@ -1,6 +1,8 @@
 import type { ColumnRole } from '@stockbed/domain';
 import { isRootForm, splitContainer } from '../cells/containers';
+import { splitSizeFromName } from '../cells/names';
 import { decimalMarkOf, type DecimalMark } from '../cells/numbers';
+import { readSize } from '../cells/sizes';
 import { textOf, type Cell, type Line } from '../files/sheet';
 import { withRole, type Column } from '../layout/column';
 import { sizeInTitle } from '../layout/titles';
@@ -18,6 +20,7 @@ export interface Table {
   columns: Column[];
   byRole: Partial<Record<ColumnRole, Column[]>>;
   sizes: SizeColumns[];
+  sellsOnlyPots: boolean;
   decimalMark?: DecimalMark;
   currency: string;
 }
@@ -38,12 +41,36 @@ function sizesOf(columns: Column[]): SizeColumns[] {
   return all.map((each, position) => ({ ...each, isPot: position <= lastPot }));
 }
 
+/** A list that has trees of `4"` has thinner ones too, or says how they are dug. */
+function sellsOnlyPots(columns: Column[]): boolean {
+  const sizes = withRole(columns, 'size', 'botanicalName', 'commonName').flatMap(
+    ({ role, sample }) =>
+      sample.map(({ text }) =>
+        readSize(role === 'size' ? text : splitSizeFromName(text).size, { category: 'tree' }),
+      ),
+  );
+  return (
+    sizes.some(({ containerSize }) => containerSize) &&
+    !sizes.some(
+      ({ containerSize = '', caliperMm = Infinity }) =>
+        isRootForm(containerSize) || caliperMm < 100,
+    )
+  );
+}
+
 export function tableOf(columns: Column[], currency: string): Table {
   const byRole: Table['byRole'] = {};
   for (const column of columns) (byRole[column.role ?? 'ignore'] ??= []).push(column);
   const figures = withRole(columns, 'unitPrice', 'priceOfSize', 'quantity', 'onHand');
   const decimalMark = decimalMarkOf(figures.flatMap(({ sample }) => sample));
-  return { columns, byRole, sizes: sizesOf(columns), decimalMark, currency };
+  return {
+    columns,
+    byRole,
+    sizes: sizesOf(columns),
+    sellsOnlyPots: sellsOnlyPots(columns),
+    decimalMark,
+    currency,
+  };
 }
 
 export const isFormulaError = ({ text }: Cell) => /^#(N\/A|[A-Z/0]+[!?]|#{2,})$/i.test(text);
