@@ -200,10 +200,14 @@ test('a code that a spreadsheet rounded is left out, and a long note is shortene
 
 test('what Excel spoiled in an exported CSV is flagged, not taken for an edit', () => {
   const file = table(
-    'Common name | Grade | Barcode | Stockbed ID',
-    `Lime | 12-Oct | 8.71235E+12 | ${crypto.randomUUID()}`,
+    'Common name | Grade | Barcode | Height (cm) | Stockbed ID',
+    `Lime | 12-Oct | 8.71235E+12 | 12-Oct | ${crypto.randomUUID()}`,
   );
   const [{ fields, problems }] = readList(file).rows;
   expect(fields).toEqual({ commonName: 'Lime' });
-  expect(problems).toMatchObject([{ code: 'date_for_size' }, { code: 'rounded_code' }]);
+  expect(problems).toMatchObject([
+    { code: 'date_for_size' },
+    { code: 'rounded_code' },
+    { code: 'date_for_size' },
+  ]);
 });

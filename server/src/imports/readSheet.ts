@@ -7,7 +7,6 @@ import {
 } from '@stockbed/domain';
 import { categoryOf, isGroupName } from './cells/categories';
 import { isAmount } from './cells/numbers';
-import { filledCells, textOf, type Line, type Sheet } from './files/sheet';
 import { withRole, type Column } from './layout/column';
 import { findSections, type Section } from './layout/sections';
 import { findTables } from './layout/tables';
@@ -16,6 +15,7 @@ import { headingOf, sizeInHeading } from './rows/headings';
 import { cellProblem, excerpt, skippedLine } from './rows/messages';
 import { tableOf } from './rows/table';
 import { TableReader } from './rows/tableReader';
+import { filledCells, textOf, type Line, type Sheet } from './sheet';
 
 type SheetReading = Pick<ImportPreview, 'rows' | 'skipped' | 'columns'>;
 

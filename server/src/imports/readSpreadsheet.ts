@@ -1,8 +1,8 @@
 import { IMPORT_LIMITS, type ImportChoices, type ImportPreview } from '@stockbed/domain';
 import { openFile } from './files/openFile';
-import { MAX_LINES, type Sheet } from './files/sheet';
 import { readSheet } from './readSheet';
 import { RefusedFile } from './refusals';
+import { MAX_LINES, type Sheet } from './sheet';
 
 interface Upload {
   bytes: Uint8Array;

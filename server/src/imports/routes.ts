@@ -4,12 +4,11 @@ import {
   importPreviewSchema,
   type ErrorCode,
   type FileRefusal,
-  type ImportPreview,
 } from '@stockbed/domain';
-import type { TypedResponse } from 'hono';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
+import { jsonText } from '../http/jsonText';
 import { createRouter, jsonReply, route } from '../http/router';
 import { readSupplierState } from '../suppliers/supplierState';
 import { RefusedFile } from './refusals';
@@ -31,7 +30,7 @@ const CODES: Record<FileRefusal, ErrorCode> = {
   no_such_sheet: 'invalid',
 };
 
-const jsonText = z
+const jsonField = z
   .string()
   .max(FORM_OVERHEAD_BYTES)
   .transform((text, context): unknown => {
@@ -46,7 +45,7 @@ const jsonText = z
 const formSchema = z.object({
   file: z.file('Attach the spreadsheet as a file.').meta({ type: 'string', format: 'binary' }),
   sheet: importChoicesSchema.shape.sheet,
-  columns: jsonText
+  columns: jsonField
     .pipe(importChoicesSchema.shape.columns)
     .optional()
     .meta({ description: 'Corrections as JSON: [{"index": 2, "role": "heightCm", "unit": "ft"}]' }),
@@ -84,8 +83,7 @@ export function importRoutes({ db, workers }: ServerContext) {
       AbortSignal.timeout(READING_LIMIT_MS),
     );
     if (result.refusal) throw new RefusedFile(result.refusal, result.line);
-    const reply: Response = c.body(result.json, 200, { 'Content-Type': 'application/json' });
-    return reply as Response & TypedResponse<ImportPreview, 200, 'json'>;
+    return jsonText(c, result.json, 200);
   });
 
   router.onError((error) => {

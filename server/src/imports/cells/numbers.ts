@@ -1,5 +1,5 @@
 import { fold, fromCents, type Doubt } from '@stockbed/domain';
-import type { Cell } from '../files/sheet';
+import type { Cell } from '../sheet';
 
 export type DecimalMark = '.' | ',';
 

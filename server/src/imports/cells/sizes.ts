@@ -109,11 +109,14 @@ const tidy = (text: string) =>
     .replace(/^[\s,;/–-]+|[\s,;/–-]+$/g, '')
     .replace(/\s+/g, ' ') || undefined;
 
+/** The size that a spreadsheet turned into this date, if the text is one. */
+export function readDateAsSize(text: string): Size | undefined {
+  const range = rangeBehindDate(text);
+  return range ? { grade: range, doubt: 'date_for_size' } : undefined;
+}
+
 /** Reads any size wording. A number is filled only where the text or the hints decide it. */
 export function readSize(text: string, hints: SizeHints = {}): Size {
-  const range = rangeBehindDate(text);
-  if (range) return { grade: range, doubt: 'date_for_size' };
-
   const { container, rest } = splitContainer(text);
   const size: Size = { containerSize: container, grade: tidy(rest) };
   if (/\d[^a-z]*(?:cm|ft|in)? ?[x×] ?\d/i.test(rest)) return { ...size, doubt: 'unclear_size' };
@@ -150,9 +153,6 @@ export function readContainer(text: string, hints: SizeHints): Size {
 
 /** Reads a cell under a title such as Height. `columnUnit` serves a cell that names none. */
 export function readDimension(dimension: Dimension, text: string, columnUnit?: LengthUnit): Size {
-  const range = rangeBehindDate(text);
-  if (range) return { grade: range, doubt: 'date_for_size' };
-
   // Here `60mm` is a length, not a pot.
   const { container, rest } = /\d ?mm/i.test(text) ? { rest: text } : splitContainer(text);
   const wording: Size = { containerSize: container, grade: tidy(rest) };

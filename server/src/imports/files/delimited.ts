@@ -4,7 +4,7 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { meaningOfTitle } from '../layout/titles';
 import { RefusedFile } from '../refusals';
-import { cellOf, linesOf, MAX_LINES, type Sheet } from './sheet';
+import { cellOf, linesOf, MAX_LINES, type Sheet } from '../sheet';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 

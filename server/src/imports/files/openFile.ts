@@ -1,8 +1,8 @@
 import { IMPORT_LIMITS } from '@stockbed/domain';
 import { Unzip, UnzipInflate } from 'fflate';
 import { RefusedFile } from '../refusals';
+import type { Sheet } from '../sheet';
 import { readDelimited } from './delimited';
-import type { Sheet } from './sheet';
 import { readWorkbook } from './workbook';
 
 /** A slice this long unpacks to 16 MB at most. */

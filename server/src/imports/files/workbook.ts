@@ -1,7 +1,7 @@
 import { read, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import { IMPORT_LIMITS } from '@stockbed/domain';
 import { RefusedFile } from '../refusals';
-import { cellOf, linesOf, MAX_LINES, type Cell, type Line, type Sheet } from './sheet';
+import { cellOf, linesOf, MAX_LINES, type Cell, type Line, type Sheet } from '../sheet';
 
 /** `raw` keeps an HTML table's cells from being read as dates. Styles say which columns are hidden. */
 const OPTIONS = { dense: true, raw: true, cellStyles: true, cellFormula: false, cellHTML: false };

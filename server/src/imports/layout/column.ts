@@ -1,7 +1,7 @@
 import type { ColumnRole, LengthUnit } from '@stockbed/domain';
 import { isFullPlantName } from '../cells/names';
 import { isTotal } from '../cells/remarks';
-import { filledCells, type Cell } from '../files/sheet';
+import { filledCells, type Cell } from '../sheet';
 import type { Section } from './sections';
 import type { TitleMeaning } from './titleRules';
 import { meaningOfTitle } from './titles';

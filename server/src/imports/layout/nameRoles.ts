@@ -1,6 +1,6 @@
 import { isGroupName } from '../cells/categories';
 import { isFullPlantName, isOnlySize, startsWithGenus } from '../cells/names';
-import type { Cell } from '../files/sheet';
+import type { Cell } from '../sheet';
 import { assign, countsLines, hasRole, isMostly, shareOf, undecided, type Column } from './column';
 
 export const isCode = ({ text }: Cell) => /^(?=.*\d)[\w./:*-]+$/.test(text) && !isOnlySize(text);

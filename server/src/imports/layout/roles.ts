@@ -9,7 +9,7 @@ import { isGroupName } from '../cells/categories';
 import { findMeasures } from '../cells/measures';
 import { isOnlySize } from '../cells/names';
 import { isAmount, isCount, isFigure, isMoney } from '../cells/numbers';
-import type { Cell } from '../files/sheet';
+import type { Cell } from '../sheet';
 import {
   assign,
   countsLines,

@@ -1,6 +1,6 @@
 import { isFullPlantName, isOnlySize } from '../cells/names';
 import { isAmount, isCount } from '../cells/numbers';
-import { filledCells, textOf, type Cell, type Line } from '../files/sheet';
+import { filledCells, textOf, type Cell, type Line } from '../sheet';
 import { isPriceTier, meaningOfTitle, sizeInTitle, titleWords, unitInTitle } from './titles';
 
 /** Lines that stand under one set of column titles. */
@@ -12,7 +12,7 @@ export interface Section {
 }
 
 const HEADER_WITHIN_LINES = 100;
-const NAME_KINDS = ['botanicalName', 'commonName', 'name', 'description', 'variety'];
+export const NAME_KINDS = ['botanicalName', 'commonName', 'name', 'description', 'variety'];
 
 /** A year may title a column of future stock. Any other number is data. */
 const isDatum = (cell: Cell) => isAmount(cell) && !/^20[2-9]\d$/.test(cell.text);

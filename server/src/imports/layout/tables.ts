@@ -1,18 +1,10 @@
 import type { ColumnChoice, ColumnRole } from '@stockbed/domain';
 import { columnsOf, hasRole, withRole, type Column } from './column';
 import { assignRoles, assignUnits } from './roles';
-import type { Section } from './sections';
+import { NAME_KINDS, type Section } from './sections';
 import { titleWords } from './titles';
 
-const PLANT_KINDS = [
-  'botanicalName',
-  'commonName',
-  'name',
-  'description',
-  'variety',
-  'size',
-  'containerSize',
-];
+const PLANT_KINDS = [...NAME_KINDS, 'size', 'containerSize'];
 
 /** Where each run of the same titles starts, in a list that is printed two or three abreast. */
 function blockStarts(columns: Column[]): number[] {

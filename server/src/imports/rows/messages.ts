@@ -6,7 +6,7 @@ import {
   type SkipCode,
   type SkippedLine,
 } from '@stockbed/domain';
-import { filledCells, textOf, type Line } from '../files/sheet';
+import { filledCells, textOf, type Line } from '../sheet';
 
 const REASONS: Record<SkipCode, string> = {
   letterhead: 'Stands above the column titles.',

@@ -1,7 +1,7 @@
 import { fold, type Category } from '@stockbed/domain';
 import { categoryOf } from '../cells/categories';
 import { splitSizeFromName } from '../cells/names';
-import type { Line } from '../files/sheet';
+import type { Line } from '../sheet';
 import { wordingsAt, type Table } from './table';
 
 /** What a line says about which plant it is. Text that it lacks is ''. */

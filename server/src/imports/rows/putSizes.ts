@@ -1,16 +1,10 @@
 import { DIMENSIONS, type ImportRow, type LengthUnit, type SheetField } from '@stockbed/domain';
-import { rangeBehindDate } from '../cells/dates';
-import { readContainer, readDimension, readSize, type Size } from '../cells/sizes';
-import type { Line } from '../files/sheet';
+import { readContainer, readDateAsSize, readDimension, readSize, type Size } from '../cells/sizes';
 import type { Column } from '../layout/column';
+import type { Line } from '../sheet';
 import type { Plant } from './plants';
 import { flag, put } from './rowDraft';
 import { wordingOf, type SizeColumns, type Table } from './table';
-
-function readGrade(text: string): Size {
-  const range = rangeBehindDate(text);
-  return range ? { grade: range, doubt: 'date_for_size' } : { grade: text };
-}
 
 /** `3` under `Gallons`, or `45` under `Pot (L)`, says little without its title. */
 function withPotUnit(text: string, { title }: Column): string {
@@ -32,7 +26,7 @@ export function putSizes(
   const container = () => sizes.find((size) => size.containerSize)?.containerSize;
   const add = (text: string, field: SheetField, read: (text: string) => Size) => {
     if (text === '') return;
-    const size = read(text);
+    const size = readDateAsSize(text) ?? read(text);
     flag(row, size.doubt, text, field);
     sizes.push(size);
   };
@@ -54,7 +48,8 @@ export function putSizes(
   }
   if (titled) add(titled.size, 'grade', titled.isPot ? readPot : readAnySize);
   add(plant.size, 'grade', readAnySize);
-  for (const column of table.byRole.grade ?? []) add(textAt(column), 'grade', readGrade);
+  for (const column of table.byRole.grade ?? [])
+    add(textAt(column), 'grade', (grade) => ({ grade }));
 
   const [pot, ...otherPots] = new Set(sizes.flatMap((size) => size.containerSize ?? []));
   const wordings = new Set([...sizes.flatMap((size) => size.grade ?? []), ...otherPots]);

@@ -12,9 +12,9 @@ import {
 } from '@stockbed/domain';
 import { rangeBehindDate } from '../cells/dates';
 import { readPrice, readQuantity } from '../cells/numbers';
-import { readDimension } from '../cells/sizes';
-import { cellOf, type Line } from '../files/sheet';
+import { readDateAsSize, readDimension } from '../cells/sizes';
 import type { Column } from '../layout/column';
+import { cellOf, type Line } from '../sheet';
 import { namesOf, type Plant } from './plants';
 import { putSizes } from './putSizes';
 import { flag, put } from './rowDraft';
@@ -101,7 +101,7 @@ function putExportedText(row: ImportRow, table: Table, line: Line) {
     const [column] = table.byRole[dimension] ?? [];
     const text = wordingOf(usableCell(line, column));
     if (text === '') continue;
-    const size = readDimension(dimension, text, column?.unit);
+    const size = readDateAsSize(text) ?? readDimension(dimension, text, column?.unit);
     flag(row, size.doubt, text, dimension);
     put(row, dimension, size[dimension], text);
   }

@@ -3,9 +3,9 @@ import { isRootForm, splitContainer } from '../cells/containers';
 import { splitSizeFromName } from '../cells/names';
 import { decimalMarkOf, type DecimalMark } from '../cells/numbers';
 import { readSize } from '../cells/sizes';
-import { textOf, type Cell, type Line } from '../files/sheet';
 import { withRole, type Column } from '../layout/column';
 import { sizeInTitle } from '../layout/titles';
+import { textOf, type Cell, type Line } from '../sheet';
 
 /** A size that titles columns, with the columns of its price and quantity. */
 export interface SizeColumns {

@@ -2,8 +2,8 @@ import { DIMENSIONS, FIELD_LIMITS, type ImportRow, type SkipCode } from '@stockb
 import { isGroupName } from '../cells/categories';
 import { isOnlySize } from '../cells/names';
 import { isNote, isTotal } from '../cells/remarks';
-import { textOf, type Line } from '../files/sheet';
 import { withRole, type Column } from '../layout/column';
+import { textOf, type Line } from '../sheet';
 import { nextHeading, sizeInHeading, type Heading } from './headings';
 import { kindOfLoneText } from './loneText';
 import { continuing, isRestOfName, nameOf, plantOn, underGenus, type Plant } from './plants';
