@@ -78,6 +78,11 @@ describe('a size', () => {
     },
   );
 
+  test.each(['20-25cm 200L', 'C500 40/50', '25-30cm RB', 'Ø 40cm 10L', '120cm stam C5'])(
+    '%s gives no height',
+    (text) => expect(read('Size', text)).not.toHaveProperty('heightCm'),
+  );
+
   test('of several parts gives each to its field', () => {
     expect(read('Size', '10 GAL 30/36"')).toEqual({
       containerSize: '10 GAL',

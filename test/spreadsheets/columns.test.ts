@@ -33,6 +33,9 @@ test('sells what is available: not future stock, an order column, or what is on 
   expect(stock('Future Available | Available Spring 2031 | Qty', '900 | 500 | 40')).toBe(40);
   expect(stock('Order Qty | Qty | On hand', ' | | 40')).toBe(40);
   expect(stock('Available | Qty', 'Yes | 40')).toBe(40);
+  expect(stock('Stock | Reserved | Free', '50 | 10 | 40')).toBe(40);
+  expect(stock('Starting Qty | Qty Left', '50 | 40')).toBe(40);
+  expect(stock('Qty/Tray | Qty 1-9 | Qty 10+', '72 | 6.00 | 5.00')).toBeUndefined();
   expect(stock('In stock? | Stock', '1 | 40')).toBe(40);
   expect(stock('Price | Qty | Total', '$9.00 | 0 | $0.00')).toBeUndefined();
   expect(stock('On hand | On order', '50 | 10')).toBe(40);

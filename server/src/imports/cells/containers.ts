@@ -35,4 +35,7 @@ export function splitContainer(text: string): { container?: string; rest: string
 
 export const isMetricPot = (container: string) => METRIC_POT.test(container);
 
+export const litresOf = (container = '') =>
+  Number(/(?<=^c\D{0,3})\d+|^\d+(?= ?l)/i.exec(container)?.[0] ?? 0);
+
 export const isRootForm = (container: string) => DUG.test(container);

@@ -28,10 +28,10 @@ const LABELS = {
   height: 'h|ht|hgt|high|tall|height',
   spread: 'wide|width|spr|sprd|spread',
   caliper: 'c|cal|calip|call?iper',
-  girth: 'girth|gth|circ|stu|ct|clear trunk|stem|graft',
+  other: 'girth|gth|circ|stu|ct|clear trunk|stem|stam|pa|graft|dia|diam|diameter|ø|ball',
   w: 'w',
 };
-const LABEL_PATTERNS = (['height', 'spread', 'caliper', 'girth', 'w'] as const).map((label) => ({
+const LABEL_PATTERNS = (['height', 'spread', 'caliper', 'other', 'w'] as const).map((label) => ({
   label,
   after: new RegExp(`^[+. ]*(?:${LABELS[label]})(?![a-z\\d/]| ?\\d+(?:[.,]\\d)? ?(?:l|$))`, 'i'),
   before: new RegExp(`(?:^|[,;(] ?)(?:${LABELS[label]})[.: ]*$`, 'i'),

@@ -1,5 +1,5 @@
 import { DIMENSIONS, type Category, type Doubt, type LengthUnit } from '@stockbed/domain';
-import { isMetricPot, isRootForm, splitContainer } from './containers';
+import { isMetricPot, isRootForm, litresOf, splitContainer } from './containers';
 import { rangeBehindDate } from './dates';
 import { convert, findMeasures, type Measure } from './measures';
 
@@ -33,7 +33,7 @@ const MEANING_OF_LABEL: Record<NonNullable<Measure['label']>, Meaning> = {
   height: 'heightCm',
   spread: 'spreadCm',
   caliper: 'caliperMm',
-  girth: 'wording',
+  other: 'wording',
   w: 'wording',
 };
 
@@ -62,9 +62,13 @@ function meaningOfInches({ low, high, isFraction }: Measure, clues: Clues): Mean
 }
 
 function meaningOfCentimetres({ low, high }: Measure, clues: Clues): Meaning {
+  // Only a girth is as little as 25 cm on a plant in 200 litres.
+  if (litresOf(clues.container) > low) return 'wording';
   if (high !== undefined) {
     // Girth goes up in steps of 2 cm, then of 5, as the heights of small shrubs do.
-    return high - low <= (clues.hasTrunk ? 5 : 2) ? 'wording' : 'heightCm';
+    if (high - low <= (clues.hasTrunk ? 5 : 2)) return 'wording';
+    const mayBeTree = !clues.category && isRootForm(clues.container ?? '');
+    return mayBeTree && high - low <= 5 ? 'unclear' : 'heightCm';
   }
   if (low > 35 || (clues.container && !clues.hasTrunk)) return 'heightCm';
   return clues.isHerbaceous ? 'pot' : 'unclear';

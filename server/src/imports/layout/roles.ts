@@ -94,6 +94,10 @@ function assignTrays(columns: Column[]) {
 
 /** Some titles are used for two things, which cells or neighbours tell apart. */
 function correctByContent(columns: Column[]) {
+  for (const column of undecided(columns, 'quantity')) {
+    const isTier = isPriceTier(column.title.replace(/^\D+/, ''));
+    if (isTier && isMostly(column, isMoney)) column.meaning = { kind: 'unitPrice', rank: 1 };
+  }
   for (const column of undecided(columns, 'sku')) {
     if (isMostly(column, ({ text }) => idSchema.safeParse(text).success))
       assign(column, 'listingId');

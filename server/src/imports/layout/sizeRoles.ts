@@ -1,6 +1,6 @@
 import { isFullPlantName } from '../cells/names';
 import { isFigure, isMoney, isTick } from '../cells/numbers';
-import { assign, hasRole, isHidden, isMostly, undecided, type Column } from './column';
+import { assign, hasRole, isHidden, isMostly, undecided, withRole, type Column } from './column';
 import { sizeInTitle } from './titles';
 
 /** Beside other sizes this is one too. Alone, it says what its column measures or counts. */
@@ -16,8 +16,21 @@ function titledByRanges(columns: Column[]): Column[] {
   return adjoin ? ranges.map(({ column }) => column) : [];
 }
 
+/** In `1 gal | Price | 5 gal | Price`, each price is that of the size before it. */
+function nameAfterSizes(columns: Column[]) {
+  for (const kind of ['unitPrice', 'quantity'] as const) {
+    const followers = undecided(columns, kind).flatMap((column) => {
+      const size = sizeInTitle(columns[columns.indexOf(column) - 1]?.title ?? '');
+      return size && !sizeInTitle(column.title) ? { column, size } : [];
+    });
+    if (followers.length < 2) continue;
+    for (const { column, size } of followers) column.title = `${size} ${column.title}`;
+  }
+}
+
 /** Finds the columns whose title is a size, and whether they hold its prices or its quantities. */
 export function assignSizesAsColumns(columns: Column[], isPriceList: boolean) {
+  nameAfterSizes(columns);
   const ranges = titledByRanges(columns);
   // A size over the first column, or over names, is a heading.
   const sized = columns
@@ -33,11 +46,15 @@ export function assignSizesAsColumns(columns: Column[], isPriceList: boolean) {
   // Beside a size column, a lone `Liner price` is just another price.
   if (certain.length < (undecided(others, 'size', 'containerSize').length > 0 ? 2 : 1)) return;
 
-  for (const column of undecided(sized, 'unitPrice')) assign(column, 'priceOfSize');
+  for (const column of sized) {
+    if (column.meaning?.kind === 'unitPrice' || /[$€£]/.test(column.title))
+      assign(column, 'priceOfSize');
+  }
   for (const column of undecided(sized, 'quantity')) assign(column, 'quantityOfSize');
   const bare = sized.filter(({ role }) => !role);
+  const counted = withRole(sized, 'quantityOfSize').map(({ title }) => sizeInTitle(title));
   const holdPrices =
-    bare.some(({ sample }) => sample.some(isMoney)) ||
+    bare.some(({ title, sample }) => sample.some(isMoney) || counted.includes(title)) ||
     (isPriceList && undecided(others, 'unitPrice').length === 0 && !hasRole(sized, 'priceOfSize'));
   for (const column of bare) assign(column, holdPrices ? 'priceOfSize' : 'quantityOfSize');
 

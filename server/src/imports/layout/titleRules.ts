@@ -24,6 +24,7 @@ export const AVAILABLE =
   'avail\\w*|avl|avbl|sale?able|sellable|dispo?|disponib\\w*|beschikba\\w*|leverbaar|verfu\\w*bar\\w*|lieferbar|dostepn\\w*';
 export const QUANTITY = 'qty|qnty|qte|quant?|quantit\\w*|cantidad|cant|aantal|menge|anzahl|ilosc';
 const STOCK = 'stock|inventory|inv|count|units|pcs|existencias|unidades|uds|voorraad|stuks|stk';
+const UNSOLD = 'free|remaining|left|unsold|vrije?|freier|frei|libres?';
 const ITEM =
   '(plant(s|as?|es?|en)?|items?|product(o?s)?|producto|produit|articles?|articulo|artikel|art|part|material|crop|stock|pflanzen?|roslin[ay])';
 const NAME = '(names?|nombre|naam|nom|nazwa|title)';
@@ -91,7 +92,8 @@ export const TITLE_RULES = [
     `^(?=.*\\b(${AVAILABLE}|${QUANTITY}|ready)\\b)(?!.*(this|now|as of)).*\\b${LATER}`,
   ),
   having('quantity', 1, `(trays?|flats?) (${AVAILABLE})|(${AVAILABLE}) (trays|flats)`),
-  having('quantity', 0, AVAILABLE, 'ready now|free stock|for sale'),
+  having('quantity', 0, AVAILABLE, 'ready now|for sale'),
+  being('quantity', 0, `((${QUANTITY}|${STOCK}|#) )?(${UNSOLD})( (${QUANTITY}|${STOCK}))?`),
   having('onHand', 2, 'on ?hand|qoh|physical|total (qty|quantity|stock)'),
   being('quantity', 1, `(current |in |plant )?(${QUANTITY}|${STOCK})( level| in stock| ready)?`),
   being('quantity', 1, 'current( #)?|(# )?ready|now|\\w*bestand|stue?ck\\w*'),

@@ -10,7 +10,7 @@ export const titleWords = (title: string) =>
     .replace('ß', 'ss')
     .replace('ł', 'l')
     .replace(/[/&+] ?(?=size)/, ' and ')
-    .replace(/\/ ?(?=1000?$)/, ' per ')
+    .replace(/\/ ?(?=(1000?|tray|flat|case|box)$)/, ' per ')
     .replace(/(?<=[a-z])(?=\d)/g, ' ')
     .replace(/[#$€£]/g, ' $& ')
     .replace(/[^a-z\d#$€£]+/g, ' ')
@@ -31,7 +31,7 @@ const STOCK_WORDS = new RegExp(
 
 /** The size that a title such as `5 gallon` or `#3 price` stands for. */
 export function sizeInTitle(title: string): string | undefined {
-  const size = title.replace(STOCK_WORDS, '').replace(/^[\s:–-]+|[\s:–-]+$/g, '');
+  const size = title.replace(STOCK_WORDS, '').replace(/^[\s:/–-]+|[\s:/–-]+$/g, '');
   return isOnlySize(size) && !/^(pack|cell)s?$/i.test(size) ? size : undefined;
 }
 
