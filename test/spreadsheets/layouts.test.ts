@@ -51,6 +51,10 @@ test.each([
   expect(summary(file, 'grade')).toEqual(rows.map((row) => `Acer campestre / ${row}`));
 });
 
+test('reads sizes that stand before the names', () => {
+  expect(summary(table('1 gal | Name', '$6.00 | Redbud'))).toEqual(['Redbud / 1 gal / ? / 6.00']);
+});
+
 test('takes whole numbers under sizes as stock, unless the sheet calls itself a price list', () => {
   const lines = ['Name | #1 | 24" box', 'Olea europaea | 12 | 300'];
   expect(summary(table(...lines))[1]).toBe('Olea europaea / 24" box / 300 / ?');

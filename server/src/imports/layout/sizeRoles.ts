@@ -28,28 +28,35 @@ function nameAfterSizes(columns: Column[]) {
   }
 }
 
-/** Finds the columns whose title is a size, and whether they hold its prices or its quantities. */
-export function assignSizesAsColumns(columns: Column[], isPriceList: boolean) {
-  nameAfterSizes(columns);
+function titledBySizes(columns: Column[]): Column[] {
   const ranges = titledByRanges(columns);
-  // A size over the first column, or over names, is a heading.
-  const sized = columns
-    .slice(1)
-    .filter((column) => !column.role && (sizeInTitle(column.title) ?? ranges.includes(column)))
-    .filter(
-      (column) => !isHidden(column) && !isMostly(column, ({ text }) => isFullPlantName(text)),
+  const holdsNames = (column: Column) =>
+    isMostly(column, (cell) =>
+      column === columns[0] ? !isFigure(cell) : isFullPlantName(cell.text),
     );
-  const others = columns.filter((column) => !sized.includes(column));
+  const sized = columns
+    .filter((column) => sizeInTitle(column.title) ?? ranges.includes(column))
+    .filter((column) => !column.role && !isHidden(column) && !holdsNames(column));
   const certain = sized
     .filter(({ title }) => !KIND_OF_SIZE.test(sizeInTitle(title) ?? ''))
     .filter(({ sample }) => sample.some(isFigure) || sample.every(isTick));
   // Beside a size column, a lone `Liner price` is just another price.
-  if (certain.length < (undecided(others, 'size', 'containerSize').length > 0 ? 2 : 1)) return;
+  const hasSizeColumn = undecided(columns, 'size', 'containerSize').some(
+    (column) => !sized.includes(column),
+  );
+  return certain.length >= (hasSizeColumn ? 2 : 1) ? sized : [];
+}
 
-  for (const column of sized) {
-    if (column.meaning?.kind === 'unitPrice' || /[$€£]/.test(column.title))
-      assign(column, 'priceOfSize');
-  }
+const saysPrice = ({ meaning, title }: Column) =>
+  meaning?.kind === 'unitPrice' || /[$€£](?! ?\d+[.,]\d\d)/.test(title);
+
+/** Finds the columns whose title is a size, and whether they hold its prices or its quantities. */
+export function assignSizesAsColumns(columns: Column[], isPriceList: boolean) {
+  nameAfterSizes(columns);
+  const sized = titledBySizes(columns);
+  const others = columns.filter((column) => !sized.includes(column));
+
+  for (const column of sized.filter(saysPrice)) assign(column, 'priceOfSize');
   for (const column of undecided(sized, 'quantity')) assign(column, 'quantityOfSize');
   const bare = sized.filter(({ role }) => !role);
   const counted = withRole(sized, 'quantityOfSize').map(({ title }) => sizeInTitle(title));
