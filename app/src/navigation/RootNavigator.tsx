@@ -9,34 +9,58 @@ import { useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../constants';
 import { useListingLinks } from '../hooks/lifecycle/useListingLinks';
-import { SignInScreen } from '../screens/auth/SignInScreen';
 import { PasswordScreen } from '../screens/auth/PasswordScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { AvailabilityScreen } from '../screens/documents/AvailabilityScreen';
+import { ExportInventoryScreen } from '../screens/documents/ExportInventoryScreen';
+import { LabelsScreen } from '../screens/documents/LabelsScreen';
+import { BulkPreviewScreen } from '../screens/field/BulkPreviewScreen';
+import { ScanScreen } from '../screens/field/ScanScreen';
+import { SelectListingsScreen } from '../screens/field/SelectListingsScreen';
+import { StockCountScreen } from '../screens/field/StockCountScreen';
+import { ImportScreen } from '../screens/imports/ImportScreen';
+import { CropPhotoScreen } from '../screens/inventory/CropPhotoScreen';
+import { FinishDraftsScreen } from '../screens/inventory/FinishDraftsScreen';
+import { ListingDetailScreen } from '../screens/inventory/ListingDetailScreen';
+import { ListingEditorScreen } from '../screens/inventory/ListingEditorScreen';
 import { LocationEditorScreen } from '../screens/locations/LocationEditorScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { ReviewChangesScreen } from '../screens/sync/ReviewChangesScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
 import { useProfile } from '../stores/session';
-import { documentScreens } from './documentRoutes';
-import { fieldScreens } from './fieldRoutes';
-import { importScreens } from './importRoutes';
-import { listingScreens } from './listingRoutes';
 import { TabNavigator } from './TabNavigator';
-import type { RootParams, ScreenTable } from './types';
+import type { RootParams, ScreenProps, SignedInParams, SignedOutParams } from './types';
 
 const Stack = createStackNavigator();
 
+type ScreenTable<Names extends keyof RootParams> = {
+  [Name in Names]: ComponentType<ScreenProps<Name>>;
+};
+
 // The first screen of each table is the one that opens.
-const signedOutScreens: ScreenTable<RootParams> = {
+const signedOutScreens: ScreenTable<keyof SignedOutParams> = {
   SignIn: SignInScreen,
   Password: PasswordScreen,
 };
 
-const signedInScreens: ScreenTable<RootParams> = {
+const signedInScreens: ScreenTable<keyof SignedInParams> = {
   Tabs: TabNavigator,
   Notifications: NotificationsScreen,
   LocationEditor: LocationEditorScreen,
-  ...listingScreens,
-  ...fieldScreens,
-  ...importScreens,
-  ...documentScreens,
+  ListingDetail: ListingDetailScreen,
+  ListingEditor: ListingEditorScreen,
+  CropPhoto: CropPhotoScreen,
+  FinishDrafts: FinishDraftsScreen,
+  Sync: SyncScreen,
+  ReviewChanges: ReviewChangesScreen,
+  StockCount: StockCountScreen,
+  Scan: ScanScreen,
+  SelectListings: SelectListingsScreen,
+  BulkPreview: BulkPreviewScreen,
+  Import: ImportScreen,
+  Availability: AvailabilityScreen,
+  ExportInventory: ExportInventoryScreen,
+  Labels: LabelsScreen,
 };
 
 const theme: Theme = {

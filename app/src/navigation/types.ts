@@ -1,11 +1,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { ComponentType } from 'react';
-import type { DocumentParams } from './documentRoutes';
-import type { FieldParams } from './fieldRoutes';
-import type { ImportParams } from './importRoutes';
-import type { ListingParams } from './listingRoutes';
+import type { ListingFields } from '@stockbed/domain';
+import type { ListingFilter } from '../services';
+import type { BulkEdit } from '../services/field/bulkEdit';
 
 export type TabParams = {
   Dashboard: undefined;
@@ -15,23 +13,40 @@ export type TabParams = {
   Settings: undefined;
 };
 
-type SignedOutParams = {
+export type SignedOutParams = {
   SignIn: undefined;
   Password: { email: string };
 };
 
-type HomeParams = {
+export type SignedInParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Notifications: undefined;
   LocationEditor: { id?: string };
+  ListingDetail: { id: string };
+  ListingEditor: {
+    id?: string;
+    duplicateOf?: string;
+    /** Starts from the conflict draft of `id`, and saving replaces that draft. */
+    fromReview?: boolean;
+    /** With `fromReview`, the values that the user chose there, in place of the draft's own. */
+    chosen?: Partial<ListingFields>;
+  };
+  CropPhoto: undefined;
+  FinishDrafts: undefined;
+  Sync: undefined;
+  ReviewChanges: { entityId: string };
+  StockCount: undefined;
+  Scan: undefined;
+  SelectListings: { filter: ListingFilter };
+  /** Opens over `SelectListings`, and closes that too once the edit is applied. */
+  BulkPreview: { title: string; listingIds: string[]; bulk: BulkEdit };
+  Import: undefined;
+  Availability: undefined;
+  ExportInventory: undefined;
+  Labels: { listingIds: string[] };
 };
 
-export type RootParams = SignedOutParams &
-  HomeParams &
-  ListingParams &
-  FieldParams &
-  ImportParams &
-  DocumentParams;
+export type RootParams = SignedOutParams & SignedInParams;
 
 /** The `route` and `navigation` that a screen of the stack is given. */
 export type ScreenProps<Name extends keyof RootParams> = StackScreenProps<RootParams, Name>;
@@ -40,7 +55,3 @@ export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
   BottomTabScreenProps<TabParams, Name>,
   ScreenProps<'Tabs'>
 >;
-
-export type ScreenTable<Params> = {
-  [Name in keyof Params & keyof RootParams]?: ComponentType<ScreenProps<Name>>;
-};

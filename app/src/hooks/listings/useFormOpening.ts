@@ -1,12 +1,12 @@
 import { BLANK_LISTING, type Listing, type ListingFields } from '@stockbed/domain';
-import type { ListingParams } from '../../navigation/listingRoutes';
+import type { RootParams } from '../../navigation/types';
 import type { ScratchKey, Services } from '../../services';
 import { useSelectedSiteId } from '../../stores/inventoryFilter';
 import { usePreferences } from '../../stores/preferences';
 import { toValues, type FormOrigin, type ListingValues } from '../../utils/listings/formValues';
 import { useOpeningWork } from '../useUnsavedWork';
 
-type Purpose = ListingParams['ListingEditor'];
+type Purpose = RootParams['ListingEditor'];
 
 /** All of a listing form that must outlive the app. */
 interface FormWork extends FormOrigin {

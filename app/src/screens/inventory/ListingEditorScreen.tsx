@@ -7,10 +7,9 @@ import { EditorNotices } from '../../components/listingForm/EditorNotices';
 import { hideToast, Loaded, Screen, StackHeader } from '../../components/ui';
 import { useFormOpening, type FormOpening } from '../../hooks/listings/useFormOpening';
 import { useListingForm } from '../../hooks/listings/useListingForm';
-import type { ListingParams } from '../../navigation/listingRoutes';
-import type { ScreenProps } from '../../navigation/types';
+import type { RootParams, ScreenProps } from '../../navigation/types';
 
-function kindOf({ id, duplicateOf, fromReview }: ListingParams['ListingEditor']) {
+function kindOf({ id, duplicateOf, fromReview }: RootParams['ListingEditor']) {
   if (id) return fromReview ? 'review' : 'edit';
   return duplicateOf ? 'duplicate' : 'new';
 }
