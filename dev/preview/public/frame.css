@@ -178,7 +178,11 @@ body > div:not(:empty) {
   }
 }
 
-/* A phone keeps a covered screen laid out. Without that, its list measures empty rows and loses its place. */
+/*
+ * A phone keeps a covered screen laid out. Without that, its list measures empty rows and loses its
+ * place. The navigator's options will not do: in a browser `detachInactiveScreens={false}` collapses
+ * every screen, and `detachPreviousScreen: false` would have phones draw the covered ones.
+ */
 #root div[style='display: none;'] {
   display: flex !important;
   visibility: hidden;
