@@ -8,6 +8,8 @@ interface Options {
   enabled?: boolean;
   /** Goes on showing the last result while that of a new key is read. */
   keepPrevious?: boolean;
+  /** Keeps the result while nothing shows it, for the next screen to open with. */
+  remember?: boolean;
 }
 
 /**
@@ -17,13 +19,14 @@ interface Options {
 export function useLocalQuery<Data>(
   key: QueryKey,
   read: (services: Services) => Promise<Data>,
-  { enabled = true, keepPrevious = false }: Options = {},
+  { enabled = true, keepPrevious = false, remember = false }: Options = {},
 ) {
   const services = useServices();
   const focused = useIsFocused();
   return useQuery({
     ...localQuery(key, () => read(services)),
     enabled: enabled && focused,
+    gcTime: remember ? Infinity : 0,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }

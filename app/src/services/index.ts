@@ -83,6 +83,7 @@ export async function openServices(platform: Platform) {
     listings: {
       find: reading(listingReads.findListings),
       count: reading(listingReads.countListings),
+      window: reading(listingReads.readWindow),
       ids: reading(listingReads.listingIds),
       get: reading(listingReads.getListing),
       findByCode: reading(listingReads.findByCode),

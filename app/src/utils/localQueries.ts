@@ -1,6 +1,9 @@
-import { QueryClient, queryOptions, type QueryKey } from '@tanstack/react-query';
+import { notifyManager, QueryClient, queryOptions, type QueryKey } from '@tanstack/react-query';
 
 const LOCAL = 'local';
+
+// A result is drawn as it arrives. The usual timer would let a sync's next page go first.
+notifyManager.setScheduler(queueMicrotask);
 
 /**
  * SQLite is the cache, so a result is dropped as soon as nothing shows it, and a form never opens
@@ -23,7 +26,9 @@ export const localQuery = <Data>(key: QueryKey, read: () => Promise<Data>) =>
  * for as long as a first sync keeps committing pages.
  */
 export function rereadLocalQueries(client: QueryClient) {
-  for (const query of client.getQueryCache().findAll({ queryKey: [LOCAL] })) {
+  // Reads take turns, and the newest are those of the screen that the user is looking at.
+  const queries = client.getQueryCache().findAll({ queryKey: [LOCAL] });
+  for (const query of queries.reverse()) {
     const reread = () =>
       client.invalidateQueries({ predicate: (each) => each === query }, { cancelRefetch: false });
     if (query.state.fetchStatus === 'fetching') void query.promise?.then(reread, reread);

@@ -22,10 +22,7 @@ export function useListingWindow(filter: ListingFilter, sort: ListingSort) {
     async ({ listings }) => {
       const offset = Math.max(0, anchor - ROWS_BEHIND);
       const limit = anchor + ROWS_AHEAD - offset;
-      const rows = await listings.find(filter, { sort, offset, limit });
-      const holdsEveryMatch = offset === 0 && rows.length < limit;
-      const total = holdsEveryMatch ? rows.length : await listings.count(filter);
-      return { view, offset, rows, total };
+      return { view, offset, ...(await listings.window(filter, { sort, offset, limit })) };
     },
     { keepPrevious: true },
   );

@@ -2,4 +2,4 @@ import { useLocalQuery } from '../useLocalQuery';
 
 /** Names by id, deleted sites included. */
 export const useSiteNames = () =>
-  useLocalQuery(['siteNames'], ({ sites }) => sites.names()).data ?? {};
+  useLocalQuery(['siteNames'], ({ sites }) => sites.names(), { remember: true }).data ?? {};

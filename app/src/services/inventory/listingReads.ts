@@ -50,17 +50,22 @@ export async function findListings(
 export const countListings = (db: Db, filter: ListingFilter): Promise<number> =>
   db.$count(records, matching(filter));
 
+/** A window's rows and the number of all matches, in one turn so that no sync comes between. */
+export async function readWindow(db: Db, filter: ListingFilter, window: Required<ListingWindow>) {
+  const rows = await findListings(db, filter, window);
+  const holdsEveryMatch = window.offset === 0 && rows.length < window.limit;
+  return { rows, total: holdsEveryMatch ? rows.length : await countListings(db, filter) };
+}
+
 export async function listingIds(
   db: Db,
   filter: ListingFilter,
   sort: ListingSort = 'newest',
 ): Promise<string[]> {
-  const rows = await db
-    .select({ id: records.id })
-    .from(records)
-    .where(matching(filter))
-    .orderBy(ORDER_BY[sort]);
-  return rows.map(({ id }) => id);
+  // One cell crosses from SQLite's thread far quicker than thousands of rows.
+  const ids = sql<string>`json_group_array(${records.id} order by ${ORDER_BY[sort]})`.as('ids');
+  const [row] = await db.select({ ids }).from(records).where(matching(filter));
+  return JSON.parse(row?.ids ?? '[]');
 }
 
 const selectListing = prepared((db) =>
@@ -116,10 +121,16 @@ export async function suggestNames(db: Db, typed: string): Promise<PlantName[]> 
 
 /** The beds that matching listings stand in, in walking order. Null is "no bed". */
 export async function listBeds(db: Db, filter: ListingFilter) {
-  return db
-    .select({ bed: sql<string | null>`${shown} ->> 'bed'`.as('bed'), listings: count() })
+  // Beds are counted in the index alone. One listing of each is then read for its spelling.
+  const beds = db
+    .select({ first: sql`min(rowid)`.as('first'), listings: count().as('listings') })
     .from(records)
     .where(matching(filter))
     .groupBy(records.bedOrder)
+    .as('beds');
+  return db
+    .select({ bed: sql<string | null>`${shown} ->> 'bed'`.as('bed'), listings: beds.listings })
+    .from(beds)
+    .innerJoin(records, eq(sql`${records}.rowid`, beds.first))
     .orderBy(sql`${records.bedOrder} nulls last`);
 }

@@ -28,7 +28,10 @@ async function chosenPrimary(db: Db): Promise<string | null> {
   return choice?.op.entityId ?? (await readState(db)).supplier?.primaryLocationId ?? null;
 }
 
-const byName = (a: Site, b: Site) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id);
+// On Android, each `localeCompare` would build a collator of its own.
+const collator = new Intl.Collator();
+const byName = (a: Site, b: Site) =>
+  collator.compare(a.name, b.name) || collator.compare(a.id, b.id);
 
 export async function listSites(db: Db): Promise<LocalSite[]> {
   const rows = await siteRows(db);
