@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
   memo,
+  useDeferredValue,
   useEffect,
   useMemo,
   useRef,
@@ -14,8 +15,8 @@ import type { ListingFilter, ListingSort, LocalListing } from '../../services';
 import { Loaded } from '../ui';
 import { ListingRowPlaceholder } from './ListingRow';
 
-/** Two rows or so past each edge: a search redraws every one of them on each keystroke. */
-const DRAW_DISTANCE = 180;
+/** A row is known by its position, so none ever moves and there is nothing to make up for. */
+const ROWS_KEEP_THEIR_PLACE = { disabled: true };
 const AS_SOON_AS_SEEN = { minimumViewTime: 0, itemVisiblePercentThreshold: 1 };
 
 interface RowsProps extends Pick<FlashListProps<number>, 'refreshControl'> {
@@ -34,6 +35,7 @@ interface ListingListProps extends RowsProps {
 /** Every matching listing, of which only those near the screen are in memory. */
 export function ListingList({ filter, sort, renderSummary, empty, ...rows }: ListingListProps) {
   const { query, moveTo } = useListingWindow(filter, sort);
+  const deferred = useDeferredValue(query.data);
   return (
     <Loaded query={query}>
       {(window) =>
@@ -48,7 +50,12 @@ export function ListingList({ filter, sort, renderSummary, empty, ...rows }: Lis
         ) : (
           <>
             {renderSummary?.(window.total)}
-            <Rows {...rows} window={window} onMove={moveTo} />
+            <Rows
+              {...rows}
+              window={window}
+              lagging={deferred && deferred.view !== window.view ? deferred : window}
+              onMove={moveTo}
+            />
           </>
         )
       }
@@ -58,12 +65,16 @@ export function ListingList({ filter, sort, renderSummary, empty, ...rows }: Lis
 
 interface WindowProps extends RowsProps {
   window: { view: string; offset: number; rows: LocalListing[]; total: number };
+  /** For the rows past the first screenful, which change once a new view's first have shown. */
+  lagging: WindowProps['window'];
   onMove(firstVisible: number): void;
 }
 
 /** FlashList measures itself whenever it is drawn, so it is left alone until new rows arrive. */
-const Rows = memo(function Rows({ window, onMove, renderRow, refreshControl }: WindowProps) {
+const Rows = memo(function Rows(props: WindowProps) {
+  const { window, lagging, onMove, renderRow, refreshControl } = props;
   const { view, offset, rows, total } = window;
+  const [screenful, setScreenful] = useState(0);
   const list = useRef<FlashListRef<number>>(null);
   // FlashList places unseen rows by the heights that it has measured. Given them all before it has
   // measured any, it guesses, and a jump down the list lands in a gap.
@@ -80,14 +91,18 @@ const Rows = memo(function Rows({ window, onMove, renderRow, refreshControl }: W
       ref={list}
       data={positions}
       keyExtractor={String}
-      drawDistance={DRAW_DISTANCE}
+      maintainVisibleContentPosition={ROWS_KEEP_THEIR_PLACE}
       renderItem={({ item }) => {
-        const listing = rows[item - offset];
+        const source = item < screenful ? window : lagging;
+        const listing = source.rows[item - source.offset];
         return listing ? renderRow(listing) : <ListingRowPlaceholder />;
       }}
       onLoad={() => setMeasured(true)}
       viewabilityConfig={AS_SOON_AS_SEEN}
-      onViewableItemsChanged={({ viewableItems: [first] }) => first && onMove(first.item)}
+      onViewableItemsChanged={({ viewableItems: inSight }) => {
+        if (inSight[0]) onMove(inSight[0].item);
+        if (inSight.length > screenful) setScreenful(inSight.length);
+      }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}

@@ -1,11 +1,11 @@
 import { useAppNavigation } from '../useAppNavigation';
 import { DASHBOARD_FILTERS } from '../../services';
-import { replaceFilter, useSelectedSiteId } from '../../stores/inventoryFilter';
+import { replaceFilter, useInventoryFilter } from '../../stores/inventoryFilter';
 
 /** For each figure on the Dashboard, how to open exactly the rows that it counted. */
 export function useOpenCounted() {
   const navigation = useAppNavigation();
-  const siteId = useSelectedSiteId();
+  const selectedOnly = () => Boolean(useInventoryFilter.getState().filter.siteId);
 
   const listings = (name: keyof typeof DASHBOARD_FILTERS) => () => {
     replaceFilter(DASHBOARD_FILTERS[name]);
@@ -25,7 +25,7 @@ export function useOpenCounted() {
     sites: () =>
       navigation.navigate('Tabs', {
         screen: 'Locations',
-        params: { selectedOnly: siteId !== null },
+        params: { selectedOnly: selectedOnly() },
       }),
   };
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AttentionSection } from '../../components/dashboard/AttentionSection';
@@ -12,16 +13,13 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
+import type { DashboardCounts } from '../../services';
 import { useSelectedSiteId } from '../../stores/inventoryFilter';
 
 export function DashboardScreen() {
   const { t } = useTranslation();
   const supplier = useSupplier();
-  const siteId = useSelectedSiteId();
   const refreshControl = usePullToSync();
-  const query = useLocalQuery(['dashboard', siteId], ({ dashboard }) => dashboard(siteId), {
-    keepPrevious: true,
-  });
 
   return (
     <Screen
@@ -40,18 +38,29 @@ export function DashboardScreen() {
         <SiteSwitcher prominent />
       </View>
       <SyncBanner />
-      <Loaded query={query}>
-        {(counts) => (
-          <>
-            <Tiles counts={counts} />
-            <AttentionSection counts={counts} />
-            <Shortcuts hasSite={counts.sites > 0} />
-          </>
-        )}
-      </Loaded>
+      <SiteFigures />
     </Screen>
   );
 }
+
+function SiteFigures() {
+  const siteId = useSelectedSiteId();
+  const query = useLocalQuery(['dashboard', siteId], ({ dashboard }) => dashboard(siteId), {
+    keepPrevious: true,
+  });
+  return <Loaded query={query}>{(counts) => <Figures counts={counts} />}</Loaded>;
+}
+
+/** Choosing a site on another tab does not redraw them. */
+const Figures = memo(function Figures({ counts }: { counts: DashboardCounts }) {
+  return (
+    <>
+      <Tiles counts={counts} />
+      <AttentionSection counts={counts} />
+      <Shortcuts hasSite={counts.sites > 0} />
+    </>
+  );
+});
 
 function Bell() {
   const { t } = useTranslation();

@@ -7,11 +7,15 @@ import { Text, type TextProps } from './Text';
 export function BotanicalName({ name, ...rest }: { name: string } & Omit<TextProps, 'children'>) {
   return (
     <Text variant="caption" color="muted" {...rest}>
-      {botanicalParts(name).map(({ text, italic }, index) => (
-        <NativeText key={index} style={italic && styles.italic}>
-          {text}
-        </NativeText>
-      ))}
+      {botanicalParts(name).map(({ text, italic }, index) =>
+        italic ? (
+          <NativeText key={index} style={styles.italic}>
+            {text}
+          </NativeText>
+        ) : (
+          text
+        ),
+      )}
     </Text>
   );
 }

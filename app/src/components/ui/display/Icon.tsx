@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { colors, tones, type ColorName, type Tone } from '../../../constants';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -12,8 +13,8 @@ interface IconProps {
 }
 
 /** Decoration that screen readers skip: whatever holds an icon carries the label. */
-export function Icon({ name, size = 22, color = 'ink', tone }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'ink', tone }: IconProps) {
   return (
     <Ionicons aria-hidden name={name} size={size} color={tone ? tones[tone].text : colors[color]} />
   );
-}
+});
