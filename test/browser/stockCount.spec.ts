@@ -114,7 +114,7 @@ test('a sale recorded during a count is asked about', async ({ nursery, phone, p
   await expect.poll(() => nursery.listingOnServer(maple)).toMatchObject({ quantity: 13 });
 });
 
-test('scans follow one another in a bed that a colleague counts too', async ({
+test('a bed is counted by scanning while a colleague counts and sells from it', async ({
   nursery,
   phone,
   page,
@@ -148,13 +148,21 @@ test('scans follow one another in a bed that a colleague counts too', async ({
 
   await phone.tap('Review');
   await phone.tap('Save count');
-  for (const listing of listings.slice(0, 2)) await nursery.edit(listing, { quantity: 9 });
+  await nursery.edit(listings[0], { quantity: 9, stockReason: 'recount' });
+  await nursery.edit(listings[1], { quantity: 9, stockReason: 'recount' });
+  await nursery.edit(listings[3], { quantity: 18, stockReason: 'sold' });
   await phone.setAirplaneMode(false);
-  await phone.tap(/^2 changes to review/);
+  await phone.tap(/^3 changes to review/);
   await expect(phone.text('Quantity: 8 here, 9 elsewhere')).toBeVisible();
   await phone.tap('Settle them together');
-  await phone.tap('Use my counts');
+  await phone.tap('Use my count');
+  await expect(phone.text('Needs your review · 1')).toBeVisible();
+  await rowOf(phone, 'Elm').click();
+  await expect(phone.text('Sold · Ana Reyes')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: /^5 Yours, then the −2/ }).click();
+  await phone.tap('Apply');
   await expect
     .poll(() => Promise.all(listings.map(nursery.listingOnServer)))
-    .toMatchObject([8, 6, 20, 7].map((quantity) => ({ quantity })));
+    .toMatchObject([8, 6, 20, 5].map((quantity) => ({ quantity })));
 });

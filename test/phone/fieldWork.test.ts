@@ -10,6 +10,7 @@ import {
 import { lineOf } from '../../app/src/services/field/countLine';
 import { countChanges } from '../../app/src/services/field/countPlan';
 import { walkingOrder } from '../../app/src/services/field/walkingOrder';
+import { countedTwice } from '../../app/src/services/reviews/elsewhere';
 import { isDisputedCount } from '../../app/src/services/reviews/review';
 import { openNursery, serverForThisFile, sold } from '../support/phone/nursery';
 import { addSite } from '../support/stock';
@@ -43,23 +44,24 @@ test.each([
   const { phone, editElsewhere, onServer } = await openNursery(server);
   const { listings, reviews, sync } = phone.app;
   const plant = (commonName: string) => listings.create({ commonName, quantity: 20 });
-  const [ash, box, elm] = [await plant('Ash'), await plant('Box'), await plant('Elm')];
+  const [ash, box] = [await plant('Ash'), await plant('Box')];
+  const [elm, yew] = [await plant('Elm'), await plant('Yew')];
   await sync.syncNow();
-  for (const counted of [ash, box]) {
-    await phone.edit(counted, { quantity: 18, stockReason: 'recount' });
-  }
-  await phone.edit(elm, sold(18));
-  for (const listing of [ash, box, elm]) await editElsewhere({ quantity: 17 }, listing);
+  const counted = (quantity: number) => ({ quantity, stockReason: 'recount' });
+  for (const listing of [ash, box, elm]) await phone.edit(listing, counted(18));
+  await phone.edit(yew, sold(18));
+  for (const listing of [ash, box, elm, yew]) await editElsewhere(counted(17), listing);
+  await editElsewhere(sold(3), elm);
   await sync.syncNow();
 
-  const shown = (await reviews.list()).filter(isDisputedCount);
-  expect(shown.map(({ entityId }) => entityId)).toEqual([ash.id, box.id]);
+  const twice = await countedTwice(phone.app, (await reviews.list()).filter(isDisputedCount));
+  expect(twice.map(({ entityId }) => entityId)).toEqual([ash.id, box.id]);
   await editElsewhere(sold(3), box);
   await sync.syncNow();
-  expect(await reviews.settleCounts(shown, side)).toBe(1);
+  expect(await reviews.settleCounts(twice, side)).toBe(1);
   await sync.syncNow();
   expect(await onServer(ash)).toMatchObject({ quantity: kept });
-  expect(await reviews.list()).toMatchObject([{ entityId: box.id }, { entityId: elm.id }]);
+  expect((await reviews.list()).map(({ entityId }) => entityId)).toEqual([box.id, elm.id, yew.id]);
 });
 
 test('a walk finishes one site before it starts the next', async () => {

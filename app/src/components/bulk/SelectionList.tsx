@@ -1,7 +1,7 @@
 import { useCallback, useState, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing } from '../../constants';
+import { colors, spacing } from '../../constants';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { ListingFilter, LocalListing } from '../../services';
 import { useInventoryFilter } from '../../stores/inventoryFilter';
@@ -9,7 +9,7 @@ import { FilterChips } from '../inventory/FilterChips';
 import { ListingList } from '../inventory/ListingList';
 import { ListingRow } from '../inventory/ListingRow';
 import { SiteChip } from '../SiteSwitcher';
-import { Button, CheckboxRow, Divider, EmptyState, SearchBox, Text } from '../ui';
+import { Button, CheckboxRow, Divider, EmptyState, ListPanel, SearchBox, Text } from '../ui';
 
 export type Selection = ReadonlySet<string>;
 
@@ -55,70 +55,66 @@ export function SelectionList({ initialFilter, selected, onChange }: SelectionLi
     [selected, toggle],
   );
 
-  return (
-    <View style={styles.content}>
+  const search = (
+    <View style={styles.search}>
       <SearchBox
         label={t('inventory.search')}
         value={filter.search ?? ''}
-        onChangeText={(search) => narrow({ search })}
+        onChangeText={(words) => narrow({ search: words })}
       />
-      <View style={styles.panel}>
-        <FilterChips filter={filter} onChange={narrow}>
-          <SiteChip value={filter.siteId ?? null} onChange={(siteId) => narrow({ siteId })} />
-        </FilterChips>
-        <ListingList
-          filter={filter}
-          sort={sort}
-          renderSummary={(total) => (
-            <>
-              <CheckboxRow
-                title={t('field.bulk.selectAll', { total })}
-                checked={allMarked}
-                disabled={shown.length !== total}
-                onPress={() => onChange(withMarks(selected, shown, !allMarked))}
-              />
-              <Divider />
-            </>
-          )}
-          renderRow={renderRow}
-          empty={
-            listed === 0 ? (
-              <EmptyState icon="leaf-outline" title={t('documents.noListings')} />
-            ) : (
-              <EmptyState
-                icon="search-outline"
-                title={t('inventory.noMatches')}
-                message={t('inventory.noMatchesMessage')}
-              />
-            )
-          }
-        />
-        {outOfSight > 0 && (
-          <View style={styles.outOfSight}>
-            <Text variant="captionStrong" style={styles.words}>
-              {t('field.bulk.outOfSight', { count: outOfSight })}
-            </Text>
-            <Button
-              variant="link"
-              label={t('field.bulk.unselect')}
-              onPress={() => onChange(new Set(markedHere))}
-            />
-          </View>
-        )}
-      </View>
     </View>
+  );
+
+  return (
+    <ListPanel search={search}>
+      <FilterChips filter={filter} onChange={narrow}>
+        <SiteChip value={filter.siteId ?? null} onChange={(siteId) => narrow({ siteId })} />
+      </FilterChips>
+      <ListingList
+        filter={filter}
+        sort={sort}
+        renderSummary={(total) => (
+          <>
+            <CheckboxRow
+              title={t('field.bulk.selectAll', { total })}
+              checked={allMarked}
+              disabled={shown.length !== total}
+              onPress={() => onChange(withMarks(selected, shown, !allMarked))}
+            />
+            <Divider />
+          </>
+        )}
+        renderRow={renderRow}
+        empty={
+          listed === 0 ? (
+            <EmptyState icon="leaf-outline" title={t('documents.noListings')} />
+          ) : (
+            <EmptyState
+              icon="search-outline"
+              title={t('inventory.noMatches')}
+              message={t('inventory.noMatchesMessage')}
+            />
+          )
+        }
+      />
+      {outOfSight > 0 && (
+        <View style={styles.outOfSight}>
+          <Text variant="captionStrong" style={styles.words}>
+            {t('field.bulk.outOfSight', { count: outOfSight })}
+          </Text>
+          <Button
+            variant="link"
+            label={t('field.bulk.unselect')}
+            onPress={() => onChange(new Set(markedHere))}
+          />
+        </View>
+      )}
+    </ListPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: spacing.sm, padding: spacing.sm, paddingBottom: 0 },
-  panel: {
-    flex: 1,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-    backgroundColor: colors.surface,
-    overflow: 'hidden',
-  },
+  search: { paddingTop: spacing.sm },
   outOfSight: {
     flexDirection: 'row',
     alignItems: 'center',

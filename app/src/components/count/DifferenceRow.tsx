@@ -24,7 +24,9 @@ export function DifferenceRow({ difference, answers, onAnswer, onRecount }: Diff
   const shortfall = shortfallOf(line);
 
   function describe(from: Stock, to: Stock) {
-    const quantity = { from: wording.value(from, 'quantity'), to: wording.value(to, 'quantity') };
+    const written = (stock: Stock) =>
+      stock.quantity === null ? '?' : wording.value(stock, 'quantity');
+    const quantity = { from: written(from), to: written(to) };
     const reserved = { from: from.reserved ?? 0, to: to.reserved ?? 0 };
     return [
       quantity.from !== quantity.to && t('field.count.quantityChange', quantity),

@@ -7,7 +7,7 @@ import { BotanicalName, Card, IconButton, Photo, Text } from '../ui';
 
 interface LineCardProps {
   listing: Listing;
-  /** Leaves out the photo, so that the words take fewer lines. */
+  /** Leaves out the photo, and gives each name one line. */
   compact: boolean;
   /** Left out on the first line. */
   onPrevious?(): void;
@@ -19,6 +19,7 @@ export function LineCard({ listing, compact, onPrevious, onNext }: LineCardProps
   const { t } = useTranslation();
   const wording = useWording();
   const { commonName, botanicalName } = listing;
+  const nameLines = compact ? 1 : 2;
 
   return (
     <Card>
@@ -32,12 +33,10 @@ export function LineCard({ listing, compact, onPrevious, onNext }: LineCardProps
         />
         {!compact && <Photo photo={listing.photos[0]} style={styles.photo} />}
         <View accessible aria-live="polite" style={styles.words}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={nameLines}>
             {commonName}
           </Text>
-          {botanicalName ? (
-            <BotanicalName name={botanicalName} numberOfLines={compact ? 1 : 2} />
-          ) : null}
+          {botanicalName ? <BotanicalName name={botanicalName} numberOfLines={nameLines} /> : null}
           <Text variant="captionStrong">{wording.detailsOnSite(listing)}</Text>
         </View>
         <IconButton
@@ -52,7 +51,7 @@ export function LineCard({ listing, compact, onPrevious, onNext }: LineCardProps
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 88, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  row: { minHeight: 68, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
   roomy: { minHeight: 108 },
   words: { flex: 1, minWidth: 0 },
   photo: { marginRight: spacing.gap },

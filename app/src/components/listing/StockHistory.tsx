@@ -50,7 +50,7 @@ export function StockHistory({ listing }: { listing: LocalListing }) {
   );
 }
 
-function StockEntry({ event }: { event: StockEvent }) {
+export function StockEntry({ event }: { event: StockEvent }) {
   const { t } = useTranslation();
   const format = useFormat();
   const siteNames = useSiteNames();

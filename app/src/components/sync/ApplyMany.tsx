@@ -1,12 +1,16 @@
 import { needsNewApproval } from '@stockbed/domain';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
+import { useServices } from '../../context';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import type { Review, Services } from '../../services';
 import { isListing } from '../../services/outbox/view';
+import { countedTwice } from '../../services/reviews/elsewhere';
 import { chosenEdit } from '../../services/reviews/resolve';
+import { failureMessage } from '../../utils/messages';
 import { Button, showDialog, showToast, Text } from '../ui';
 
 function hidesListing(review: Review) {
@@ -15,12 +19,12 @@ function hidesListing(review: Review) {
 }
 
 /** `run` takes a write that says how many of the `total` reviews it applied. */
-function useApplying(total: number) {
+function useApplying() {
   const { t } = useTranslation();
   const write = useLocalWrite();
   const [busy, setBusy] = useState(false);
 
-  async function run(apply: (services: Services) => Promise<number>) {
+  async function run(total: number, apply: (services: Services) => Promise<number>) {
     setBusy(true);
     const result = await write(apply);
     setBusy(false);
@@ -35,7 +39,7 @@ function useApplying(total: number) {
 export function ApplyStraightforward({ reviews }: { reviews: Review[] }) {
   const { t } = useTranslation();
   const count = reviews.length;
-  const { busy, run } = useApplying(count);
+  const { busy, run } = useApplying();
   const hidden = reviews.filter(hidesListing).length;
 
   return (
@@ -50,7 +54,7 @@ export function ApplyStraightforward({ reviews }: { reviews: Review[] }) {
         icon="checkmark-done"
         label={t('sync.applyAll', { count })}
         busy={busy}
-        onPress={() => run((services) => services.reviews.applyStraightforward())}
+        onPress={() => run(count, (services) => services.reviews.applyStraightforward())}
       />
     </View>
   );
@@ -59,30 +63,38 @@ export function ApplyStraightforward({ reviews }: { reviews: Review[] }) {
 /** Two people who count the same bed dispute every line of it, and have one answer for them all. */
 export function SettleCounts({ reviews }: { reviews: Review[] }) {
   const { t } = useTranslation();
-  const count = reviews.length;
-  const { busy, run } = useApplying(count);
+  const services = useServices();
+  const { busy, run } = useApplying();
+  const check = useMutation({
+    mutationFn: () => countedTwice(services, reviews),
+    onError: (error) => showToast(failureMessage(error), { tone: 'danger' }),
+  });
 
-  async function settle() {
+  async function settle(twice: Review[]) {
+    const count = twice.length;
+    const rest = reviews.length - count;
+    const leftOver = rest > 0 ? t('sync.counts.rest', { count: rest }) : '';
+    if (count === 0) return showToast(leftOver, { tone: 'info' });
     const side = await showDialog({
       title: t('sync.counts.question'),
-      message: t('sync.counts.caution'),
+      message: `${t('sync.counts.twice', { count })} ${leftOver}`.trim(),
       choices: [
         { value: 'mine', label: t('sync.counts.mine') },
         { value: 'theirs', label: t('sync.counts.theirs'), variant: 'secondary' },
       ],
     });
-    if (side) await run((services) => services.reviews.settleCounts(reviews, side));
+    if (side) await run(count, () => services.reviews.settleCounts(twice, side));
   }
 
   return (
     <View style={styles.offer}>
-      <Text variant="callout">{t('sync.counts.disputed', { count })}</Text>
+      <Text variant="callout">{t('sync.counts.disputed', { count: reviews.length })}</Text>
       <Button
         variant="tinted"
         icon="clipboard-outline"
         label={t('sync.counts.settle')}
-        busy={busy}
-        onPress={settle}
+        busy={busy || check.isPending}
+        onPress={() => check.mutate(undefined, { onSuccess: settle })}
       />
     </View>
   );

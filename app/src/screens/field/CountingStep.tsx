@@ -92,7 +92,7 @@ export function CountingStep({ walk, onReview }: { walk: Walk; onReview(): void 
     <Screen
       header={<CountHeader title={t('field.count.title')} scope={scope} action={cameraSwitch} />}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, compact && styles.tight]}>
         {!(compact && camera === 'scanned') && (
           <CountProgress walk={walk} onOpen={pick} onReview={onReview} />
         )}
@@ -122,6 +122,7 @@ export function CountingStep({ walk, onReview }: { walk: Walk; onReview(): void 
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, padding: spacing.gap, paddingTop: spacing.sm },
+  tight: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   camera: { flexGrow: 3, minHeight: sizes.touch },
   hint: { padding: spacing.md },
 });

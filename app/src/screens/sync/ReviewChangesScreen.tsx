@@ -1,6 +1,7 @@
 import { deleteListing, deleteSite, statusAfter, type Refusal } from '@stockbed/domain';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChangedElsewhere } from '../../components/sync/ChangedElsewhere';
 import { FieldChoices } from '../../components/sync/FieldChoices';
 import { RecordValues, ReviewSummary } from '../../components/sync/ReviewSummary';
 import {
@@ -141,6 +142,9 @@ function ReviewForm({ review, obstacle, header }: OpenReview & { header: ReactNo
           onChoose={(side) => setSides({ ...sides, [choice.field]: side })}
         />
       ))}
+      {choices.some(({ field, overlaps }) => field === 'quantity' && overlaps) && (
+        <ChangedElsewhere review={review} />
+      )}
       {action && intent !== 'delete' && (
         <Section title={t('sync.alsoAsked')}>
           {action.possible ? (

@@ -27,6 +27,8 @@ export interface Review extends Comparison {
   /** What the user also asked for. It is not `possible` when the server's status rules it out. */
   action: { name: ReviewAction; possible: boolean } | null;
   stockReason: StockReason | undefined;
+  /** The version that the user's first change was made on. */
+  seenVersion: number;
   /** Nothing overlaps or is in doubt, so it can be applied along with others unseen. */
   straightforward: boolean;
   /** Changes whenever the draft or the server's record does. */
@@ -78,6 +80,7 @@ export function reviewOf(entry: Entry, supplier: Supplier): Review | null {
     intent,
     action,
     stockReason: draft.flatMap(({ edit }) => edit.stockReason ?? []).at(-1),
+    seenVersion: draft[0]?.baseVersion ?? 0,
     straightforward:
       (cause === 'conflict' || cause === 'restored') &&
       intent !== 'delete' &&
