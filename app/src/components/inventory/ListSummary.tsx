@@ -17,22 +17,22 @@ export const ListSummary = memo(function ListSummary({ total }: { total: number 
 
   return (
     <View style={styles.summary}>
-      <Text aria-live="polite" variant="caption" color="muted">
+      <Text aria-live="polite" variant="caption" color="muted" style={styles.count}>
         {t('common.listings', { count: total })}
       </Text>
       <ChosenStatuses />
-      <View style={styles.progress}>
-        {progress !== null && (
+      {progress !== null && (
+        <View style={styles.progress}>
           <ProgressBar label={t('inventory.firstSync')} done={progress} total={1} />
-        )}
-      </View>
+        </View>
+      )}
       <Touchable
         aria-label={`${t('inventory.sortBy')}: ${order}`}
         onPress={() => setChoosing(true)}
-        style={styles.action}
+        style={[styles.action, styles.sort]}
       >
         <Icon name="swap-vertical" size={16} color="accent" />
-        <Text variant="captionStrong" color="accent" style={styles.label}>
+        <Text variant="captionStrong" color="accent" numberOfLines={1} style={styles.label}>
           {order}
         </Text>
       </Touchable>
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
+  count: { flexShrink: 0 },
   progress: { flex: 1 },
   action: {
     flexShrink: 1,
@@ -86,5 +87,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  sort: { marginLeft: 'auto' },
   label: { flexShrink: 1 },
 });

@@ -93,7 +93,7 @@ function Description({ listing }: { listing: LocalListing }) {
   return (
     <>
       <View style={[styles.line, styles.firstLine]}>
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.fill}>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
           {listing.commonName}
         </Text>
         {listing.unitPrice !== null && (
@@ -152,7 +152,9 @@ const styles = StyleSheet.create({
   thumbnail: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: radius.control },
   fill: { flex: 1, minWidth: 0 },
   line: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  firstLine: { alignItems: 'flex-start' },
+  // A price that would leave the name less than this goes under it.
+  name: { flexGrow: 1, flexBasis: '50%' },
+  firstLine: { flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'flex-end', rowGap: 0 },
   lastLine: { minHeight: PILL_HEIGHT, marginTop: spacing.xs, gap: spacing.xs },
   size: { maxWidth: '55%' },
   badges: {

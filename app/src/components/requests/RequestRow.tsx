@@ -47,10 +47,12 @@ export function RequestRow({ request, onPress }: { request: OpenRequest; onPress
         <Text variant="callout" numberOfLines={2}>
           {projectName}
         </Text>
-        <Text variant="captionStrong">
-          {t('requests.neededBy', { date: format.date(neededBy) })}
-        </Text>
-        <RequestBadges request={request} />
+        <View style={styles.foot}>
+          <Text variant="captionStrong">
+            {t('requests.neededBy', { date: format.date(neededBy) })}
+          </Text>
+          <RequestBadges request={request} />
+        </View>
       </View>
     </Touchable>
   );
@@ -84,5 +86,12 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: 2 },
   top: { flexDirection: 'row', gap: spacing.sm },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  badges: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+  },
 });

@@ -44,7 +44,8 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
 
   return (
     <Screen
-      scroll={false}
+      scroll={query.data?.length === 0}
+      refreshControl={refreshControl}
       background="surface"
       header={<StackHeader title={t('notifications.title')} action={markAll} />}
     >

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AfterFirstSync } from '../../components/AfterFirstSync';
 import { RequestRow } from '../../components/requests/RequestRow';
 import { SiteSwitcher } from '../../components/SiteSwitcher';
@@ -71,7 +71,9 @@ export function RequestsScreen({ route, navigation }: TabProps<'Requests'>) {
         <Loaded query={query}>
           {(requests) =>
             count === 0 ? (
-              <AfterFirstSync>{empty}</AfterFirstSync>
+              <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.empty}>
+                <AfterFirstSync>{empty}</AfterFirstSync>
+              </ScrollView>
             ) : (
               <FlashList
                 data={requests}
@@ -94,6 +96,7 @@ export function RequestsScreen({ route, navigation }: TabProps<'Requests'>) {
 }
 
 const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
