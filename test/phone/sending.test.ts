@@ -57,6 +57,22 @@ test('two sales made from the same screen both count', async () => {
   });
 });
 
+test('a screen that missed only acknowledged edits of this phone saves without a conflict', async () => {
+  const { phone, maple, editElsewhere, onServer } = await openNursery(server);
+  for (const left of [15, 17, 19]) {
+    await phone.app.listings.update(maple, sold(left));
+    await phone.app.sync.syncNow();
+    await phone.restart();
+  }
+  expect((await onServer()).quantity).toBe(11);
+
+  await editElsewhere({ bed: 'A1' });
+  await phone.app.sync.syncNow();
+  await phone.edit(maple, sold(10));
+  await phone.app.sync.syncNow();
+  expect((await phone.app.listings.update(maple, { bed: 'B2' })).syncState).toBe('conflict');
+});
+
 test('saving equal values queues nothing', async () => {
   const { phone, maple } = await openNursery(server);
   const saved = await phone.edit(maple, { unitPrice: '45', notes: ' ', photos: maple.photos });

@@ -9,6 +9,7 @@ export const MIGRATIONS = [
     entity text not null,
     deleted integer not null,
     former_epoch text,
+    own_versions text,
     sync_state text,
     status text,
     site_id text,

@@ -1,6 +1,6 @@
 import type { BuyerRequest, Entity, ListingStatus, Notification, Photo } from '@stockbed/domain';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { LocalOp, StockRecord, SyncState } from '../outbox/types';
+import type { LocalOp, StockRecord, SyncState, VersionRun } from '../outbox/types';
 
 const flag = (name: string) => integer(name, { mode: 'boolean' }).notNull();
 const json = <Value>(name: string) => text(name, { mode: 'json' }).$type<Value>();
@@ -11,6 +11,7 @@ export const records = sqliteTable('records', {
   entity: text('entity').$type<Entity>().notNull(),
   deleted: flag('deleted'),
   formerEpoch: text('former_epoch'),
+  ownVersions: json<VersionRun>('own_versions'),
   record: json<StockRecord>('record'),
   /** The record with this phone's unsent edits, or null when it has none. */
   edited: json<StockRecord>('edited'),

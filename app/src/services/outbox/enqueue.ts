@@ -1,6 +1,14 @@
 import { changedFields, differIn, type Refusal, type Ruling } from '@stockbed/domain';
 import type { Edit, Entry, FieldValues, LocalOp, StockRecord } from './types';
-import { expectedRecord, FIELDS_OF, heldOps, isListing, pickFields, queuedOps } from './view';
+import {
+  expectedRecord,
+  FIELDS_OF,
+  heldOps,
+  isListing,
+  ownSince,
+  pickFields,
+  queuedOps,
+} from './view';
 import type { WriteContext } from './writeContext';
 
 /** Thrown by a local write that the rules turn down. Nothing of that write is kept. */
@@ -30,10 +38,11 @@ export function baseFor(entry: Entry, seen: StockRecord, context: WriteContext) 
     seen.version === current.version &&
     statusOf(seen) === statusOf(current) &&
     !differIn<FieldValues>(seen, current, FIELDS_OF[entry.entity]);
-  const chainStart = queuedOps(entry)[0]?.baseVersion;
+  const onServer = entry.record?.version ?? 0;
+  const chainStart = queuedOps(entry)[0]?.baseVersion ?? onServer;
   const missedOnlyOwnEdits =
-    chainStart === (entry.record?.version ?? 0) &&
-    chainStart <= seen.version &&
+    chainStart === onServer &&
+    ownSince(entry, onServer) <= seen.version &&
     seen.version < current.version;
   return sawCurrent || missedOnlyOwnEdits ? current : null;
 }

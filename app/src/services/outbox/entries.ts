@@ -22,14 +22,14 @@ export interface Entries {
 export const isSiteRow = sql`${records.entity} = 'location'`;
 
 const selectEntries = prepared((db) => {
-  const { id, entity, record, deleted, formerEpoch } = records;
+  const { id, entity, record, deleted, formerEpoch, ownVersions } = records;
   const ownOps = db
     .select({ list: sql`json_group_array(json(${outbox.op}) order by ${outbox.sequence})` })
     .from(outbox)
     .where(eq(outbox.entityId, id));
   const ops = sql`${ownOps}`.mapWith((list): LocalOp[] => JSON.parse(list)).as('ops');
   return db
-    .select({ id, entity, record, deleted, formerEpoch, ops })
+    .select({ id, entity, record, deleted, formerEpoch, ownVersions, ops })
     .from(records)
     .where(or(isAmong(id, sql.placeholder('ids')), isSiteRow))
     .prepare();
@@ -43,6 +43,7 @@ function recordRow(entry: Entry, supplier: Supplier) {
     record: entry.record,
     deleted: entry.deleted,
     formerEpoch: entry.formerEpoch,
+    ownVersions: entry.ownVersions,
     edited: view === entry.record ? null : view,
     syncState: view && syncStateOf(entry),
     ...listingColumns(view && isListing(view) ? view : null),
@@ -101,7 +102,15 @@ export async function loadEntries(db: Db, ids: string[], supplier: Supplier): Pr
     stored: rows.map(track),
     get: (entity, id) =>
       byId.get(id) ??
-      track({ id, entity, record: null, deleted: false, formerEpoch: null, ops: [] }),
+      track({
+        id,
+        entity,
+        record: null,
+        deleted: false,
+        formerEpoch: null,
+        ownVersions: null,
+        ops: [],
+      }),
     addOp(entry, op) {
       entry.ops = [...entry.ops, op];
       places.set(op, places.size);

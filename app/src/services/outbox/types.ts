@@ -38,6 +38,11 @@ export interface LocalOp extends Omit<OutboxOp, 'payload' | 'attempts'> {
   hold?: Hold;
 }
 
+export interface VersionRun {
+  from: number;
+  to: number;
+}
+
 /** All that the phone holds of one listing or site. */
 export interface Entry {
   id: string;
@@ -47,6 +52,8 @@ export interface Entry {
   deleted: boolean;
   /** The epoch that `record` is from, while it waits to be compared with a restored server. */
   formerEpoch: string | null;
+  /** The latest unbroken run of versions that this phone's acknowledged ops made. */
+  ownVersions: VersionRun | null;
   /** Oldest first. Replace an op to change it. */
   ops: readonly Readonly<LocalOp>[];
 }

@@ -25,6 +25,10 @@ export const pickFields = (
 
 export const queuedOps = (entry: Entry) => entry.ops.filter((op) => !op.hold);
 
+/** The earliest version from which nothing but this phone's acknowledged ops led to `version`. */
+export const ownSince = ({ ownVersions }: Entry, version: number) =>
+  ownVersions?.to === version ? ownVersions.from : version;
+
 const lostByServer = ({ hold }: LocalOp) => hold?.cause === 'restored' && hold.lostByServer;
 
 /** The conflict draft, in the order of its making: what the server lost came before the unsent. */

@@ -14,7 +14,10 @@ export interface Restore {
 
 /** Marks every record for comparison. They stay on screen while the server is pulled afresh. */
 export async function beginRecovery(db: Db, formerEpoch: string) {
-  await db.update(records).set({ formerEpoch }).where(isNull(records.formerEpoch));
+  await db
+    .update(records)
+    .set({ formerEpoch, ownVersions: null })
+    .where(isNull(records.formerEpoch));
   for (const table of [deletedSites, requests, notifications]) await db.delete(table);
 }
 

@@ -3,7 +3,7 @@ import type { Db } from '../database/database';
 import { writeState } from '../database/state';
 import { loadEntries } from '../outbox/entries';
 import type { Entry, Hold, LocalOp } from '../outbox/types';
-import { holdFrom, layOver } from '../outbox/view';
+import { holdFrom, layOver, ownSince } from '../outbox/view';
 import { adoptRecord } from './adopt';
 
 function holdFor(op: LocalOp, result: OpResult, epoch: string): Hold {
@@ -18,6 +18,7 @@ function settle(entry: Entry, op: LocalOp, result: OpResult, reply: OutboxReply)
 
   if (result.outcome === 'applied') {
     entry.ops = entry.ops.filter(({ id }) => id !== op.id);
+    entry.ownVersions = { from: ownSince(entry, op.baseVersion), to: op.baseVersion + 1 };
     if (result.record) return;
     // Deleted, by this op or since. Later edits still need the whole record to be saved as new.
     entry.record = layOver(entry.record, op, reply.supplier) ?? entry.record;
