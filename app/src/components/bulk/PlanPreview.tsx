@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
 import { goesBackToReview, type BulkPlan } from '../../services/field/bulkEdit';
-import { Banner, Chip, Divider } from '../ui';
+import { Banner, ChipChoice, Divider } from '../ui';
 import { ChangedRow, SkippedRow } from './PlanRows';
 
 const GROUPS = ['changed', 'skipped'] as const;
@@ -30,17 +30,13 @@ export const PlanPreview = memo(function PlanPreview({ plan }: { plan: BulkPlan 
       {plan.changed[0]?.after === null && (
         <Banner tone="warning" message={t('field.bulk.forGood')} />
       )}
-      <View role="radiogroup" aria-label={t('field.bulk.preview')} style={styles.groups}>
-        {GROUPS.filter((group) => plan[group].length > 0).map((group) => (
-          <Chip
-            key={group}
-            role="radio"
-            label={t(`field.bulk.group.${group}`, { total: plan[group].length })}
-            selected={group === shown}
-            onPress={() => setShown(group)}
-          />
-        ))}
-      </View>
+      <ChipChoice
+        label={t('field.bulk.preview')}
+        options={GROUPS.filter((group) => plan[group].length > 0)}
+        labelOf={(group) => t(`field.bulk.group.${group}`, { total: plan[group].length })}
+        value={shown}
+        onChange={setShown}
+      />
     </View>
   );
 
@@ -60,5 +56,4 @@ export const PlanPreview = memo(function PlanPreview({ plan }: { plan: BulkPlan 
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm, padding: spacing.md, paddingBottom: 0 },
-  groups: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

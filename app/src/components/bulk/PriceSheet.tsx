@@ -5,8 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { BulkEdit } from '../../services/field/bulkEdit';
 import { ROUNDINGS, type PriceChange, type Rounding } from '../../services/field/repricing';
 import { parseCents } from '../../utils/numbers';
-import { Button, ButtonRow, Sheet, TextField } from '../ui';
-import { ChipChoice } from './ChipChoice';
+import { Button, ButtonRow, ChipChoice, Field, Sheet, TextField } from '../ui';
 
 const MEASURES = ['percent', 'amount'] as const;
 const MOST = { percent: 1000, amount: FIELD_LIMITS.unitPrice.max };
@@ -57,13 +56,15 @@ export function PriceSheet({ onPreview, ...sheet }: BulkSheetProps) {
 
   return (
     <Sheet {...sheet} footer={footer}>
-      <ChipChoice
-        label={t('field.price.by')}
-        options={MEASURES}
-        labelOf={(measure) => t(`field.price.measure.${measure}`)}
-        value={by}
-        onChange={setBy}
-      />
+      <Field label={t('field.price.by')}>
+        <ChipChoice
+          label={t('field.price.by')}
+          options={MEASURES}
+          labelOf={(measure) => t(`field.price.measure.${measure}`)}
+          value={by}
+          onChange={setBy}
+        />
+      </Field>
       <TextField
         label={t(`field.price.measure.${by}`)}
         prefix={by === 'amount' ? format.currencySymbol : undefined}
@@ -75,15 +76,17 @@ export function PriceSheet({ onPreview, ...sheet }: BulkSheetProps) {
         onChangeText={setTyped}
         error={tried && !valid ? t('field.price.invalid', { max: MOST[by] }) : undefined}
       />
-      <ChipChoice
-        label={t('field.price.rounding')}
-        options={ROUNDINGS}
-        labelOf={(option) =>
-          option === 'ninetyNine' ? t('field.price.ninetyNine') : format.money(STEPS[option])
-        }
-        value={rounding}
-        onChange={setRounding}
-      />
+      <Field label={t('field.price.rounding')}>
+        <ChipChoice
+          label={t('field.price.rounding')}
+          options={ROUNDINGS}
+          labelOf={(option) =>
+            option === 'ninetyNine' ? t('field.price.ninetyNine') : format.money(STEPS[option])
+          }
+          value={rounding}
+          onChange={setRounding}
+        />
+      </Field>
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { useCallback, useState, type Dispatch, type SetStateAction } from 'react
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants';
+import { useListingTotal } from '../../hooks/listings/useListingTotal';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { ListingFilter, LocalListing } from '../../services';
 import { useInventoryFilter } from '../../stores/inventoryFilter';
@@ -39,7 +40,7 @@ export function SelectionList({ initialFilter, selected, onChange }: SelectionLi
     ({ listings }) => listings.ids(filter),
     { keepPrevious: true },
   );
-  const { data: listed } = useLocalQuery(['everListed'], ({ listings }) => listings.count({}));
+  const listed = useListingTotal();
 
   const markedHere = shown.filter((id) => selected.has(id));
   const allMarked = shown.length > 0 && markedHere.length === shown.length;

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants';
 import {
   CROP_SHAPES,
   MAX_ZOOM,
@@ -9,7 +8,7 @@ import {
   zoomBy,
   type Crop,
 } from '../../utils/listings/crop';
-import { Chip, IconButton, Text } from '../ui';
+import { ChipChoice, IconButton, Text } from '../ui';
 
 const ZOOM_STEP = 1.25;
 
@@ -39,18 +38,14 @@ export function CropTools({ crop, onChange }: { crop: Crop; onChange(crop: Crop)
           onPress={() => onChange(rotate(crop))}
         />
       </View>
-      <View role="radiogroup" aria-label={t('listing.crop.shape')} style={styles.shapes}>
-        {CROP_SHAPES.map((shape) => (
-          <Chip
-            key={shape}
-            fill
-            role="radio"
-            label={t(`listing.crop.shapes.${shape}`)}
-            selected={crop.shape === shape}
-            onPress={() => onChange(reshape(crop, shape))}
-          />
-        ))}
-      </View>
+      <ChipChoice
+        fill
+        label={t('listing.crop.shape')}
+        options={CROP_SHAPES}
+        labelOf={(shape) => t(`listing.crop.shapes.${shape}`)}
+        value={crop.shape}
+        onChange={(shape) => onChange(reshape(crop, shape))}
+      />
     </View>
   );
 }
@@ -58,5 +53,4 @@ export function CropTools({ crop, onChange }: { crop: Crop; onChange(crop: Crop)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   hint: { flex: 1 },
-  shapes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useListingTotal } from '../../hooks/listings/useListingTotal';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSyncStatus } from '../../stores/syncStatus';
 import { Row, Section } from '../ui';
 
@@ -9,7 +9,7 @@ export function Shortcuts({ hasSite }: { hasSite: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const hasSynced = useSyncStatus(({ lastSyncedAt }) => lastSyncedAt !== null);
-  const { data: listed } = useLocalQuery(['everListed'], ({ listings }) => listings.count({}));
+  const listed = useListingTotal();
 
   if (listed) {
     return (

@@ -12,7 +12,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
-import { Badge, Chip, Row, SelectSheet, Text } from '../ui';
+import { Badge, ChipChoice, Row, SelectSheet, Text } from '../ui';
 
 const FIRST_ROLES: ColumnRole[] = [
   'ignore',
@@ -77,17 +77,13 @@ export function ColumnRow({ column, disabled, onCorrect }: ColumnRowProps) {
           <Text variant="caption" color={unit ? 'muted' : 'warning'}>
             {t('imports.unitQuestion')}
           </Text>
-          <View role="radiogroup" aria-label={t('imports.unitQuestion')} style={styles.chips}>
-            {LENGTH_UNITS.map((each) => (
-              <Chip
-                key={each}
-                role="radio"
-                label={t(`imports.unit.${each}`)}
-                selected={each === unit}
-                onPress={() => onCorrect({ index, role, unit: each })}
-              />
-            ))}
-          </View>
+          <ChipChoice
+            label={t('imports.unitQuestion')}
+            options={LENGTH_UNITS}
+            labelOf={(each) => t(`imports.unit.${each}`)}
+            value={unit}
+            onChange={(chosen) => onCorrect({ index, role, unit: chosen })}
+          />
         </View>
       )}
       <SelectSheet
@@ -105,5 +101,4 @@ export function ColumnRow({ column, disabled, onCorrect }: ColumnRowProps) {
 const styles = StyleSheet.create({
   role: { maxWidth: '48%' },
   units: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

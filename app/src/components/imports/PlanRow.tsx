@@ -6,7 +6,7 @@ import { colors, spacing } from '../../constants';
 import type { Decide } from '../../hooks/imports/useImportPlan';
 import type { PlanWording } from '../../hooks/imports/usePlanWording';
 import type { ImportLine, PlanGroup, PlanItem } from '../../services/imports/types';
-import { BotanicalName, Chip, StatusChip, Text } from '../ui';
+import { BotanicalName, StatusChip, Text } from '../ui';
 
 export interface PlanItemProps<Group extends PlanGroup> {
   item: PlanItem<Group>;
@@ -59,34 +59,6 @@ export function PlanRow({ of, wording, children }: PlanRowProps) {
   );
 }
 
-interface AnswersProps<Answer> {
-  label: string;
-  options: { value: Answer; label: string }[];
-  value: Answer | undefined;
-  onChange(value: Answer): void;
-}
-
-export function Answers<Answer extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: AnswersProps<Answer>) {
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.answers}>
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          role="radio"
-          label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: {
     gap: spacing.xs,
@@ -96,5 +68,4 @@ const styles = StyleSheet.create({
   },
   head: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   names: { flex: 1, minWidth: 0 },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

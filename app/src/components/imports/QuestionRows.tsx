@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
 import { ABSENCE_ANSWERS, type ClashAnswer } from '../../services/imports/types';
-import { Chip, RadioRow, StatusChip, Text } from '../ui';
-import { Answers, PlanRow, type PlanItemProps } from './PlanRow';
+import { Chip, ChipChoice, RadioRow, StatusChip, Text } from '../ui';
+import { PlanRow, type PlanItemProps } from './PlanRow';
 
 export function UnsureRow({ item, wording, decide }: PlanItemProps<'unsure'>) {
   const { t } = useTranslation();
@@ -56,11 +56,7 @@ export function ClashRow({ item, wording, decide }: PlanItemProps<'clash'>) {
   const { t } = useTranslation();
   const { line, listing, differences, answer } = item;
   const merge = differences.find((difference) => difference.merge)?.merge;
-  const options: { value: ClashAnswer; label: string }[] = [
-    { value: 'app', label: t('imports.clash.app') },
-    { value: 'file', label: t('imports.clash.file') },
-  ];
-  if (merge) options.push({ value: 'both', label: t('imports.clash.both', merge) });
+  const options: ClashAnswer[] = merge ? ['app', 'file', 'both'] : ['app', 'file'];
 
   return (
     <PlanRow of={listing} wording={wording}>
@@ -74,9 +70,10 @@ export function ClashRow({ item, wording, decide }: PlanItemProps<'clash'>) {
           })}
         </Text>
       ))}
-      <Answers
+      <ChipChoice
         label={listing.commonName}
         options={options}
+        labelOf={(option) => t(`imports.clash.${option}`, { ...merge })}
         value={answer}
         onChange={(choice) => decide({ clashes: { [line.key]: choice } })}
       />
@@ -98,9 +95,10 @@ export function AbsentRow({
       <Text variant="callout">
         {`${t(isBlank ? 'imports.blankInFile' : 'imports.notInFile')} · ${wording.stock({ quantity: listing.quantity })}`}
       </Text>
-      <Answers
+      <ChipChoice
         label={listing.commonName}
-        options={possible.map((value) => ({ value, label: t(`imports.absence.${value}`) }))}
+        options={possible}
+        labelOf={(option) => t(`imports.absence.${option}`)}
         value={answer}
         onChange={(choice) => decide({ absences: { [listing.id]: choice } })}
       />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useListingTotal } from '../../hooks/listings/useListingTotal';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { replaceFilter } from '../../stores/inventoryFilter';
 import { AfterFirstSync } from '../AfterFirstSync';
 import { Button, EmptyState } from '../ui';
@@ -9,7 +9,7 @@ import { Button, EmptyState } from '../ui';
 export function InventoryEmpty() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: total } = useLocalQuery(['listingCount'], ({ listings }) => listings.count({}));
+  const total = useListingTotal();
 
   if (total === undefined) return null;
   if (total > 0) {

@@ -4,8 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { radius, sizes, spacing } from '../../constants';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useSyncStatus } from '../../stores/syncStatus';
+import { useUploadStates } from '../../hooks/sync/useUploadStates';
 import { fitInside } from '../../utils/listings/crop';
 import { Badge, Icon, Photo, Text, Touchable } from '../ui';
 
@@ -27,12 +26,7 @@ export function Gallery({ listing: { id, photos } }: { listing: Listing }) {
     width: Math.min(screen.width, sizes.content) - 2 * spacing.xl,
     height: screen.height * SHARE_OF_HEIGHT,
   };
-  const uploadingKey = useSyncStatus((status) => status.uploadingKey);
-  const uploads = useLocalQuery(
-    ['uploadStates', uploadingKey],
-    ({ outbox }) => outbox.uploadStates(uploadingKey),
-    { keepPrevious: true },
-  );
+  const uploads = useUploadStates();
 
   if (photos.length === 0) {
     return (
@@ -47,7 +41,7 @@ export function Gallery({ listing: { id, photos } }: { listing: Listing }) {
   return (
     <ScrollView horizontal tabIndex={0} style={styles.strip} contentContainerStyle={styles.photos}>
       {photos.map((photo, index) => {
-        const state = uploads.data?.[photo.key] ?? 'done';
+        const state = uploads[photo.key] ?? 'done';
         return (
           <View key={index}>
             <Photo

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '../../constants';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useUploadStates } from '../../hooks/sync/useUploadStates';
 import type { UploadState } from '../../services/outbox/queue';
-import { useSyncStatus } from '../../stores/syncStatus';
 import { Photo, ProgressBar, Section, Text } from '../ui';
 
 const PICTURED = 8;
@@ -18,13 +17,8 @@ const COLORS: Record<UploadState, ColorName> = {
 
 export function PhotoProgress() {
   const { t } = useTranslation();
-  const uploadingKey = useSyncStatus((status) => status.uploadingKey);
-  const { data = {} } = useLocalQuery(
-    ['uploadStates', uploadingKey],
-    ({ outbox }) => outbox.uploadStates(uploadingKey),
-    { keepPrevious: true },
-  );
-  const left = Object.entries(data);
+  const uploads = useUploadStates();
+  const left = Object.entries(uploads);
 
   // The queue forgets a photo once it is up, so the bar counts from the most that it has seen.
   const [most, setMost] = useState(0);

@@ -12,6 +12,7 @@ export { Text } from './display/Text';
 export { Banner } from './feedback/Banner';
 export { EmptyState, ErrorState, Loaded, LoadingState } from './feedback/EmptyState';
 export { ProgressBar } from './feedback/ProgressBar';
+export { ChipChoice } from './forms/ChipChoice';
 export { CheckboxRow, RadioRow } from './forms/ChoiceRow';
 export { Field, FieldRow } from './forms/Field';
 export { FormTextField, type FormTextFieldProps } from './forms/FormTextField';
