@@ -7,7 +7,7 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, Switch } from 'react-native';
 import { approvalOf, connectServer } from '../test/native/server';
 import { shows, tap, type } from '../test/native/user';
 import { listingFields, listingOp, siteFields, siteOp } from '../test/support/ops';
@@ -42,6 +42,7 @@ const sale = (version, from, to) => ({
 const ROUTES = {
   '/history': (reply) =>
     reply.json({ items: [sale(2, 25, 20), sale(1, 30, 25)], nextCursor: null }),
+  '/account': (reply) => reply.text('Sign in to the Wi-Fi', 'text/html'),
   '/media': () => undefined,
   '/imports/preview': (reply) =>
     reply.json({
@@ -159,6 +160,18 @@ test('a pull spins from the moment that it is let go until the server has answer
 
   expect(control.props.refreshing).toBe(true);
   await waitFor(() => expect(control.props.refreshing).toBe(false));
+});
+
+test('the digest switch stays where it is put while the server is asked', async () => {
+  await enter();
+  await open('Tabs', { screen: 'Settings' });
+  const control = screen.UNSAFE_getByType(Switch);
+
+  fireEvent(control, 'valueChange', false);
+
+  expect(control.props.value).toBe(false);
+  await shows(t('failure.unreachable'));
+  await waitFor(() => expect(control.props.value).toBe(true));
 });
 
 test('a barcode read without its leading zero opens its listing and frees the camera', async () => {

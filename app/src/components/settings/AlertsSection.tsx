@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice, useServices } from '../../context';
 import { useProfile } from '../../stores/session';
@@ -45,7 +46,9 @@ function DigestRow() {
   const { t } = useTranslation();
   const { session } = useServices();
   const stored = useProfile()?.account.emailDigest ?? false;
-  const { mutate, isPending, variables } = useMutation({
+  // A mutation's own state comes a tick late, and by then a phone's switch has sprung back.
+  const [wanted, setWanted] = useState<boolean>();
+  const { mutate } = useMutation({
     mutationFn: (emailDigest: boolean) => session.updateAccount({ emailDigest }),
     onError: (error) => showToast(failureMessage(error), { tone: 'danger' }),
     scope: { id: 'emailDigest' },
@@ -56,8 +59,11 @@ function DigestRow() {
       icon="mail-outline"
       title={t('settings.digest')}
       subtitle={t('settings.digestHint')}
-      value={isPending ? variables : stored}
-      onChange={(wanted) => mutate(wanted)}
+      value={wanted ?? stored}
+      onChange={(isOn) => {
+        setWanted(isOn);
+        mutate(isOn, { onSettled: () => setWanted(undefined) });
+      }}
     />
   );
 }
