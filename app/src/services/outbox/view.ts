@@ -29,11 +29,11 @@ export const queuedOps = (entry: Entry) => entry.ops.filter((op) => !op.hold);
 export const ownSince = ({ ownVersions }: Entry, version: number) =>
   ownVersions?.to === version ? ownVersions.from : version;
 
-const lostByServer = ({ hold }: LocalOp) => hold?.cause === 'restored' && hold.lostByServer;
+export const lostByServer = ({ hold }: LocalOp) => hold?.cause === 'restored' && hold.lostByServer;
 
-/** The conflict draft, in the order of its making: what the server lost came before the unsent. */
+/** The conflict draft, in the order of its making: what a restore loses is older than the rest. */
 export const heldOps = (entry: Entry) => [
-  ...entry.ops.filter(lostByServer),
+  ...entry.ops.filter(lostByServer).reverse(),
   ...entry.ops.filter((op) => op.hold && !lostByServer(op)),
 ];
 

@@ -3,10 +3,10 @@ import type { Db } from '../database/database';
 import { stageListingChange } from '../inventory/listingChanges';
 import { stageSiteChange } from '../inventory/siteWrites';
 import type { Edit } from '../outbox/types';
-import { isListing, pickFields, queuedOps, viewOf } from '../outbox/view';
+import { isListing, pickFields, queuedOps } from '../outbox/view';
 import type { WriteContext } from '../outbox/writeContext';
 import type { ReviewField, Side } from './fieldChoices';
-import type { Review } from './review';
+import { reviewOf, type Review } from './review';
 
 export interface Decision {
   /** A field that is left out takes its suggested side. */
@@ -38,6 +38,14 @@ export function chosenEdit(review: Review, decision: Decision): Ruling<Edit> {
   return allow(edit);
 }
 
+/** A listing cannot return to a site that the server lost unless the site returns first. */
+async function bringBackSite(db: Db, { locationId }: Edit, context: WriteContext) {
+  if (!locationId) return;
+  const site = reviewOf(context.entries.get('location', locationId), context.supplier);
+  if (site?.cause === 'restored' && site.intent === 'recreate')
+    await resolve(db, site, {}, context);
+}
+
 /** Keeps the id where the server never had it, so that what refers to it still does. */
 async function recreate(db: Db, review: Review, decision: Decision, context: WriteContext) {
   const entry = context.entries.get(review.entity, review.entityId);
@@ -52,8 +60,8 @@ async function recreate(db: Db, review: Review, decision: Decision, context: Wri
     };
   }
 
-  const site = fields.locationId && context.entries.get('location', fields.locationId);
-  if (site && !viewOf(site, context.supplier)) fields.locationId = null;
+  await bringBackSite(db, fields, context);
+  if (fields.locationId && !context.hasSite(fields.locationId)) fields.locationId = null;
   const asAsked = stageListingChange({ kind: 'create', id, edit: withAction() }, context);
   // Without its site or photo it cannot be submitted, but it can always be a draft.
   return {
@@ -67,6 +75,7 @@ async function recreate(db: Db, review: Review, decision: Decision, context: Wri
 async function reapply(db: Db, review: Review, decision: Decision, context: WriteContext) {
   const edit = chosenEdit(review, decision);
   if (!edit.ok) return edit;
+  await bringBackSite(db, edit.value, context);
   const { subject } = review;
   const change =
     review.intent === 'delete'

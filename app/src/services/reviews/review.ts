@@ -7,7 +7,15 @@ import {
   type Supplier,
 } from '@stockbed/domain';
 import type { Entry, Hold, LocalOp, StockRecord } from '../outbox/types';
-import { expectedRecord, FIELDS_OF, heldOps, isListing, pickFields, viewOf } from '../outbox/view';
+import {
+  expectedRecord,
+  FIELDS_OF,
+  heldOps,
+  isListing,
+  lostByServer,
+  pickFields,
+  viewOf,
+} from '../outbox/view';
 import { compare, type Comparison } from './fieldChoices';
 
 export type ReviewAction = ListingAction | 'makePrimary';
@@ -55,6 +63,10 @@ function intentOf(draft: LocalOp[], current: StockRecord | null): Review['intent
   return draft.at(-1)?.op === 'delete' ? 'delete' : 'edit';
 }
 
+/** Rebuilt on a record that was edited after the restore, so it may undo a colleague's later step. */
+const mayBeOutdated = (op: LocalOp) =>
+  lostByServer(op) && op.op === 'update' && Object.keys(op.seen).length === 0;
+
 export function reviewOf(entry: Entry, supplier: Supplier): Review | null {
   const draft = withoutLostPhotos(heldOps(entry));
   const hold = draft[0]?.hold;
@@ -85,6 +97,7 @@ export function reviewOf(entry: Entry, supplier: Supplier): Review | null {
       (cause === 'conflict' || cause === 'restored') &&
       intent !== 'delete' &&
       action?.possible !== false &&
+      !draft.some(mayBeOutdated) &&
       choices.every(({ overlaps }) => !overlaps),
     stamp: [current?.version, current?.updatedAt, ...draft.map((op) => op.id)].join(),
   };

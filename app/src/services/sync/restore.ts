@@ -56,6 +56,21 @@ function editTowards(entry: Entry, former: StockRecord, restored: StockRecord | 
   return action ? { ...edit, action } : edit;
 }
 
+/**
+ * The former record without the fields of unanswered ops. A pull may have brought an op's effect
+ * before its answer, and the review must not count that twice.
+ */
+const beforeQueuedOps = (entry: Entry, former: StockRecord): StockRecord =>
+  queuedOps(entry).reduceRight((record, { seen }) => ({ ...record, ...seen }), former);
+
+/** Ops that the restored version rules out wait for review. Only the server can judge the rest. */
+function holdUnapplied(entry: Entry, restoredVersion: number) {
+  const [first] = queuedOps(entry);
+  if (first && first.baseVersion >= restoredVersion) {
+    holdFrom(entry, first.id, { cause: 'restored', lostByServer: false });
+  }
+}
+
 /** Takes the restored server's record, and offers for review what the phone knew beyond it. */
 export function compareWithRestored(entry: Entry, restored: StockRecord, restore: Restore) {
   const former = entry.record;
@@ -64,13 +79,14 @@ export function compareWithRestored(entry: Entry, restored: StockRecord, restore
     offer(entry, { op: 'delete', edit: {}, seen: {} }, restore);
   } else if (former) {
     const wasAhead = former.version > restored.version || former.updatedAt > restored.updatedAt;
-    const edit = editTowards(entry, former, restored);
+    const edit = editTowards(entry, beforeQueuedOps(entry, former), restored);
     // Once someone has edited the restored record, nothing tells which value is the later one.
     const seen = editedSince ? {} : pickFields(restored, FIELDS_OF[entry.entity]);
     if ((wasAhead || editedSince) && Object.keys(edit).length > 0) {
       offer(entry, { op: 'update', edit, seen }, restore);
     }
   }
+  holdUnapplied(entry, restored.version);
   Object.assign(entry, { record: restored, deleted: false, formerEpoch: null });
 }
 
@@ -78,9 +94,9 @@ export function compareWithRestored(entry: Entry, restored: StockRecord, restore
 export function offerLostRecord(entry: Entry, restore: Restore) {
   const worthOffering = !entry.deleted || entry.ops.length > 0;
   if (entry.record && worthOffering) {
-    offer(entry, { op: 'create', edit: editTowards(entry, entry.record, null), seen: {} }, restore);
-    const [firstUnsent] = queuedOps(entry);
-    if (firstUnsent) holdFrom(entry, firstUnsent.id, { cause: 'restored', lostByServer: false });
+    const edit = editTowards(entry, beforeQueuedOps(entry, entry.record), null);
+    offer(entry, { op: 'create', edit, seen: {} }, restore);
+    holdUnapplied(entry, 0);
   }
   Object.assign(entry, { record: null, deleted: false, formerEpoch: null });
 }
