@@ -68,6 +68,16 @@ test('a sale made while a review is open joins it', async () => {
   expect(await syncAndReview(phone)).toMatchObject({ mine: { quantity: 13 }, bothQuantity: 10 });
 });
 
+test('discarding a review keeps a sale that joined it after it was shown', async () => {
+  const { phone, maple, editElsewhere } = await openNursery(server);
+  await phone.edit(maple, { bed: 'A1' });
+  await editElsewhere({ bed: 'B2' });
+  const shown = await syncAndReview(phone);
+  await phone.edit(maple, sold(15));
+  await phone.app.reviews.discard(shown);
+  expect((await syncAndReview(phone)).mine).toEqual({ quantity: 15 });
+});
+
 test('when the first edit of a chain conflicts, the second is held although its version matches', async () => {
   const { phone, maple, editElsewhere, onServer } = await openNursery(server);
   await phone.edit(maple, sold(15));

@@ -1,6 +1,7 @@
 import { BLANK_LISTING, type Listing, type ListingFields } from '@stockbed/domain';
 import type { RootParams } from '../../navigation/types';
 import type { ScratchKey, Services } from '../../services';
+import type { ShownDraft } from '../../services/outbox/writer';
 import { useSelectedSiteId } from '../../stores/inventoryFilter';
 import { usePreferences } from '../../stores/preferences';
 import { toValues, type FormOrigin, type ListingValues } from '../../utils/listings/formValues';
@@ -12,7 +13,7 @@ type Purpose = RootParams['ListingEditor'];
 interface FormWork extends FormOrigin {
   /** The listing as it was first seen. A save builds on it, whatever a sync has brought since. */
   seen: Listing | null;
-  replacesReviewOf?: string;
+  replacesDraft?: ShownDraft;
   values: ListingValues;
   /** The camera or gallery is open, which is when Android is likeliest to kill the app. */
   picking?: boolean;
@@ -29,7 +30,7 @@ async function subjectOf(services: Services, purpose: Purpose, siteId: string | 
   if (review && 'status' in review.subject) {
     const start: ListingFields = { ...review.subject, ...(chosen ?? review.mine) };
     const seen = review.intent === 'recreate' ? null : review.subject;
-    return { seen, start, replacesReviewOf: id };
+    return { seen, start, replacesDraft: { entityId: review.entityId, opIds: review.opIds } };
   }
   if (id) {
     const seen = await services.listings.get(id);

@@ -40,7 +40,7 @@ export function useListingSave(
   onSaved: (saved: LocalListing | null) => unknown,
 ) {
   const { key, restored, ...work } = opening;
-  const { seen, start, units, replacesReviewOf } = work;
+  const { seen, start, units, replacesDraft } = work;
   const { picking } = picker;
   const write = useLocalWrite();
   const values = useWatch({ control: form.control, compute: (all: ListingValues) => all });
@@ -49,7 +49,7 @@ export function useListingSave(
   const finish = useUnsavedWork(key, unsaved, values.commonName);
 
   async function store(edit: ListingEdit) {
-    const options = { replacesReviewOf, scratch: { [key]: null } };
+    const options = { replacesDraft, scratch: { [key]: null } };
     return write(
       ({ listings }) =>
         seen ? listings.update(seen, edit, options) : listings.create(edit, options),

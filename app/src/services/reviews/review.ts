@@ -16,14 +16,14 @@ import {
   pickFields,
   viewOf,
 } from '../outbox/view';
+import type { ShownDraft } from '../outbox/writer';
 import { compare, type Comparison } from './fieldChoices';
 
 export type ReviewAction = ListingAction | 'makePrimary';
 
 /** A conflict draft, set out for the user to decide on. */
-export interface Review extends Comparison {
+export interface Review extends Comparison, ShownDraft {
   entity: Entity;
-  entityId: string;
   /** The server's record, whose fields are "theirs". For `recreate`, the user's own version. */
   subject: StockRecord;
   /** `deleted` is an edit of something that was deleted elsewhere. */
@@ -80,12 +80,14 @@ export function reviewOf(entry: Entry, supplier: Supplier): Review | null {
   const intent = intentOf(draft, current);
   const action = actionOf(draft, current);
   const choices = intent === 'edit' ? comparison.choices : [];
+  const opIds = draft.map((op) => op.id);
   return {
     ...comparison,
     mine: current ? comparison.mine : { ...pickFields(subject, fields), ...comparison.mine },
     choices,
     entity: entry.entity,
     entityId: entry.id,
+    opIds,
     subject,
     cause,
     error: (hold.cause === 'refused' && hold.error) || null,
@@ -99,7 +101,7 @@ export function reviewOf(entry: Entry, supplier: Supplier): Review | null {
       action?.possible !== false &&
       !draft.some(mayBeOutdated) &&
       choices.every(({ overlaps }) => !overlaps),
-    stamp: [current?.version, current?.updatedAt, ...draft.map((op) => op.id)].join(),
+    stamp: [current?.version, current?.updatedAt, ...opIds].join(),
   };
 }
 

@@ -65,7 +65,6 @@ export function createReviews({ database, commit, newId }: Writer) {
       return applyEach(({ stamp }) => stamps.has(stamp), { sides });
     },
 
-    discard: ({ entityId }: Review) =>
-      commit({ replacesReviewOf: entityId }, async () => undefined),
+    discard: (review: Review) => commit({ replacesDraft: review }, async () => undefined),
   };
 }
