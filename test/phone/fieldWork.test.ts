@@ -9,6 +9,7 @@ import {
 } from '../../app/src/services/field/count';
 import { lineOf } from '../../app/src/services/field/countLine';
 import { countChanges } from '../../app/src/services/field/countPlan';
+import { quickAdjust } from '../../app/src/services/field/quickAdjust';
 import { walkingOrder } from '../../app/src/services/field/walkingOrder';
 import { countedTwice } from '../../app/src/services/reviews/elsewhere';
 import { isDisputedCount } from '../../app/src/services/reviews/review';
@@ -124,3 +125,19 @@ test('a repricing says what it skips and why, and stores nothing', async () => {
   });
   expect(await phone.app.outbox.counts()).toMatchObject({ waiting: 0 });
 });
+
+test.each(['unsent', 'sent'])(
+  'Undo of the second of two %s sales from one screen leaves the first',
+  async (state) => {
+    const { phone, maple, onServer } = await openNursery(server);
+    const sendIfOnline = async () => state === 'sent' && phone.app.sync.syncNow();
+    await quickAdjust(phone.app, maple, sold(15));
+    await sendIfOnline();
+    const { saved, back } = await quickAdjust(phone.app, maple, sold(17));
+    await sendIfOnline();
+
+    await phone.app.listings.update(saved, back);
+    await phone.app.sync.syncNow();
+    expect([saved.quantity, (await onServer()).quantity]).toEqual([12, 15]);
+  },
+);

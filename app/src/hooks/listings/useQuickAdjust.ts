@@ -8,6 +8,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalListing } from '../../services';
+import { quickAdjust } from '../../services/field/quickAdjust';
 import { editOf, type Adjustment } from '../../utils/listings/adjustment';
 import { useLocalWrite } from '../useLocalWrite';
 import { useOneAtATime } from '../useOneAtATime';
@@ -27,13 +28,7 @@ export function useQuickAdjust(seen: LocalListing, onSaved: () => void) {
   const [problems, setProblems] = useState<Problems>({});
   const edit = editOf(seen, adjustment);
 
-  async function undo(saved: LocalListing) {
-    const back: ListingEdit = {
-      quantity: seen.quantity,
-      unitPrice: seen.unitPrice,
-      quantityMode: edit.quantityMode,
-      stockReason: 'undo',
-    };
+  async function undo(saved: LocalListing, back: ListingEdit) {
     const result = await write(({ listings }) => listings.update(saved, back));
     if (result.ok) report(result.value, t('listing.adjust.undone'));
   }
@@ -49,15 +44,14 @@ export function useQuickAdjust(seen: LocalListing, onSaved: () => void) {
     if (!differIn<ListingFields>(seen, { ...seen, ...edit }, ['quantity', 'unitPrice'])) {
       return onSaved();
     }
-    const result = await write(({ listings }) => listings.update(seen, edit), {
+    const result = await write((services) => quickAdjust(services, seen, edit), {
       onProblems: setProblems,
     });
     if (!result.ok) return;
     onSaved();
-    const saved = result.value;
+    const { saved, back } = result.value;
     if (!saved) return;
-    // The old price would not bring an approval back, so that change has no Undo.
-    report(saved, messageFor(saved), saved.status === seen.status ? () => undo(saved) : undefined);
+    report(saved, messageFor(saved), back && (() => undo(saved, back)));
     await offerTakeDown(seen, saved);
   }
 
