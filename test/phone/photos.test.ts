@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { listingFields } from '../support/ops';
-import { delayReply, healthy, offline, only } from '../support/phone/faults';
+import { delayReply, healthy, offline, only, pathOf } from '../support/phone/faults';
 import { openNursery, serverForThisFile, wholeStock } from '../support/phone/nursery';
 import { addListing, addSite } from '../support/stock';
 
@@ -119,4 +119,28 @@ test('thumbnails follow the first photo of each listing, without being scrolled 
   await phone.edit(maple, { photos: [await phone.takePhoto()] });
   await phone.app.sync.syncNow();
   await expect.poll(kept, patiently).toEqual([(await onServer()).photos[0].key]);
+});
+
+test('a photo that went up just before the link dropped shows until its thumbnail is kept', async () => {
+  const { phone, site } = await openNursery(server);
+  const photo = await phone.takePhoto();
+  const file = phone.app.photos.uriOf(photo, 'thumb');
+  const { id } = await submit(phone, site, [photo]);
+  phone.network = (request, deliver) =>
+    pathOf(request) === '/media' ? deliver(request) : offline();
+  await phone.app.sync.syncNow();
+
+  const [uploaded] = (await phone.app.listings.get(id)).photos;
+  expect(uploaded.key).not.toBe(photo.key);
+  expect(phone.app.photos.uriOf(uploaded, 'thumb')).toBe(file);
+  await phone.restart();
+  expect([phone.app.photos.uriOf(uploaded, 'thumb'), phone.files.photos.size]).toEqual([file, 1]);
+
+  phone.network = healthy;
+  await phone.app.sync.syncNow();
+  const kept = () => phone.database.all('select key from kept_thumbnails');
+  await expect.poll(kept, patiently).toContainEqual({ key: uploaded.key });
+  await phone.restart();
+  expect(phone.app.photos.uriOf(uploaded, 'thumb')).not.toBe(file);
+  expect(phone.files.photos.size).toBe(0);
 });

@@ -12,7 +12,7 @@ import { createSiteWrites } from './inventory/siteWrites';
 import { createNotificationFeed } from './notificationFeed';
 import { countOutbox, uploadStates, waitingChanges } from './outbox/queue';
 import { createWriter } from './outbox/writer';
-import { createPhotos, sweepPhotoFiles } from './photos';
+import { createPhotos, loadOriginals, sweepPhotoFiles, type Originals } from './photos';
 import type { Platform } from './platform';
 import { createReviews } from './reviews/reviews';
 import { openSession } from './session/session';
@@ -50,21 +50,23 @@ export async function openServices(platform: Platform) {
   );
   const api = createApi(transport);
   const isSignedIn = () => session.state.getState().profile !== null;
-  const engine: SyncEngine = createSyncEngine({ database, api, platform }, isSignedIn);
+  const originals: Originals = new Map();
+  const engine: SyncEngine = createSyncEngine({ database, api, platform, originals }, isSignedIn);
   const { onQueued, settle, ...sync } = engine;
   const writer = createWriter(database, platform.newId, onQueued);
 
   async function resume() {
+    await loadOriginals(database, platform, originals);
     const { lastSyncedAt = null } = await database.read(readState);
     sync.status.setState({ lastSyncedAt });
     sync.wake();
   }
+  await sweepPhotoFiles(database, platform);
   await resume();
   session.state.subscribe((now, before) => {
     // Should the read fail, the engine meets the same fault and reports it in its status.
     if (now.profile && !before.profile) resume().catch(sync.wake);
   });
-  await sweepPhotoFiles(database, platform);
 
   return {
     api,
@@ -100,7 +102,7 @@ export async function openServices(platform: Platform) {
       uploadStates: reading(uploadStates),
     },
     reviews: createReviews(writer),
-    photos: createPhotos(database, platform),
+    photos: createPhotos(platform, originals),
     scratch: createScratch(database),
   };
 }

@@ -1,7 +1,7 @@
 import type { Photo } from '@stockbed/domain';
-import { isNotNull, sql } from 'drizzle-orm';
+import { and, inArray, isNotNull, notInArray, sql } from 'drizzle-orm';
 import type { Database, Db } from './database/database';
-import { outbox, scratch, uploads } from './database/schema';
+import { keptThumbnails, outbox, records, scratch, uploads } from './database/schema';
 import { isAmong } from './database/statements';
 import { fileNameOf, isLocalPhoto, localKeyOf } from './outbox/localPhotos';
 import type { Platform } from './platform';
@@ -14,17 +14,39 @@ export const thumbnailOf = (apiUrl: string, key: string) => ({
   url: `${urlOf(apiUrl, key)}?size=thumb`,
 });
 
+/** The local key of each uploaded photo whose file is still here, by its key on the server. */
+export type Originals = Map<string, string>;
+
+export async function loadOriginals(database: Database, platform: Platform, originals: Originals) {
+  const hasFile = isAmong(uploads.localKey, (await platform.photoFiles.list()).map(localKeyOf));
+  const rows = await database.read((db) => db.select().from(uploads).where(hasFile));
+  originals.clear();
+  for (const { localKey, photo } of rows) if (photo) originals.set(photo.key, localKey);
+}
+
+function coversWithoutThumbnail(db: Db) {
+  const key = sql`${uploads.photo} ->> 'key'`;
+  const covers = db
+    .select({ key: records.coverKey })
+    .from(records)
+    .where(isNotNull(records.status));
+  return db
+    .select({ localKey: uploads.localKey })
+    .from(uploads)
+    .where(and(inArray(key, covers), notInArray(key, db.select().from(keptThumbnails))));
+}
+
 async function unusedAmong(db: Db, keys: string[]) {
   const ops = await db.select({ op: outbox.op }).from(outbox).where(isNotNull(outbox.awaitedPhoto));
   const forms = await db
     .select()
     .from(scratch)
     .where(sql`instr(${scratch.value}, ${localKeyOf('')})`);
-  const mentions = JSON.stringify([ops, forms]);
+  const mentions = JSON.stringify([ops, forms, await coversWithoutThumbnail(db)]);
   return keys.filter((key) => !mentions.includes(key));
 }
 
-export function createPhotos(database: Database, platform: Platform) {
+export function createPhotos(platform: Platform, originals: Originals) {
   const { apiUrl, photoFiles, thumbnails } = platform;
   return {
     /** Stores a cropped JPEG safely, and gives the photo to put in a listing's `photos`. */
@@ -36,7 +58,8 @@ export function createPhotos(database: Database, platform: Platform) {
 
     /** Where an image view finds a photo, uploaded or not. */
     uriOf(photo: Pick<Photo, 'key'>, size: 'thumb' | 'full'): string {
-      if (isLocalPhoto(photo)) return photoFiles.uriOf(fileNameOf(photo.key));
+      const localKey = isLocalPhoto(photo) ? photo.key : originals.get(photo.key);
+      if (localKey) return photoFiles.uriOf(fileNameOf(localKey));
       return size === 'thumb'
         ? thumbnails.uriOf(thumbnailOf(apiUrl, photo.key))
         : urlOf(apiUrl, photo.key);
@@ -45,8 +68,8 @@ export function createPhotos(database: Database, platform: Platform) {
 }
 
 /**
- * Removes the files that no op or saved form needs. It must run before any screen opens, since an
- * open form may hold a photo that it has not saved yet.
+ * Removes the files that no op, saved form or list needs. It must run before any screen opens,
+ * since an open form may hold a photo that it has not saved yet.
  */
 export async function sweepPhotoFiles(database: Database, { photoFiles }: Platform) {
   const keys = (await photoFiles.list()).map(localKeyOf);

@@ -29,7 +29,7 @@ export type SyncEngine = ReturnType<typeof createSyncEngine>;
  * itself, so that none of them can stop another.
  */
 export function createSyncEngine(
-  parts: Pick<SyncContext, 'database' | 'api' | 'platform'>,
+  parts: Pick<SyncContext, 'database' | 'api' | 'platform' | 'originals'>,
   isSignedIn: () => boolean,
 ) {
   const status = createStore<SyncStatus>(() => ({

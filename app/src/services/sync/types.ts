@@ -3,6 +3,7 @@ import type { Api } from '../api/endpoints';
 import type { ApiFailure } from '../api/failure';
 import type { Database } from '../database/database';
 import type { Turns } from '../database/turns';
+import type { Originals } from '../photos';
 import type { Platform } from '../platform';
 
 export interface SyncStatus {
@@ -25,6 +26,7 @@ export interface SyncContext {
   database: Database;
   api: Api;
   platform: Platform;
+  originals: Originals;
   status: StoreApi<SyncStatus>;
   /**
    * Held from sending a batch or asking for a page until its reply is stored, so that replies are

@@ -31,7 +31,7 @@ function holdForLostPhoto(entry: Entry, key: string) {
   if (first) holdFrom(entry, first.id, { cause: 'photoLost', key });
 }
 
-export function createUploader({ database, api, platform, status }: SyncContext) {
+export function createUploader({ database, api, platform, originals, status }: SyncContext) {
   async function changeEntriesWith(db: Db, localKey: string, change: (entry: Entry) => void) {
     const ids = await entitiesWithPhoto(db, localKey);
     const { entries } = await openWrite(db, ids, platform.newId);
@@ -70,6 +70,7 @@ export function createUploader({ database, api, platform, status }: SyncContext)
       if (!localKey) return;
 
       const photo = await send(op, localKey, signal);
+      if (photo) originals.set(photo.key, localKey);
       await database.write(async (db) => {
         await remember(db, localKey, photo);
         await changeEntriesWith(db, localKey, (entry) =>
