@@ -5,6 +5,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { makeJpeg } from '../support/jpeg';
 import { startTestServer, type TestServer } from '../support/server';
 import { stockList, workbook } from '../support/spreadsheets';
+import { addSite } from '../support/stock';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -41,6 +42,15 @@ test('previews a workbook and stores nothing', async () => {
   expect(importPreviewSchema.parse(body).rows).toHaveLength(3);
   expect(body.skipped).toMatchObject([{ line: 1, reason: 'Holds column titles.' }]);
   expect((await supplier.get('/sync')).body.listings).toEqual([]);
+});
+
+test("knows the nursery's own sites in the titles of its columns", async () => {
+  const list = 'Name,Qty Dayton,Qty Canby\nOak,4,2';
+  const { supplier, body } = await preview(list);
+  expect(body.rows).toMatchObject([{ problems: [{ code: 'other_quantity' }] }]);
+  await addSite(supplier, { name: 'Canby' });
+  const again = await supplier.upload('/imports/preview', Buffer.from(list), 'stock.csv');
+  expect(again.body.rows).toMatchObject([{ location: 'Dayton' }, { location: 'Canby' }]);
 });
 
 test('takes corrected columns, and names a correction that it cannot use', async () => {

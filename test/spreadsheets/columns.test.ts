@@ -5,6 +5,7 @@ test.each([
   'Nombre científico | Maceta | Altura (cm) | Existencias | Precio',
   'Botanische naam | Potmaat | Hoogte in cm | Aantal | Prijs per stuk',
   'Botanischer Name | Topfgröße | Höhe cm | Stück | Einzelpreis',
+  'Bezeichnung | Qualität | Höhe cm | Menge | €/Stück',
   'Désignation | Conteneur | Hauteur (cm) | Qté | Prix HT',
   'Nazwa łacińska | Pojemnik | Wysokość [cm] | Ilość | Cena netto',
   'Plant/Size | Plant Size | Height cm | Number in stock | Wholesale',
@@ -47,6 +48,7 @@ test('reads the price of one plant, and stock on hand before stock on a purchase
   expect(
     read('Qty on PO | Qty On Hand | Price per flat | Price each', '90 | 12 | 62.50 | 1.25'),
   ).toBe('Ilex glabra / ? / 12 / 1.25');
+  expect(read('Price inc VAT | Price ex VAT', '4.20 | 3.50')).toBe('Ilex glabra / ? / ? / 3.50');
   expect(read('Available to order | Price/100', '12 | 85.00')).toBe('Ilex glabra / ? / 12 / ?');
   expect(read('Stock | 1+ | 10+', '12 | 85 | 80')).toBe('Ilex glabra / ? / 12 / 85.00');
 });

@@ -87,3 +87,24 @@ test('reads a bare column of names, whose pot names the sheet and whose prices e
     'Thymus vulgaris / 4" / ? / 3.00',
   ]);
 });
+
+test('passes over the letterhead and the sum carried forward on each page', () => {
+  const page = (number) => [`Cedar Hollow | | Page ${number} of 2`, 'Plant | Size | Qty'];
+  const file = table(
+    ...page(1),
+    'Cornus florida | #7 | 45',
+    ...page(2),
+    ' | #15 | 10',
+    'Übertrag | | 55',
+  );
+  expect(summary(file)).toEqual(['Cornus florida / #7 / 45 / ?', 'Cornus florida / #15 / 10 / ?']);
+});
+
+test('gives each of two tables side by side the heading over it', () => {
+  const file = table(
+    'SHRUBS | | GRASSES',
+    'Plant | Qty | Plant | Qty',
+    'Ilex glabra | 2 | Carex elata | 9',
+  );
+  expect(readList(file).rows.map(({ fields }) => fields.category)).toEqual(['shrub', 'grass']);
+});

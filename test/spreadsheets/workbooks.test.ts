@@ -76,3 +76,27 @@ test('finds a line far below the others', () => {
   utils.sheet_add_aoa(sheet, [['Ilex glabra', 2]], { origin: 'A40000' });
   expect(readList(workbook({ Stock: sheet })).rows.map(({ line }) => line)).toEqual([2, 40_000]);
 });
+
+test('skips a hidden row and says so, but keeps its name for the rows under it', () => {
+  const sheet = utils.aoa_to_sheet([
+    ['Name', 'Size', 'Qty'],
+    ['Ilex glabra', '#1', 90],
+    ['', '#3', 12],
+  ]);
+  sheet['!rows'] = [{}, { hidden: true }];
+  const file = workbook({ Stock: sheet });
+  expect(summary(file)).toEqual(['Ilex glabra / #3 / 12 / ?']);
+  expect(readList(file).skipped[1]).toMatchObject({ line: 2, code: 'hidden' });
+});
+
+test('reads the rows of its own export that a filter was left hiding', () => {
+  const listingId = crypto.randomUUID();
+  const sheet = utils.aoa_to_sheet([
+    ['Common name', 'Quantity', 'Stockbed ID'],
+    ['Inkberry', 90, listingId],
+  ]);
+  sheet['!rows'] = [{}, { hidden: true }];
+  expect(readList(workbook({ Stock: sheet })).rows).toMatchObject([
+    { listingId, fields: { quantity: 90 } },
+  ]);
+});

@@ -3,8 +3,11 @@ import type { ImportChoices } from '@stockbed/domain';
 import { readSpreadsheet } from '../../server/src/imports/readSpreadsheet';
 
 /** Reads a file's bytes, or text as a UTF-8 file. */
-export const readList = (file: string | Uint8Array, choices: ImportChoices = {}) =>
-  readSpreadsheet({ bytes: Buffer.from(file), choices, currency: 'USD' });
+export const readList = (
+  file: string | Uint8Array,
+  choices: ImportChoices = {},
+  siteNames: string[] = [],
+) => readSpreadsheet({ bytes: Buffer.from(file), choices, currency: 'USD', siteNames });
 
 /** A tab-separated file from lines whose cells are parted by `|`. */
 export const table = (...lines: string[]) =>

@@ -25,6 +25,8 @@ export const COLUMN_ROLES = [
   /** The column's title is a size, and its cells are that size's prices or quantities. */
   'priceOfSize',
   'quantityOfSize',
+  /** The column's title names a site, and its cells are the quantities there. */
+  'quantityAtSite',
   'location',
   'listingId',
   'stamp',

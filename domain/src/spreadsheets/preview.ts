@@ -25,7 +25,16 @@ export const FILE_REFUSALS = [
 export type FileRefusal = (typeof FILE_REFUSALS)[number];
 
 /** Why a line that is not empty gave no row. */
-const SKIP_CODES = ['letterhead', 'header', 'heading', 'total', 'note', 'no_name'] as const;
+const SKIP_CODES = [
+  'letterhead',
+  'header',
+  'heading',
+  'total',
+  'note',
+  'no_name',
+  'other_name',
+  'hidden',
+] as const;
 export type SkipCode = (typeof SKIP_CODES)[number];
 
 /** Why a cell was left unknown, or deserves a look. */
@@ -43,6 +52,8 @@ const DOUBTS = [
   'too_long',
   'shortened',
   'extra_cells',
+  'other_quantity',
+  'maybe_same_plant',
 ] as const;
 export type Doubt = (typeof DOUBTS)[number];
 
@@ -77,7 +88,7 @@ const cellProblemSchema = z.object({
 export type CellProblem = z.infer<typeof cellProblemSchema>;
 
 const importRowSchema = z.object({
-  /** The sheet's row number. A line with several sizes gives several rows. */
+  /** The sheet's row number. A line with several sizes or sites gives several rows. */
   line: z.int(),
   fields: sheetFieldsSchema,
   problems: z.array(cellProblemSchema),

@@ -7,10 +7,11 @@ import {
 } from '@stockbed/domain';
 import { categoryOf, isGroupName } from './cells/categories';
 import { isAmount } from './cells/numbers';
-import { withRole, type Column } from './layout/column';
+import { hasRole, withRole, type Column } from './layout/column';
 import { findSections, type Section } from './layout/sections';
 import { findTables } from './layout/tables';
 import { RefusedFile } from './refusals';
+import { withoutDittos } from './rows/dittos';
 import { headingOf, sizeInHeading } from './rows/headings';
 import { cellProblem, excerpt, skippedLine } from './rows/messages';
 import { tableOf } from './rows/table';
@@ -18,6 +19,13 @@ import { TableReader } from './rows/tableReader';
 import { filledCells, textOf, type Line, type Sheet } from './sheet';
 
 type SheetReading = Pick<ImportPreview, 'rows' | 'skipped' | 'columns'>;
+
+export interface Nursery {
+  /** To notice prices in another. */
+  currency: string;
+  /** To notice the columns that they title. */
+  siteNames: string[];
+}
 
 interface Block {
   reader: TableReader;
@@ -39,6 +47,13 @@ function loneText(line: Line | undefined): string {
 const headsTable = (text: string) =>
   sizeInHeading(text) ??
   (isGroupName(text) && categoryOf(text) && !/nurser|farm|inc\b|ltd/i.test(text));
+
+/** A line's wording, whichever page it is printed on. */
+const pageless = ({ cells }: Line) =>
+  filledCells(cells)
+    .map(({ text }) => text)
+    .join('')
+    .replace(/(page|p[aá]gina|seite|blad) \d+( ?\S+ ?\d+)?/i, '');
 
 /** An unquoted `1,200` in a CSV becomes two cells, and pushes a figure past the last title. */
 function withoutShiftedFigures(row: ImportRow, line: Line, width: number): ImportRow {
@@ -69,6 +84,11 @@ function readLines(section: Section, blocks: Block[], reading: SheetReading) {
       for (const { reader } of blocks.slice(1)) reader.enter(loneText(line));
     }
     const rows = outcomes.flatMap((outcome) => (Array.isArray(outcome) ? outcome : []));
+    // A hidden line still names the plant for those under it. An exported one may hold an edit.
+    if (line.hidden && rows.some(({ listingId }) => !listingId)) {
+      reading.skipped.push(skippedLine(line, 'hidden'));
+      return;
+    }
     reading.rows.push(...rows.map((row) => withoutShiftedFigures(row, line, width)));
     if (reading.rows.length > IMPORT_LIMITS.maxRows) throw new RefusedFile('too_many_rows');
     if (rows.length > 0) return;
@@ -81,32 +101,41 @@ function readLines(section: Section, blocks: Block[], reading: SheetReading) {
 }
 
 /** Every line of the sheet ends up in `rows` or in `skipped`. `columns` are the first table's. */
-export function readSheet(sheet: Sheet, choices: ColumnChoice[], currency: string): SheetReading {
+export function readSheet(sheet: Sheet, choices: ColumnChoice[], nursery: Nursery): SheetReading {
+  const { currency, siteNames } = nursery;
   const { letterhead, sections } = findSections(sheet.lines);
   const skipped = letterhead.map((line) => skippedLine(line, 'letterhead'));
   const reading: SheetReading = { rows: [], skipped, columns: [] };
   const banner = [sheet.name, ...skipped.map(({ text }) => text)].join(' ');
   const isPriceList = /pric|precio|prijs|preis|prix/i.test(banner) && !/avail|stock/i.test(banner);
   const lineAbove = new Map(sheet.lines.map((line, index) => [line, sheet.lines[index - 1]]));
+  const pageHeads = new Set(letterhead.filter((line) => !headsTable(loneText(line))).map(pageless));
+  const headsPage = (line: Line) => pageHeads.size > 0 && pageHeads.has(pageless(line));
 
   for (const section of sections) {
     const chosen = choices.filter(
       ({ index }) => section.titles[index] === sections[0]?.titles[index],
     );
-    const { columns, tables } = findTables(section, chosen, isPriceList);
+    const { columns, tables } = findTables(section, chosen, { isPriceList, siteNames });
     if (section === sections[0]) reading.columns = columns.map(describeColumn);
 
+    const body = section.lines.filter((line) => !headsPage(line));
+    const lines = hasRole(columns, 'listingId') ? body : withoutDittos(body);
     const [header] = section.headerLines;
+    const above = header && lineAbove.get(header);
     const blocks = tables.map((table, position) => {
-      const reader = new TableReader(tableOf(table, currency), headingOf(sheet.name));
+      const reader = new TableReader(tableOf(table, lines, currency), headingOf(sheet.name));
       // A table's heading stands just over its titles, or is the title of its names.
       const titles = withRole(table, 'botanicalName', 'commonName').map(({ title }) => title);
-      const heading = [...titles, loneText(header && lineAbove.get(header))].find(headsTable);
+      const overTable = above && { ...above, cells: table.map(({ index }) => above.cells[index]) };
+      const heading = [...titles, loneText(above), loneText(overTable)].find(headsTable);
       if (heading) reader.enter(heading);
       return { reader, own: table.filter((column) => !tables[position - 1]?.includes(column)) };
     });
     reading.skipped.push(...section.headerLines.map((line) => skippedLine(line, 'header')));
-    readLines(section, blocks, reading);
+    for (const line of section.lines.filter(headsPage))
+      skipped.push(skippedLine(line, 'letterhead'));
+    readLines({ ...section, lines }, blocks, reading);
   }
   reading.skipped.sort((a, b) => a.line - b.line);
   return reading;

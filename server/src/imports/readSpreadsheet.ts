@@ -1,25 +1,24 @@
 import { IMPORT_LIMITS, type ImportChoices, type ImportPreview } from '@stockbed/domain';
 import { openFile } from './files/openFile';
-import { readSheet } from './readSheet';
+import { readSheet, type Nursery } from './readSheet';
 import { RefusedFile } from './refusals';
 import { MAX_LINES, type Sheet } from './sheet';
 
-interface Upload {
+interface Upload extends Nursery {
   bytes: Uint8Array;
   choices: ImportChoices;
-  /** The nursery's, to notice prices in another. */
-  currency: string;
 }
 
 const isTooWide = ({ lines }: Sheet) =>
   lines.some(({ cells }) => cells.length > IMPORT_LIMITS.maxColumns);
 
 /** The first visible sheet that lists stock, which passes over a cover page or terms of sale. */
-function likeliestSheet(sheets: Sheet[], currency: string): Sheet | undefined {
+function likeliestSheet(sheets: Sheet[], nursery: Nursery): Sheet | undefined {
   if (sheets.length < 2) return sheets[0];
   const merits = sheets.map((sheet) => {
     if (isTooWide(sheet)) return -1;
-    const { rows } = readSheet({ ...sheet, lines: sheet.lines.slice(0, 150) }, [], currency);
+    const lines = sheet.lines.filter(({ hidden }) => !hidden).slice(0, 150);
+    const { rows } = readSheet({ ...sheet, lines }, [], nursery);
     const fields = (['botanicalName', 'containerSize', 'quantity', 'unitPrice'] as const).filter(
       (field) => rows.some((row) => row.fields[field] !== undefined),
     );
@@ -29,18 +28,18 @@ function likeliestSheet(sheets: Sheet[], currency: string): Sheet | undefined {
 }
 
 /** Reads one sheet of a nursery's file. Throws `RefusedFile` when there is none to read. */
-export function readSpreadsheet({ bytes, choices, currency }: Upload): ImportPreview {
+export function readSpreadsheet({ bytes, choices, ...nursery }: Upload): ImportPreview {
   const sheets = openFile(bytes);
   if (sheets.length === 0) throw new RefusedFile('empty');
   const sheet =
     choices.sheet === undefined
-      ? likeliestSheet(sheets, currency)
+      ? likeliestSheet(sheets, nursery)
       : sheets.find(({ name }) => name === choices.sheet);
   if (!sheet) throw new RefusedFile('no_such_sheet');
   if (sheet.lines.length > MAX_LINES) throw new RefusedFile('too_many_rows');
   if (isTooWide(sheet)) throw new RefusedFile('too_many_columns');
 
-  const reading = readSheet(sheet, choices.columns ?? [], currency);
+  const reading = readSheet(sheet, choices.columns ?? [], nursery);
   return { ...reading, sheets: sheets.map(({ name }) => name), sheet: sheet.name };
 }
 

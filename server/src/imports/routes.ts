@@ -5,12 +5,14 @@ import {
   type ErrorCode,
   type FileRefusal,
 } from '@stockbed/domain';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/errors';
 import { jsonText } from '../http/jsonText';
 import { createRouter, jsonReply, route } from '../http/router';
 import { readSupplierState } from '../suppliers/supplierState';
+import { sites } from '../suppliers/tables';
 import { RefusedFile } from './refusals';
 
 const FORM_OVERHEAD_BYTES = 32 * 1024;
@@ -75,11 +77,13 @@ export function importRoutes({ db, workers }: ServerContext) {
     const { file, ...choices } = c.req.valid('form');
     if (file.size > IMPORT_LIMITS.maxBytes) throw new RefusedFile('file_too_large');
     const { supplier } = await readSupplierState(db, c.var.caller.supplierId);
+    const owned = await db.select().from(sites).where(eq(sites.supplierId, supplier.id));
+    const siteNames = owned.map(({ record }) => record.name);
     const bytes = new Uint8Array(await file.arrayBuffer());
 
     const result = await workers.run(
       'previewSpreadsheet',
-      { bytes, choices, currency: supplier.currency },
+      { bytes, choices, currency: supplier.currency, siteNames },
       AbortSignal.timeout(READING_LIMIT_MS),
     );
     if (result.refusal) throw new RefusedFile(result.refusal, result.line);

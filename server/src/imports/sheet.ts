@@ -15,6 +15,8 @@ export interface Line {
   /** Counted from 1, as in a spreadsheet. */
   number: number;
   cells: (Cell | undefined)[];
+  /** Hidden by hand or by a filter. */
+  hidden?: boolean;
 }
 
 export interface Sheet {

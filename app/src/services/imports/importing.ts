@@ -8,7 +8,7 @@ import type { Comparison, ImportLine, ImportMemory, ImportPlan } from './types';
 
 const MEMORY_KEY = 'import:memory';
 
-const QUANTITY_ROLES: ColumnRole[] = ['quantity', 'onHand', 'quantityOfSize'];
+const QUANTITY_ROLES: ColumnRole[] = ['quantity', 'onHand', 'quantityOfSize', 'quantityAtSite'];
 
 function withoutDeleted(memory: ImportMemory | null, listings: Listing[]): ImportMemory {
   const ids = new Set(listings.map(({ id }) => id));

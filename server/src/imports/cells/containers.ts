@@ -15,7 +15,7 @@ const whole = (pattern: string) =>
 const CONTAINERS = [
   String.raw`(?<![-–/])(?:[1-5]\d ?cm|\d{3} ?mm) ?/ ?${AMOUNT} ?l(?:tr?)?`,
   String.raw`(?:(?:#|no\.) ?(?:sp)?${AMOUNT}(?: ?gal(?:lon)?)?|${AMOUNT} ?#|(?:${AMOUNT}[-/])?${AMOUNT}[ -]?(?:trade )?(?:(?:gal|qt|pt)s?\.?|gall?on(?:e?s)?|galón|gl?|quarts?|pints?)|${METRIC})(?: ${VESSEL})?`,
-  String.raw`${AMOUNT} ?(?:${INCH}|[cm]m)[ /-]*(?:${COUNTED_TRAY}|${VESSEL})|${AMOUNT} ?(?:box|bx)`,
+  String.raw`(?:\d ?[¼½¾]|\d[ -][13]/[24]|${AMOUNT}) ?(?:${INCH}|[cm]m)[ /-]*(?:${COUNTED_TRAY}|${VESSEL})|${AMOUNT} ?(?:box|bx)`,
   String.raw`(?<![-–/] ?)\d{2,3} ?mm(?! ?(?:[-–/]|cal|h|tall|${ROOT_FORM}))`,
   String.raw`(?:trade )?(?:(?:gal|qt|pint)\.?|gallons?|quarts?)|${COUNTED_TRAY}|\d+ ?ct|liners?|tubes?(?:tock)?`,
   String.raw`[1-9]\d ?${INCH} ?(?:wb|wire basket|(?:root ?)?ball)|${ROOT_FORM}`,

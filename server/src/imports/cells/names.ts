@@ -45,12 +45,29 @@ const INNER_POT = new RegExp(String.raw`(?<=\s\(?)(?:${PLAIN_POT})(?=[\s)]|, )`,
 /** An opened quote, as before the number in `Rosa 'Route 66'`. */
 const INSIDE_CULTIVAR = /(?:^|\s)['‘"“](?:[^'’"”]|['’](?=\p{L}))*$/u;
 
+/** Whether the first number is no part of the size after it, as in `Krymsk 86 #5` or `101-14 1G`. */
+function opensWithEndOfName(text: string): boolean {
+  const [, rest = ''] = /^\d+(?:-\d+)?[,;]?(?: [-–])?( .+)/.exec(text) ?? [];
+  const { container, rest: lengths } = splitContainer(text);
+  const [measure] = findMeasures(lengths);
+  const isSizeNext = rest.search(SIZE_START) === rest.search(/[^ (]/);
+  if (!rest || !measure || !isSizeNext) return false;
+  const { low, high, isFraction } = measure;
+  // `2-0` is a seedling's age, and `2 1/2"` one length, but `41 3/8"` is not.
+  const isSize = high === undefined ? isFraction && low < 7 : low < high || low < 4;
+  return !isSize && splitContainer(rest).container === container;
+}
+
+/** Reads like a pot, but among names it is a Malling rootstock. */
+const ROOTSTOCK = /^m-?\d+$/i;
+
 /** Parts `Salvia apiana 1G` into its name and its size. Either may be empty. */
 export function splitSizeFromName(text: string): { name: string; size: string } {
+  if (ROOTSTOCK.test(text)) return { name: text, size: '' };
   if (/\d/.test(text) && isOnlySize(text)) return { name: '', size: text };
   for (const { index } of text.matchAll(SIZE_START)) {
     const [head, tail] = [text.slice(0, index), text.slice(index)];
-    if (!isOnlySize(tail) || INSIDE_CULTIVAR.test(head)) continue;
+    if (!isOnlySize(tail) || INSIDE_CULTIVAR.test(head) || opensWithEndOfName(tail)) continue;
     return {
       name: head.replace(/[\s,;:(–—-]+$/, ''),
       size: head.endsWith('(') ? tail.replace(')', '') : tail,

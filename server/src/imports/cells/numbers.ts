@@ -47,7 +47,26 @@ export const isMoney = (cell: Cell) =>
 
 export const isCount = (cell: Cell) => !isMoney(cell) && readQuantity(cell).value !== undefined;
 
-export const isFigure = (cell: Cell) => isAmount(cell) || isCount(cell);
+/** The two figures in a cell such as `40 @ $6.00`. */
+export function splitCountAtPrice(cell?: Cell): { count: Cell; price: Cell } | undefined {
+  const [, count, price] =
+    /^(\d[^@]{0,15}?)\s*(?:@|\bat\b|à)\s*(.+)$/i.exec(cell?.text ?? '') ?? [];
+  return count && price && isAmount({ text: price })
+    ? { count: { text: count }, price: { text: price } }
+    : undefined;
+}
+
+export const isFigure = (cell: Cell) =>
+  isAmount(cell) || isCount(cell) || splitCountAtPrice(cell) !== undefined;
+
+const CLOSING_PRICE =
+  /\s(?:@ ?(.*\d.*)|\(([$€£] ?\d[\d.,]*)\)|([$€£] ?\d+[.,]\d\d)(?: ea\.?| each)?)$/i;
+
+/** Parts a heading or title such as `1 gal $6.00`, `#3 ($18)` or `P9 @ 1,50` from its price. */
+export function splitClosingPrice(text: string): { rest: string; price?: string } {
+  const match = CLOSING_PRICE.exec(text);
+  return { rest: text.slice(0, match?.index), price: match?.slice(1).find(Boolean) };
+}
 
 /** Says that there are some, but not how many. */
 export const isTick = ({ text }: Cell) => /^(?:[xy✓✔√•*]|yes|in stock|available)$/i.test(text);

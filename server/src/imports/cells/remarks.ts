@@ -2,7 +2,7 @@ import { fold } from '@stockbed/domain';
 import { isFullPlantName } from './names';
 
 const TOTAL_WORDS =
-  '(?:grand |sub[ -]?)?tota(?:ls?|al|les|ux)|(?:gesamt|zwischen)?summe|gesamt|suma';
+  '(?:grand |sub[ -]?)?tota(?:ls?|al|les|ux)|(?:gesamt|zwischen)?summe|gesamt|suma|ue?bertrag|(?:carried|brought) forward';
 const TOTAL = new RegExp(`^\\W*(?:${TOTAL_WORDS})\\b|\\b(?:${TOTAL_WORDS})\\W*$|^sum\\W*$`);
 
 const CONTACT_OR_DATE = /@|www\.|https?:|\d{3}\W{1,2}\d{3}\W\d{4}|\b20\d\d\b/;

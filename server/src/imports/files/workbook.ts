@@ -3,7 +3,7 @@ import { IMPORT_LIMITS } from '@stockbed/domain';
 import { RefusedFile } from '../refusals';
 import { cellOf, linesOf, MAX_LINES, type Cell, type Line, type Sheet } from '../sheet';
 
-/** `raw` keeps an HTML table's cells from being read as dates. Styles say which columns are hidden. */
+/** `raw` keeps an HTML table's cells from being read as dates. Styles say what is hidden. */
 const OPTIONS = { dense: true, raw: true, cellStyles: true, cellFormula: false, cellHTML: false };
 
 function toCell(cell: CellObject | undefined): Cell | undefined {
@@ -29,7 +29,10 @@ function toLines(sheet: WorkSheet): Line[] {
       if (row.some(Boolean)) row[start.c] = { ...first, merged: true };
     });
   }
-  return linesOf(rows);
+  return linesOf(rows).map((line) => ({
+    ...line,
+    hidden: sheet['!rows']?.[line.number - 1]?.hidden,
+  }));
 }
 
 function parse(bytes: Buffer, sheetRows?: number): WorkBook {

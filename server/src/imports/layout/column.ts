@@ -15,6 +15,8 @@ export interface Column {
   /** Absent while undecided. */
   role?: ColumnRole;
   unit?: LengthUnit;
+  /** An ignored count with as good a claim as the one that is read. */
+  isPassedOver?: boolean;
 }
 
 const SAMPLE_SIZE = 200;

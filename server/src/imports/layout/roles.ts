@@ -6,6 +6,7 @@ import {
   type LengthUnit,
 } from '@stockbed/domain';
 import { isGroupName } from '../cells/categories';
+import { splitContainer } from '../cells/containers';
 import { findMeasures } from '../cells/measures';
 import { isOnlySize } from '../cells/names';
 import { isAmount, isCount, isFigure, isMoney } from '../cells/numbers';
@@ -21,7 +22,9 @@ import {
   type Column,
 } from './column';
 import { assignNames, isCode } from './nameRoles';
+import { assignSitesAsColumns } from './siteRoles';
 import { assignSizesAsColumns } from './sizeRoles';
+import { LATER_STOCK_RANK } from './titleRules';
 import { isPriceTier, titleWords, unitInTitle } from './titles';
 
 /** Of the columns in each group, one is read. */
@@ -50,6 +53,7 @@ const GROWING_ADVICE = /\b(sun|light|exposure|soil|moisture|water|bloom (time|se
 const TRAYS = /\b(tray|flat)s?\b/;
 
 const isSize = ({ text }: Cell) => isOnlySize(text);
+const namesPot = ({ text }: Cell) => splitContainer(text).container !== undefined;
 const isGroup = ({ text }: Cell) => isGroupName(text);
 
 const countDistinct = ({ sample }: Column) => new Set(sample.map(({ text }) => text)).size;
@@ -107,6 +111,10 @@ function correctByContent(columns: Column[]) {
     const isGirth = column.meaning?.kind === 'grade' && !/^(grade|form)/i.test(column.title);
     if (!isGirth && isMostly(column, isSize)) assign(column, 'size');
   }
+  // A German or Dutch quality, such as `H 3xv mDb 16-18`, is the whole size.
+  for (const column of titledWith(undecided(columns, 'grade'), /^(qualit|kwalit)/)) {
+    if (isMostly(column, namesPot)) assign(column, 'size');
+  }
   if (undecided(columns, 'category').length === 0) {
     assign(
       undecided(columns, 'grade').find((column) => isMostly(column, isGroup)),
@@ -130,6 +138,14 @@ function standing(column: Column): number {
   const tier = meaning?.kind === 'unitPrice' ? Number(/(\d+) ?[-+–]/.exec(title)?.[1] ?? 0) : 0;
   const hidden = isHidden(column) ? 0.5 : 0;
   return (isUseless && !isBlankAvailable ? 10 : 0) + (meaning?.rank ?? 0) + hidden + tier / 1e6;
+}
+
+function markPassedOverCounts(columns: Column[]) {
+  const counts = undecided(columns, 'quantity', 'onHand');
+  const best = Math.min(...counts.map(standing));
+  if (best >= LATER_STOCK_RANK) return;
+  const [, ...others] = counts.filter((column) => standing(column) === best);
+  for (const column of others) column.isPassedOver = true;
 }
 
 function assignByTitle(columns: Column[]) {
@@ -166,17 +182,25 @@ function assignByContent(columns: Column[]) {
   }
   // Of two columns of whole numbers, nothing says which is the stock.
   const [counts, rival] = holding(isCount).filter((column) => !countsLines(column));
-  if (!rival && lacks('quantity', 'onHand', 'quantityOfSize')) assign(counts, 'quantity');
+  if (!rival && lacks('quantity', 'onHand', 'quantityOfSize', 'quantityAtSite'))
+    assign(counts, 'quantity');
+}
+
+export interface RoleHints {
+  isPriceList: boolean;
+  siteNames: string[];
 }
 
 /** Gives every column of one table its role, by title first and then by content. */
-export function assignRoles(columns: Column[], isPriceList: boolean) {
+export function assignRoles(columns: Column[], { isPriceList, siteNames }: RoleHints) {
   assignOwnExport(columns);
   assignSizesAsColumns(columns, isPriceList);
   ignoreGrownSizes(columns);
   ignoreBuyersQuantity(columns);
   assignTrays(columns);
+  assignSitesAsColumns(columns, siteNames);
   correctByContent(columns);
+  markPassedOverCounts(columns);
   assignByTitle(columns);
   assignNames(columns);
   assignByContent(columns);

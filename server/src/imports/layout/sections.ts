@@ -1,7 +1,14 @@
 import { isFullPlantName, isOnlySize } from '../cells/names';
-import { isAmount, isCount } from '../cells/numbers';
+import { isAmount, isCount, isFigure, isMoney } from '../cells/numbers';
 import { filledCells, textOf, type Cell, type Line } from '../sheet';
-import { isPriceTier, meaningOfTitle, sizeInTitle, titleWords, unitInTitle } from './titles';
+import {
+  isPlace,
+  isPriceTier,
+  meaningOfTitle,
+  sizeInTitle,
+  titleWords,
+  unitInTitle,
+} from './titles';
 
 /** Lines that stand under one set of column titles. */
 export interface Section {
@@ -35,7 +42,7 @@ function countSizeTitles(line: Line, below: Line[]): number {
   return line.cells.filter((cell, index) => {
     if (!cell || cell.hidden || !sizeInTitle(cell.text)) return false;
     const under = filledCells(below.map(({ cells }) => cells[index]));
-    return under.some(isAmount) && !under.slice(0, 1).some(({ text }) => isOnlySize(text));
+    return under.some(isFigure) && !under.slice(0, 1).some(({ text }) => isOnlySize(text));
   }).length;
 }
 
@@ -95,7 +102,8 @@ function isLaterHeader(lines: Line[], position: number, section: Section): boole
 
 const isTitlePart = ({ text }: Cell) =>
   text.split(' ').length <= 3 &&
-  Boolean(meaningOfTitle(text) ?? sizeInTitle(text) ?? unitInTitle(text) ?? isPriceTier(text));
+  (isPlace(text) ||
+    Boolean(meaningOfTitle(text) ?? sizeInTitle(text) ?? unitInTitle(text) ?? isPriceTier(text)));
 
 /** `Price | Qty` under a size are titles, whatever captions or sums stand beside them. */
 function dividesSizes(header: Line, line: Line): boolean {
@@ -142,7 +150,8 @@ function joinTitles(upper: Line, lower: Line): string[] {
     const below = lower.cells[index]?.merged ? '' : textOf(lower.cells[index]);
     if (above || (!below && !sizeInTitle(group))) group = above;
     // A merged title is stored in its first cell only. It reaches over the titles that need it.
-    const standsAlone = meaningOfTitle(below) && !sizeInTitle(below) && !sizeInTitle(group);
+    const standsAlone =
+      meaningOfTitle(below) && !sizeInTitle(below) && !sizeInTitle(group) && !isPlace(group);
     return above === below ? above : `${standsAlone ? above : group} ${below}`.trim();
   });
 }
@@ -153,7 +162,25 @@ function openSection(upper: Line, lower?: Line): Section {
     : { titles: textsOf(upper), headerLines: [upper], lines: [] };
 }
 
+/** A line of nothing but prices under sizes says what each costs, so they join the titles. */
+function withPricesOfSizes(header: Line, line: Line): Section | undefined {
+  const prices = line.cells.filter(
+    (cell, at) => cell && isMoney(cell) && sizeInTitle(textOf(header.cells[at])),
+  );
+  const isPriceLine = filledCells(line.cells).every(
+    (cell) =>
+      prices.includes(cell) || (cell.merged ?? meaningOfTitle(cell.text)?.kind === 'unitPrice'),
+  );
+  if (prices.length === 0 || !isPriceLine) return undefined;
+  const titles = textsOf(header).map((title, at) =>
+    prices.includes(line.cells[at]) ? `${title} @ ${textOf(line.cells[at])}` : title,
+  );
+  return { titles, headerLines: [header, line], lines: [] };
+}
+
 function sectionAt(header: Line, below?: Line, above?: Line): Section {
+  const priced = below && withPricesOfSizes(header, below);
+  if (priced) return priced;
   if (below && continuesHeader(header, below)) return openSection(header, below);
   return above && groupsHeader(above, header) ? openSection(above, header) : openSection(header);
 }

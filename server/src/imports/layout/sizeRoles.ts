@@ -1,5 +1,5 @@
 import { isFullPlantName } from '../cells/names';
-import { isFigure, isMoney, isTick } from '../cells/numbers';
+import { isFigure, isMoney, isTick, splitClosingPrice } from '../cells/numbers';
 import { assign, hasRole, isHidden, isMostly, undecided, withRole, type Column } from './column';
 import { sizeInTitle } from './titles';
 
@@ -39,7 +39,9 @@ function titledBySizes(columns: Column[]): Column[] {
     .filter((column) => !column.role && !isHidden(column) && !holdsNames(column));
   const certain = sized
     .filter(({ title }) => !KIND_OF_SIZE.test(sizeInTitle(title) ?? ''))
-    .filter(({ sample }) => sample.some(isFigure) || sample.every(isTick));
+    .filter(
+      ({ title, sample }) => /\d/.test(title) || sample.some(isFigure) || sample.every(isTick),
+    );
   // Beside a size column, a lone `Liner price` is just another price.
   const hasSizeColumn = undecided(columns, 'size', 'containerSize').some(
     (column) => !sized.includes(column),
@@ -48,7 +50,7 @@ function titledBySizes(columns: Column[]): Column[] {
 }
 
 const saysPrice = ({ meaning, title }: Column) =>
-  meaning?.kind === 'unitPrice' || /[$€£](?! ?\d+[.,]\d\d)/.test(title);
+  meaning?.kind === 'unitPrice' || /[$€£]/.test(splitClosingPrice(title).rest);
 
 /** Finds the columns whose title is a size, and whether they hold its prices or its quantities. */
 export function assignSizesAsColumns(columns: Column[], isPriceList: boolean) {

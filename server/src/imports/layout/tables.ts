@@ -1,6 +1,6 @@
 import type { ColumnChoice, ColumnRole } from '@stockbed/domain';
 import { columnsOf, hasRole, withRole, type Column } from './column';
-import { assignRoles, assignUnits } from './roles';
+import { assignRoles, assignUnits, type RoleHints } from './roles';
 import { NAME_KINDS, type Section } from './sections';
 import { titleWords } from './titles';
 
@@ -41,6 +41,7 @@ const SHARED_ROLES: ColumnRole[] = [
   'variety',
   'priceOfSize',
   'quantityOfSize',
+  'quantityAtSite',
 ];
 
 /** A chosen role takes the place of the column that the reader had picked for it. */
@@ -59,15 +60,16 @@ function applyChoices(columns: Column[], choices: ColumnChoice[]) {
     }
     column.role = choice.role;
     column.unit = choice.unit;
+    column.isPassedOver = false;
   }
 }
 
 /** A section's columns with their roles, and the tables, side by side, that they form. */
-export function findTables(section: Section, choices: ColumnChoice[], isPriceList: boolean) {
+export function findTables(section: Section, choices: ColumnChoice[], hints: RoleHints) {
   const columns = columnsOf(section);
   const { shared, blocks } = splitBlocks(columns);
   const tables = blocks.map((block, position) => {
-    assignRoles(block, isPriceList);
+    assignRoles(block, hints);
     applyChoices(block, choices);
     assignUnits(block);
     // In `Name | Size | Price | Size | Price` the one name serves every block.

@@ -23,8 +23,10 @@ export const PRICE = '\\w*prices?|pricing|precios?|\\w*prijs|prijzen|\\w*preise?
 export const AVAILABLE =
   'avail\\w*|avl|avbl|sale?able|sellable|dispo?|disponib\\w*|beschikba\\w*|leverbaar|verfu\\w*bar\\w*|lieferbar|dostepn\\w*';
 export const QUANTITY = 'qty|qnty|qte|quant?|quantit\\w*|cantidad|cant|aantal|menge|anzahl|ilosc';
-const STOCK = 'stock|inventory|inv|count|units|pcs|existencias|unidades|uds|voorraad|stuks|stk';
-const UNSOLD = 'free|remaining|left|unsold|vrije?|freier|frei|libres?';
+export const STOCK =
+  'stock|inventory|inv|count|units|pcs|existencias|unidades|uds|voorraad|stuks|stk';
+export const UNSOLD = 'free|remaining|left|unsold|vrije?|freier|frei|libres?';
+const WITH_TAX = 'in[ck]l?\\w* (vat|gst|tax|btw|mwst)|con iva|ttc';
 const ITEM =
   '(plant(s|as?|es?|en)?|items?|product(o?s)?|producto|produit|articles?|articulo|artikel|art|part|material|crop|stock|pflanzen?|roslin[ay])';
 const NAME = '(names?|nombre|naam|nom|nazwa|title)';
@@ -39,6 +41,9 @@ const DESCRIPTION =
 const AND_SIZE = '(( and)? size)?';
 const LATER =
   '(spring|summer|fall|autumn|winter|week|wk|jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|nov(ember)?|dec(ember)?|20\\d\\d)';
+
+/** From this rank on, a quantity is that of a week or season to come. */
+export const LATER_STOCK_RANK = 4;
 
 /** Titles in English, Spanish, Dutch, German, French and Polish. The first rule that fits decides. */
 export const TITLE_RULES = [
@@ -55,6 +60,7 @@ export const TITLE_RULES = [
     '(total|ext\\w*) (price|cost)|line total|subtotal|^total$|per (1000?|hundred|m)',
   ),
   having('unitPrice', 3, `(${PRICE}) (per )?(tray|flat|case|bundle)|retail|msrp|rrp|pvp`),
+  having('unitPrice', 2, `(${PRICE}|trade) (${WITH_TAX})|brutto\\w*`),
   having('unitPrice', 2, '(tray|flat|case|bundle|sale|special|promo|old|volume|bulk) price'),
   having(
     'unitPrice',
@@ -65,7 +71,7 @@ export const TITLE_RULES = [
   being(
     'unitPrice',
     1,
-    '(unit |per )?([$€£]|usd|euro?|gbp|each|ea|rate|trade)( each| ea)?',
+    '(unit |per )?([$€£]|usd|euro?|gbp|each|ea|rate|trade)( (per )?(each|ea|stuc?k|stk?))?',
     'pu( ht)?',
   ),
   having('unitPrice', 4, 'cost|coste|costo'),
@@ -88,7 +94,7 @@ export const TITLE_RULES = [
 
   having(
     'quantity',
-    4,
+    LATER_STOCK_RANK,
     `^(?=.*\\b(${AVAILABLE}|${QUANTITY}|ready)\\b)(?!.*(this|now|as of)).*\\b${LATER}`,
   ),
   having('quantity', 1, `(trays?|flats?) (${AVAILABLE})|(${AVAILABLE}) (trays|flats)`),

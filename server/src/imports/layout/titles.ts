@@ -1,6 +1,15 @@
 import { fold, type LengthUnit } from '@stockbed/domain';
 import { isOnlySize } from '../cells/names';
-import { AVAILABLE, PRICE, QUANTITY, TITLE_RULES, type TitleMeaning } from './titleRules';
+import { splitClosingPrice } from '../cells/numbers';
+import {
+  AVAILABLE,
+  PRICE,
+  QUANTITY,
+  STOCK,
+  TITLE_RULES,
+  UNSOLD,
+  type TitleMeaning,
+} from './titleRules';
 
 const LONGEST_TITLE = 60;
 
@@ -29,11 +38,29 @@ const STOCK_WORDS = new RegExp(
   'gi',
 );
 
+const LOOSE_ENDS = /^[\s:/–-]+|[\s:/–-]+$/g;
+
 /** The size that a title such as `5 gallon` or `#3 price` stands for. */
 export function sizeInTitle(title: string): string | undefined {
-  const size = title.replace(STOCK_WORDS, '').replace(/^[\s:/–-]+|[\s:/–-]+$/g, '');
+  const size = splitClosingPrice(title).rest.replace(STOCK_WORDS, '').replace(LOOSE_ENDS, '');
   return isOnlySize(size) && !/^(pack|cell)s?$/i.test(size) ? size : undefined;
 }
+
+const COUNT_WORDS = new RegExp(
+  `\\b(?:${AVAILABLE}|${QUANTITY}|${STOCK}|${UNSOLD}|in stock|bestand|on ?hand)\\b\\.?(?: (?:at|in|en) )?|[()@]`,
+  'gi',
+);
+
+/** What is left of a title such as `Qty Dayton` to name a site. */
+export const siteInTitle = (title: string) =>
+  title.replaceAll('_', ' ').replace(COUNT_WORDS, '').replace(LOOSE_ENDS, '');
+
+/** Says by itself that it is a site, as `North Farm` or `Yard 2` does. */
+export const isPlace = (title: string) =>
+  title.includes(' ') &&
+  /\b(farm|yard|nursery|field|ranch|site|location|branch|finca|vivero|rancho|kwekerij|locatie|standort|betrieb)\b/i.test(
+    title,
+  );
 
 const UNITS: [LengthUnit, RegExp][] = [
   ['cm', /\bcm\b/],

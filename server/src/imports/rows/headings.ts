@@ -1,6 +1,7 @@
 import type { Category } from '@stockbed/domain';
 import { categoryOf, isGroupName } from '../cells/categories';
 import { isOnlySize, startsWithGenus } from '../cells/names';
+import { splitClosingPrice } from '../cells/numbers';
 import { isUpperCase } from '../cells/remarks';
 
 /** What the headings over a line say about its plant. */
@@ -13,24 +14,20 @@ export interface Heading {
   isUpperCase?: boolean;
 }
 
-const CLOSING_PRICE = /\s([$€£] ?\d+[.,]\d\d)(?: ea\.?| each)?$/i;
-
 /** The size in a heading such as `1 Gallon` or `4" Perennials`. */
 export function sizeInHeading(text: string): string | undefined {
-  const size = text
-    .replace(CLOSING_PRICE, '')
-    .split(' ')
+  const size = splitClosingPrice(text)
+    .rest.split(' ')
     .filter((word) => !isGroupName(word) && !/^(material|stock)$/i.test(word))
     .join(' ')
     .replace(/^[\s:–-]+|[\s:–-]+$/g, '');
   return isOnlySize(size) ? size : undefined;
 }
 
-export const headingOf = (text: string): Heading => ({
-  category: categoryOf(text.replace(CLOSING_PRICE, '')),
-  size: sizeInHeading(text),
-  price: CLOSING_PRICE.exec(text)?.[1],
-});
+export function headingOf(text: string): Heading {
+  const { rest, price } = splitClosingPrice(text);
+  return { category: categoryOf(rest), size: sizeInHeading(text), price };
+}
 
 /** A genus, a size or a letter keeps what the headings before it said. A new group does not. */
 export function nextHeading(before: Heading, text: string, ofSheet: Heading): Heading {

@@ -15,6 +15,8 @@ const REASONS: Record<SkipCode, string> = {
   total: 'A total, not a plant.',
   note: 'A note, not a plant.',
   no_name: 'Has no plant name.',
+  other_name: 'The other name of the plant on the line above or below.',
+  hidden: 'Hidden or filtered out in the workbook.',
 };
 
 const DOUBTS: Record<Doubt, string> = {
@@ -35,6 +37,8 @@ const DOUBTS: Record<Doubt, string> = {
   shortened: 'is too long for its field, so it is shortened.',
   extra_cells:
     'stands past the last column. The cells may have shifted, so the figures are left unknown.',
+  other_quantity: 'is in a second quantity column, so it is not counted.',
+  maybe_same_plant: 'is read as a plant of its own, but may be another name for the one above it.',
 };
 
 /** As much of a cell or line as a preview quotes. */

@@ -1,5 +1,6 @@
-import { fold, type Category } from '@stockbed/domain';
+import { fold, type Category, type ColumnRole } from '@stockbed/domain';
 import { categoryOf } from '../cells/categories';
+import { splitContainer } from '../cells/containers';
 import { splitSizeFromName } from '../cells/names';
 import type { Line } from '../sheet';
 import { wordingsAt, type Table } from './table';
@@ -17,15 +18,29 @@ export interface Plant {
   price?: string;
 }
 
+const digitsOf = (text: string) => text.replace(/\D/g, '');
+
+/** `Malus P22` or `Selection #2` ends in no pot when the line gives another. */
+function splitName(text: string, table: Table, line: Line) {
+  const parts = splitSizeFromName(text);
+  if (!parts.name || !/^[#a-z]-?\d+$/i.test(parts.size)) return parts;
+  const sizes = [...wordingsAt(table, line, 'containerSize'), ...wordingsAt(table, line, 'size')];
+  const { container = parts.size } = splitContainer(sizes.join(' '));
+  return digitsOf(container) === digitsOf(parts.size) ? parts : { name: text, size: '' };
+}
+
 export function plantOn(table: Table, line: Line): Plant {
-  const [botanical, common, variety] = (['botanicalName', 'commonName', 'variety'] as const).map(
-    (role) => splitSizeFromName(wordingsAt(table, line, role).join(' ')),
-  );
+  const paired = table.namePairs.names.get(line);
+  const nameAt = (role: ColumnRole, text = wordingsAt(table, line, role).join(' ')) =>
+    splitName(text, table, line);
+  const botanical = nameAt('botanicalName', paired?.botanicalName);
+  const common = nameAt('commonName', paired?.commonName);
+  const variety = nameAt('variety');
   return {
-    botanical: botanical?.name ?? '',
-    common: common?.name ?? '',
-    variety: variety?.name ?? '',
-    size: botanical?.size || common?.size || variety?.size || '',
+    botanical: botanical.name,
+    common: common.name,
+    variety: variety.name,
+    size: botanical.size || common.size || variety.size,
     category: table.byRole.category && categoryOf(wordingsAt(table, line, 'category').join(' ')),
   };
 }
@@ -40,7 +55,8 @@ export function continuing(above: Plant, plant: Plant): Plant {
     const common = plant.common || (above.botanical ? '' : above.common);
     return { ...plant, botanical: above.botanical, common, category };
   }
-  const isSame = (part: 'botanical' | 'common') => !plant[part] || plant[part] === above[part];
+  const isSame = (part: 'botanical' | 'common') =>
+    ['', above.botanical, above.common].includes(plant[part]);
   return isSame('botanical') && isSame('common') && plant.variety === above.variety
     ? { ...above, size: plant.size, category }
     : plant;

@@ -2,9 +2,10 @@ import { DIMENSIONS, type ImportRow, type LengthUnit, type SheetField } from '@s
 import { readContainer, readDateAsSize, readDimension, readSize, type Size } from '../cells/sizes';
 import type { Column } from '../layout/column';
 import type { Line } from '../sheet';
+import type { Offer } from './offers';
 import type { Plant } from './plants';
 import { flag, put } from './rowDraft';
-import { wordingOf, type SizeColumns, type Table } from './table';
+import { wordingOf, type Table } from './table';
 
 /** `3` under `Gallons`, or `45` under `Pot (L)`, says little without its title. */
 function withPotUnit(text: string, { title }: Column): string {
@@ -14,13 +15,7 @@ function withPotUnit(text: string, { title }: Column): string {
 }
 
 /** A column of its own outranks a size column, which outranks a size in a name or title. */
-export function putSizes(
-  row: ImportRow,
-  table: Table,
-  line: Line,
-  plant: Plant,
-  titled?: SizeColumns,
-) {
+export function putSizes(row: ImportRow, table: Table, line: Line, plant: Plant, offer: Offer) {
   const { category } = plant;
   const sizes: Size[] = [];
   const container = () => sizes.find((size) => size.containerSize)?.containerSize;
@@ -46,7 +41,7 @@ export function putSizes(
   for (const column of table.byRole.size ?? []) {
     add(textAt(column), 'grade', (text) => readAnySize(text, column.unit));
   }
-  if (titled) add(titled.size, 'grade', titled.isPot ? readPot : readAnySize);
+  add(offer.size ?? '', 'grade', offer.isPot ? readPot : readAnySize);
   add(plant.size, 'grade', readAnySize);
   for (const column of table.byRole.grade ?? [])
     add(textAt(column), 'grade', (grade) => ({ grade }));

@@ -11,56 +11,23 @@ import {
   type SheetField,
 } from '@stockbed/domain';
 import { rangeBehindDate } from '../cells/dates';
-import { readPrice, readQuantity } from '../cells/numbers';
 import { readDateAsSize, readDimension } from '../cells/sizes';
-import type { Column } from '../layout/column';
-import { cellOf, type Line } from '../sheet';
-import { namesOf, type Plant } from './plants';
+import type { Line } from '../sheet';
+import type { Offer } from './offers';
+import { nameOf, namesOf, type Plant } from './plants';
+import { putFigures } from './putFigures';
 import { putSizes } from './putSizes';
 import { flag, put } from './rowDraft';
-import { isFormulaError, wordingOf, wordingsAt, type SizeColumns, type Table } from './table';
+import { isFormulaError, usableCell, wordingOf, wordingsAt, type Table } from './table';
 
 const ROUNDED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
-
-function usableCell(line: Line, column: Column | undefined) {
-  const cell = column && line.cells[column.index];
-  return cell && !isFormulaError(cell) ? cell : undefined;
-}
-
-function putFigures(row: ImportRow, table: Table, line: Line, plant: Plant, size?: SizeColumns) {
-  const { byRole, decimalMark, currency } = table;
-  const putCount = (
-    field: 'quantity' | 'reserved' | 'lowStockThreshold',
-    column?: Column,
-    less = 0,
-  ) => {
-    const cell = usableCell(line, column);
-    // A count that is merged over several lines is not each line's own.
-    if (!cell || cell.merged) return;
-    const { value, doubt } = readQuantity(cell, decimalMark);
-    flag(row, doubt, cell.text, field);
-    if (value !== undefined)
-      put(row, field, value - less, less ? `${cell.text} − ${less}` : cell.text);
-  };
-  putCount('reserved', byRole.reserved?.[0]);
-  putCount('lowStockThreshold', byRole.lowStockThreshold?.[0]);
-  const available = size?.quantityOfSize ?? byRole.quantity?.[0];
-  if (available) putCount('quantity', available);
-  else putCount('quantity', byRole.onHand?.[0], row.fields.reserved ?? 0);
-
-  const prices = size?.priceOfSize ?? byRole.unitPrice?.[0];
-  const cell = prices ? usableCell(line, prices) : cellOf(plant.price ?? '');
-  if (!cell) return;
-  const price = readPrice(cell, currency, decimalMark);
-  flag(row, price.doubt, cell.text, 'unitPrice');
-  put(row, 'unitPrice', price.value, cell.text);
-}
 
 function putWording(row: ImportRow, table: Table, line: Line, plant: Plant) {
   const { botanicalName, commonName } = namesOf(plant);
   const hasCommonName = commonName.length >= FIELD_LIMITS.commonName.min;
   put(row, 'commonName', hasCommonName ? commonName : standInName(botanicalName));
   put(row, 'botanicalName', botanicalName);
+  if (table.namePairs.doubtful.has(line)) flag(row, 'maybe_same_plant', nameOf(plant));
   put(row, 'notes', wordingsAt(table, line, 'notes').join('; '));
   put(row, 'bed', wordingsAt(table, line, 'bed').join(' '));
   for (const field of ['sku', 'barcode'] as const) {
@@ -110,13 +77,13 @@ function putExportedText(row: ImportRow, table: Table, line: Line) {
 export const listingIdOn = (table: Table, line: Line) =>
   table.byRole.listingId && idSchema.safeParse(wordingsAt(table, line, 'listingId')[0]).data;
 
-/** Reads a line as one row: of the given size, where the table has sizes as columns. */
-export function readRow(table: Table, line: Line, plant: Plant, size?: SizeColumns): ImportRow {
+/** Reads a line as one row: of the given size or site, where the table has those as columns. */
+export function readRow(table: Table, line: Line, plant: Plant, offer: Offer = {}): ImportRow {
   const row: ImportRow = {
     line: line.number,
     fields: {},
     problems: [],
-    location: wordingsAt(table, line, 'location')[0],
+    location: offer.site ?? wordingsAt(table, line, 'location')[0],
     listingId: listingIdOn(table, line),
     stamp: wordingsAt(table, line, 'stamp')[0],
   };
@@ -124,10 +91,10 @@ export function readRow(table: Table, line: Line, plant: Plant, size?: SizeColum
     putExportedText(row, table, line);
   } else {
     putWording(row, table, line, plant);
-    putSizes(row, table, line, plant, size);
+    putSizes(row, table, line, plant, offer);
   }
   put(row, 'category', plant.category);
-  putFigures(row, table, line, plant, size);
+  putFigures(row, table, line, plant, offer);
 
   for (const { index, role = 'ignore' } of table.columns) {
     const cell = line.cells[index];

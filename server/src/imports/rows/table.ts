@@ -1,44 +1,22 @@
 import type { ColumnRole } from '@stockbed/domain';
-import { isRootForm, splitContainer } from '../cells/containers';
+import { isRootForm } from '../cells/containers';
 import { splitSizeFromName } from '../cells/names';
 import { decimalMarkOf, type DecimalMark } from '../cells/numbers';
 import { readSize } from '../cells/sizes';
 import { withRole, type Column } from '../layout/column';
-import { sizeInTitle } from '../layout/titles';
 import { textOf, type Cell, type Line } from '../sheet';
-
-/** A size that titles columns, with the columns of its price and quantity. */
-export interface SizeColumns {
-  size: string;
-  isPot?: boolean;
-  priceOfSize?: Column;
-  quantityOfSize?: Column;
-}
+import { offersOf, type Offer } from './offers';
+import { findNamePairs, type NamePairs } from './namePairs';
 
 /** One table's columns, arranged for reading line after line. */
 export interface Table {
   columns: Column[];
   byRole: Partial<Record<ColumnRole, Column[]>>;
-  sizes: SizeColumns[];
+  offers: Offer[];
+  namePairs: NamePairs;
   sellsOnlyPots: boolean;
   decimalMark?: DecimalMark;
   currency: string;
-}
-
-function sizesOf(columns: Column[]): SizeColumns[] {
-  const sizes = new Map<string, SizeColumns>();
-  for (const role of ['priceOfSize', 'quantityOfSize'] as const) {
-    for (const column of withRole(columns, role)) {
-      const size = sizeInTitle(column.title) ?? column.title;
-      sizes.set(size.toLowerCase(), { size, [role]: column, ...sizes.get(size.toLowerCase()) });
-    }
-  }
-  // Sizes grow from left to right, so a `4"` that stands before a pot is a pot too.
-  const all = [...sizes.values()];
-  const lastPot = all.findLastIndex(
-    ({ size }) => splitContainer(size).rest.trim() === '' && !isRootForm(size),
-  );
-  return all.map((each, position) => ({ ...each, isPot: position <= lastPot }));
 }
 
 /** A list that has trees of `4"` has thinner ones too, or says how they are dug. */
@@ -58,7 +36,7 @@ function sellsOnlyPots(columns: Column[]): boolean {
   );
 }
 
-export function tableOf(columns: Column[], currency: string): Table {
+export function tableOf(columns: Column[], lines: Line[], currency: string): Table {
   const byRole: Table['byRole'] = {};
   for (const column of columns) (byRole[column.role ?? 'ignore'] ??= []).push(column);
   const figures = withRole(columns, 'unitPrice', 'priceOfSize', 'quantity', 'onHand');
@@ -66,7 +44,8 @@ export function tableOf(columns: Column[], currency: string): Table {
   return {
     columns,
     byRole,
-    sizes: sizesOf(columns),
+    offers: offersOf(columns),
+    namePairs: findNamePairs(columns, lines),
     sellsOnlyPots: sellsOnlyPots(columns),
     decimalMark,
     currency,
@@ -75,8 +54,8 @@ export function tableOf(columns: Column[], currency: string): Table {
 
 export const isFormulaError = ({ text }: Cell) => /^#(N\/A|[A-Z/0]+[!?]|#{2,})$/i.test(text);
 
-/** Dashes, ditto marks and programs' placeholders, which stand for an empty cell. */
-const FILLER = /^(?:[-–—_.]+|["”“〃]|''|,,|ditto|idem|n\/a|null|default title)$/i;
+/** Dashes and programs' placeholders, which stand for an empty cell. */
+const FILLER = /^(?:[-–—_.]+|n\/a|null|default title)$/i;
 
 /** A cell's wording on one line, or '' when it says nothing. */
 export const wordingOf = (cell: Cell | undefined) =>
@@ -85,3 +64,16 @@ export const wordingOf = (cell: Cell | undefined) =>
 /** The wording of each filled cell that has this role. */
 export const wordingsAt = (table: Table, line: Line, role: ColumnRole) =>
   table.byRole[role]?.map(({ index }) => wordingOf(line.cells[index])).filter(Boolean) ?? [];
+
+export function usableCell(line: Line, column: Column | undefined) {
+  const cell = column && line.cells[column.index];
+  return cell && !isFormulaError(cell) ? cell : undefined;
+}
+
+export const filledOn = (line: Line, columns: (Column | undefined)[]) =>
+  columns
+    .filter((column) => column !== undefined)
+    .filter(({ index }) => wordingOf(line.cells[index]));
+
+export const offersOn = ({ offers }: Table, line: Line) =>
+  offers.filter(({ prices, quantities }) => filledOn(line, [prices, quantities]).length > 0);

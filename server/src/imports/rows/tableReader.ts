@@ -8,12 +8,7 @@ import { nextHeading, sizeInHeading, type Heading } from './headings';
 import { kindOfLoneText } from './loneText';
 import { continuing, isRestOfName, nameOf, plantOn, underGenus, type Plant } from './plants';
 import { listingIdOn, readRow } from './readRow';
-import { wordingOf, type Table } from './table';
-
-const filledOn = (line: Line, columns: (Column | undefined)[]) =>
-  columns
-    .filter((column) => column !== undefined)
-    .filter(({ index }) => wordingOf(line.cells[index]));
+import { filledOn, offersOn, type Table } from './table';
 
 /** Reads one table from top to bottom, remembering what headings and earlier lines have said. */
 export class TableReader {
@@ -34,7 +29,15 @@ export class TableReader {
     this.sizeColumns = withRole(columns, 'size', 'containerSize', 'grade', ...DIMENSIONS);
     this.stockColumns = [
       ...this.sizeColumns,
-      ...withRole(columns, 'quantity', 'onHand', 'unitPrice', 'priceOfSize', 'quantityOfSize'),
+      ...withRole(
+        columns,
+        'quantity',
+        'onHand',
+        'unitPrice',
+        'priceOfSize',
+        'quantityOfSize',
+        'quantityAtSite',
+      ),
     ];
   }
 
@@ -50,6 +53,7 @@ export class TableReader {
     if (listingIdOn(this.table, line)) return [readRow(this.table, line, plant)];
     const [first, second] = filledOn(line, this.table.columns);
     if (!first) return undefined;
+    if (this.table.namePairs.spare.has(line)) return 'other_name';
 
     const text = textOf(line.cells[first.index]);
     const name = nameOf(plant);
@@ -76,7 +80,9 @@ export class TableReader {
       ? isBare && isGroupName(text) && first.role !== 'category'
       : isGroupName(text) || (plant.size === '' && !isOnlySize(text) && !this.isUnderGenus(name));
     const kind =
-      standsAlone && kindOfLoneText(text, first, next ? nameOf(plantOn(this.table, next)) : '');
+      standsAlone &&
+      !this.table.namePairs.names.has(line) &&
+      kindOfLoneText(text, first, next ? nameOf(plantOn(this.table, next)) : '');
     if (kind === 'heading') this.enter(text);
     if (kind) return kind;
     return name || hasSize ? this.rowsOf(line, this.complete(plant)) : 'no_name';
@@ -104,22 +110,16 @@ export class TableReader {
   private rowsOf(line: Line, plant: Plant): ImportRow[] | SkipCode {
     if (nameOf(plant).length < FIELD_LIMITS.commonName.min) return 'no_name';
     this.above = plant;
-    const isSized = this.hasSize(line, plant) || this.table.sizes.length > 0;
+    const isSized = this.hasSize(line, plant) || this.table.offers.some(({ size }) => size);
     const headed = {
       ...plant,
       category: plant.category ?? this.heading.category,
       size: isSized ? plant.size : (this.heading.size ?? ''),
       price: this.heading.price,
     };
-    const offered = this.table.sizes.filter(
-      ({ priceOfSize, quantityOfSize }) => filledOn(line, [priceOfSize, quantityOfSize]).length > 0,
+    const offers = offersOn(this.table, line);
+    return (offers.length > 0 ? offers : [{}]).map((offer) =>
+      readRow(this.table, line, headed, offer),
     );
-    const sizes = offered.length > 0 ? offered : [undefined];
-    return sizes.map((size) => {
-      const row = readRow(this.table, line, headed, size);
-      // One count for several sizes does not say how many there are of each.
-      const { quantity, reserved, ...fields } = row.fields;
-      return sizes.length > 1 && !size?.quantityOfSize ? { ...row, fields } : row;
-    });
   }
 }
