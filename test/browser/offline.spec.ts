@@ -39,6 +39,9 @@ test('a plant listed with no signal survives a restart and reaches the marketpla
   const badge = row.getByLabel('Waiting to sync');
   await expect(badge).toBeVisible();
   await expectPicture(row);
+  await row.click();
+  await expect(phone.text('Waiting to upload')).toBeVisible();
+  await phone.tap('Back');
   expect(await nursery.onServer()).toEqual({ listings: [], sites: [] });
 
   await phone.setAirplaneMode(false);
