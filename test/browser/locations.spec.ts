@@ -28,6 +28,7 @@ test.describe('when the position may not be used', () => {
 
     await phone.field('City').fill('Boskoop');
     await phone.tap(/^Country: United States/);
+    await expect(page.getByRole('radio').first()).toBeChecked();
     await page.getByRole('searchbox').fill('nether');
     await expectAccessible(page);
     await page.getByRole('radio', { name: 'Netherlands' }).click();

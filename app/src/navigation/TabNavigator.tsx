@@ -61,7 +61,7 @@ export function TabNavigator() {
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: [styles.label, narrow && styles.narrowLabel],
         tabBarStyle: { height: BAR_HEIGHT + bottom },
-        tabBarBadgeStyle: styles.badge,
+        tabBarBadgeStyle: [styles.badge, { end: -spacing.sm * shortCount(unread).length }],
         tabBarIcon: ({ focused }) =>
           focused ? (
             <Icon name={ICONS[name]} size={24} color="accent" />
@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.xs,
   },
   narrowLabel: { fontSize: 10 },
-  badge: { end: -spacing.sm, fontFamily: fonts.semiBold, fontSize: 11 },
+  badge: { fontFamily: fonts.semiBold, fontSize: 11 },
 });

@@ -45,7 +45,7 @@ interface EditorProps {
 
 function Editor({ header, opening, isDuplicate }: EditorProps) {
   const editor = useListingForm(opening);
-  // An earlier toast would cover the footer's warning, and its Undo would change the listing.
+  // An earlier toast's Undo would change the listing under the form.
   useEffect(() => hideToast(), []);
   return (
     <Screen header={header} footer={<EditorActions editor={editor} />}>

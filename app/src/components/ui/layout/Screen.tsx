@@ -9,6 +9,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../../constants';
+import { ToastClearance } from '../overlays/ToastView';
 
 /** Scrolls a view of the screen's content into sight. */
 export const RevealContext = createContext<(view: View | null) => void>(() => {});
@@ -107,6 +108,7 @@ export function Screen({
           >
             {footer}
           </View>
+          <ToastClearance footerHeight={footerHeight} />
         </KeyboardStickyView>
       ) : null}
     </View>

@@ -44,7 +44,12 @@ function OpenSelectSheet<Value>({
   const [query, setQuery] = useState('');
   const searchable = options.length > SHORT_LIST;
   const terms = searchTerms(query);
-  const matches = options.filter(({ label, detail = '', keywords = '' }) => {
+  const isChosen = (option: SelectOption<Value>) => option.value === value;
+  // In a long list the present choice would be out of sight.
+  const ordered = searchable
+    ? [...options.filter(isChosen), ...options.filter((option) => !isChosen(option))]
+    : options;
+  const matches = ordered.filter(({ label, detail = '', keywords = '' }) => {
     const text = fold(`${label} ${detail} ${keywords}`);
     return terms.every((term) => text.includes(term));
   });
@@ -68,7 +73,7 @@ function OpenSelectSheet<Value>({
           <RadioRow
             title={item.label}
             subtitle={item.detail}
-            checked={item.value === value}
+            checked={isChosen(item)}
             onPress={() => {
               onClose();
               onChange(item.value);

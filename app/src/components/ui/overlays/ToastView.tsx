@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +7,7 @@ import { colors, radius, shadows, sizes, spacing } from '../../../constants';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { hideToast, type Toast } from './prompts';
+import { hideToast, useOverlays, type Toast } from './prompts';
 
 const LOOKS = {
   success: { icon: 'checkmark-circle', fill: colors.ink, ms: 3_500 },
@@ -16,14 +17,15 @@ const LOOKS = {
 
 const WITH_ACTION_MS = 8_000;
 
-/** Clears a tab bar or a screen's footer. */
-const LIFT = 84;
+/** Clears the tab bar, or a footer of one button. */
+const LEAST_LIFT = 72;
 
 /** Only the action takes taps. The rest lets them through, so a toast is never in the way. */
 export function ToastView({ toast, paused }: { toast: Toast; paused: boolean }) {
   const { message, tone = 'success', action } = toast;
   const { icon, fill, ms } = LOOKS[tone];
   const { bottom } = useSafeAreaInsets();
+  const lift = useOverlays(({ footerHeight }) => Math.max(footerHeight, LEAST_LIFT) + spacing.gap);
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
 
   useEffect(() => {
@@ -33,7 +35,7 @@ export function ToastView({ toast, paused }: { toast: Toast; paused: boolean }) 
   }, [toast, ms, paused]);
 
   return (
-    <View style={[styles.area, { bottom: Math.max(bottom, keyboard) + LIFT }]}>
+    <View style={[styles.area, { bottom: Math.max(bottom, keyboard) + lift }]}>
       <View role="status" style={[styles.toast, { backgroundColor: fill }]}>
         <View style={styles.words}>
           <Icon name={icon} size={20} color="onAccent" />
@@ -57,6 +59,17 @@ export function ToastView({ toast, paused }: { toast: Toast; paused: boolean }) 
       </View>
     </View>
   );
+}
+
+/** Keeps toasts above a footer for as long as its screen is in front. */
+export function ToastClearance({ footerHeight }: { footerHeight: number }) {
+  useFocusEffect(
+    useCallback(() => {
+      useOverlays.setState({ footerHeight });
+      return () => useOverlays.setState({ footerHeight: 0 });
+    }, [footerHeight]),
+  );
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -49,9 +49,16 @@ interface Overlays {
   toast: Toast | null;
   /** The app's root, then each open sheet. Only the last one draws. */
   layers: string[];
+  /** That of the screen in front, which a toast must clear. */
+  footerHeight: number;
 }
 
-export const useOverlays = create<Overlays>(() => ({ prompts: [], toast: null, layers: [] }));
+export const useOverlays = create<Overlays>(() => ({
+  prompts: [],
+  toast: null,
+  layers: [],
+  footerHeight: 0,
+}));
 
 let lastId = 0;
 
