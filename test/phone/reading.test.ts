@@ -30,14 +30,22 @@ test.each([
 });
 
 test('beds sort as people walk them, and listings with none come last', async () => {
-  const { app } = await phoneWith(...['B10', 'b2', 'A1'].map((bed) => ({ commonName: bed, bed })));
+  const { app } = await phoneWith(
+    ...['B10', 'b2', 'A1', 'B10'].map((bed) => ({ commonName: bed, bed })),
+  );
   expect(names(await app.listings.find({}, { sort: 'bed' }))).toEqual([
     'A1',
     'b2',
     'B10',
+    'B10',
     'Japanese Maple',
   ]);
-  expect((await app.listings.beds({})).map(({ bed }) => bed)).toEqual(['A1', 'b2', 'B10', null]);
+  expect(await app.listings.beds({})).toEqual([
+    { bed: 'A1', listings: 1 },
+    { bed: 'b2', listings: 1 },
+    { bed: 'B10', listings: 2 },
+    { bed: null, listings: 1 },
+  ]);
   expect(names(await app.listings.find({ bed: 'B2' }))).toEqual(['b2']);
 });
 
@@ -46,9 +54,12 @@ test.each(LISTING_SORTS)(
   async (sort) => {
     const { app } = await phoneWith(...Array(6).fill({ commonName: 'Box' }));
     const windows = await Promise.all(
-      [0, 3, 6].map((offset) => app.listings.find({}, { sort, offset, limit: 3 })),
+      [0, 3, 6].map((offset) => app.listings.window({}, { sort, offset, limit: 3 })),
     );
-    expect(new Set(windows.flat().map(({ id }) => id)).size).toBe(7);
+    const ids = windows.flatMap(({ rows }) => rows.map(({ id }) => id));
+    expect(new Set(ids).size).toBe(7);
+    expect(ids).toEqual(await app.listings.ids({}, sort));
+    expect(windows.map(({ total }) => total)).toEqual([7, 7, 7]);
   },
 );
 

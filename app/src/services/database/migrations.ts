@@ -26,8 +26,8 @@ export const MIGRATIONS = [
   );
   -- Covers every filter and sort, so that no list or count reads the records' JSON.
   create index records_listed on records (
-    created_at, status, site_id, low_stock, quantity, sync_state, updated_at, price_cents,
-    bed_order, search, cover_key
+    created_at, status, site_id, low_stock, quantity, updated_at, price_cents, bed_order, search,
+    cover_key, id
   ) where status is not null;
   create index records_sites on records (entity) where entity = 'location';
   create table deleted_sites (id text primary key, name text not null) without rowid;
