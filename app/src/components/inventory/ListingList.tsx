@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import {
   memo,
   useDeferredValue,
@@ -15,8 +16,8 @@ import type { ListingFilter, ListingSort, LocalListing } from '../../services';
 import { Loaded } from '../ui';
 import { ListingRowPlaceholder } from './ListingRow';
 
-/** A row is known by its position, so none ever moves and there is nothing to make up for. */
-const ROWS_KEEP_THEIR_PLACE = { disabled: true };
+/** Short at the top, where each key of a search redraws the rows, and long ahead of a fling. */
+const DRAW_DISTANCE = { atTop: 140, scrolled: 450 };
 const AS_SOON_AS_SEEN = { minimumViewTime: 0, itemVisiblePercentThreshold: 1 };
 
 interface RowsProps extends Pick<FlashListProps<number>, 'refreshControl'> {
@@ -75,6 +76,7 @@ const Rows = memo(function Rows(props: WindowProps) {
   const { window, lagging, onMove, renderRow, refreshControl } = props;
   const { view, offset, rows, total } = window;
   const [screenful, setScreenful] = useState(0);
+  const [scrolled, setScrolled] = useState(false);
   const list = useRef<FlashListRef<number>>(null);
   // FlashList places unseen rows by the heights that it has measured. Given them all before it has
   // measured any, it guesses, and a jump down the list lands in a gap.
@@ -86,29 +88,45 @@ const Rows = memo(function Rows(props: WindowProps) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [view]);
 
+  function follow(inSight: number[]) {
+    const [first] = inSight;
+    if (first === undefined) return;
+    onMove(first);
+    setScrolled(first > 0);
+    setScreenful(Math.max(screenful, inSight.length));
+  }
+
   return (
     <FlashList
       ref={list}
       data={positions}
       keyExtractor={String}
-      maintainVisibleContentPosition={ROWS_KEEP_THEIR_PLACE}
+      drawDistance={scrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
       renderItem={({ item }) => {
         const source = item < screenful ? window : lagging;
-        const listing = source.rows[item - source.offset];
-        return listing ? renderRow(listing) : <ListingRowPlaceholder />;
+        return <Row listing={source.rows[item - source.offset]} renderRow={renderRow} />;
       }}
       onLoad={() => setMeasured(true)}
       viewabilityConfig={AS_SOON_AS_SEEN}
-      onViewableItemsChanged={({ viewableItems: inSight }) => {
-        if (inSight[0]) onMove(inSight[0].item);
-        if (inSight.length > screenful) setScreenful(inSight.length);
-      }}
+      onViewableItemsChanged={({ viewableItems }) => follow(viewableItems.map(({ item }) => item))}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
     />
   );
 });
+
+type RowProps = Pick<RowsProps, 'renderRow'> & { listing: LocalListing | undefined };
+
+/** Each read makes new objects, most of them for rows that are already drawn just so. */
+const Row = memo(
+  function Row({ listing, renderRow }: RowProps) {
+    return listing ? renderRow(listing) : <ListingRowPlaceholder />;
+  },
+  (drawn, next) =>
+    drawn.renderRow === next.renderRow &&
+    replaceEqualDeep(drawn.listing, next.listing) === drawn.listing,
+);
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1 },

@@ -3,9 +3,9 @@ import type { ListingFilter, ListingSort } from '../../services';
 import { useLocalQuery } from '../useLocalQuery';
 
 /** The window moves once per this many rows scrolled. */
-const STEP = 15;
-const ROWS_BEHIND = 30;
-const ROWS_AHEAD = 50;
+const STEP = 20;
+const ROWS_BEHIND = 40;
+const ROWS_AHEAD = 70;
 
 /** Counts the matching listings, and reads only those around the first visible row. */
 export function useListingWindow(filter: ListingFilter, sort: ListingSort) {
