@@ -96,3 +96,14 @@ test('follows corrected columns and units', () => {
   });
   expect(rows).toMatchObject([{ fields: { heightCm: 91, quantity: 70 }, problems: [] }]);
 });
+
+test.each([
+  'Preis je 100 Stk.',
+  'Prijs/100 st.',
+  'Price per 1,000',
+  'Price/M',
+  'Preis | Preiseinheit',
+])("does not take the price of many plants, under %s, for one plant's", (titles) => {
+  const file = table(`Name | Qty | ${titles} | Notes`, 'Fagus sylvatica | 900 | 95,00 | 100 Stk');
+  expect(summary(file)).toEqual(['Fagus sylvatica / ? / 900 / ?']);
+});

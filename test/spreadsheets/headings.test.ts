@@ -108,3 +108,37 @@ test('gives each of two tables side by side the heading over it', () => {
   );
   expect(readList(file).rows.map(({ fields }) => fields.category)).toEqual(['shrub', 'grass']);
 });
+
+test('carries a plant over a page break, and a species down to its cultivars', () => {
+  const file = table(
+    'Botanical name | Size',
+    'Acer palmatum | #7',
+    'Cedar Hollow | Page 1 of 2',
+    'Acer palmatum (cont.) | #15',
+    "'Bloodgood' | #7",
+    "'Sango Kaku' | #7",
+  );
+  expect(readList(file).rows.map(({ fields }) => fields.botanicalName)).toEqual([
+    'Acer palmatum',
+    'Acer palmatum',
+    "Acer palmatum 'Bloodgood'",
+    "Acer palmatum 'Sango Kaku'",
+  ]);
+});
+
+test('puts the plants under a heading that names a farm at that site', () => {
+  const file = table(
+    'Plant | Qty',
+    'NORTH FARM',
+    'SHRUBS',
+    'Ilex glabra | 2',
+    'River Farm',
+    'Ilex opaca | 9',
+  );
+  expect(readList(file).rows.map(({ location }) => location)).toEqual(['NORTH FARM', 'River Farm']);
+});
+
+test('takes a group with nothing but a count for a subtotal', () => {
+  const file = table('Plant | Size | Qty', 'Acer rubrum | #7 | 50', 'Shade trees | | 50');
+  expect(readList(file).skipped[1]).toMatchObject({ line: 3, code: 'total' });
+});

@@ -8,11 +8,12 @@ import {
 import { categoryOf, isGroupName } from './cells/categories';
 import { isAmount } from './cells/numbers';
 import { hasRole, withRole, type Column } from './layout/column';
+import { pageMargins } from './layout/pages';
 import { findSections, type Section } from './layout/sections';
 import { findTables } from './layout/tables';
 import { RefusedFile } from './refusals';
 import { withoutDittos } from './rows/dittos';
-import { headingOf, sizeInHeading } from './rows/headings';
+import { headingOf, isSiteName, sizeInHeading } from './rows/headings';
 import { cellProblem, excerpt, skippedLine } from './rows/messages';
 import { tableOf } from './rows/table';
 import { TableReader } from './rows/tableReader';
@@ -47,13 +48,6 @@ function loneText(line: Line | undefined): string {
 const headsTable = (text: string) =>
   sizeInHeading(text) ??
   (isGroupName(text) && categoryOf(text) && !/nurser|farm|inc\b|ltd/i.test(text));
-
-/** A line's wording, whichever page it is printed on. */
-const pageless = ({ cells }: Line) =>
-  filledCells(cells)
-    .map(({ text }) => text)
-    .join('')
-    .replace(/(page|p[aá]gina|seite|blad) \d+( ?\S+ ?\d+)?/i, '');
 
 /** An unquoted `1,200` in a CSV becomes two cells, and pushes a figure past the last title. */
 function withoutShiftedFigures(row: ImportRow, line: Line, width: number): ImportRow {
@@ -109,8 +103,11 @@ export function readSheet(sheet: Sheet, choices: ColumnChoice[], nursery: Nurser
   const banner = [sheet.name, ...skipped.map(({ text }) => text)].join(' ');
   const isPriceList = /pric|precio|prijs|preis|prix/i.test(banner) && !/avail|stock/i.test(banner);
   const lineAbove = new Map(sheet.lines.map((line, index) => [line, sheet.lines[index - 1]]));
-  const pageHeads = new Set(letterhead.filter((line) => !headsTable(loneText(line))).map(pageless));
-  const headsPage = (line: Line) => pageHeads.size > 0 && pageHeads.has(pageless(line));
+  const margins = pageMargins(
+    sections.flatMap(({ lines }) => lines),
+    letterhead.filter((line) => !headsTable(loneText(line)) && !isSiteName(loneText(line))),
+  );
+  for (const line of margins) reading.skipped.push(skippedLine(line, 'letterhead'));
 
   for (const section of sections) {
     const chosen = choices.filter(
@@ -119,7 +116,7 @@ export function readSheet(sheet: Sheet, choices: ColumnChoice[], nursery: Nurser
     const { columns, tables } = findTables(section, chosen, { isPriceList, siteNames });
     if (section === sections[0]) reading.columns = columns.map(describeColumn);
 
-    const body = section.lines.filter((line) => !headsPage(line));
+    const body = section.lines.filter((line) => !margins.has(line));
     const lines = hasRole(columns, 'listingId') ? body : withoutDittos(body);
     const [header] = section.headerLines;
     const above = header && lineAbove.get(header);
@@ -133,8 +130,6 @@ export function readSheet(sheet: Sheet, choices: ColumnChoice[], nursery: Nurser
       return { reader, own: table.filter((column) => !tables[position - 1]?.includes(column)) };
     });
     reading.skipped.push(...section.headerLines.map((line) => skippedLine(line, 'header')));
-    for (const line of section.lines.filter(headsPage))
-      skipped.push(skippedLine(line, 'letterhead'));
     readLines({ ...section, lines }, blocks, reading);
   }
   reading.skipped.sort((a, b) => a.line - b.line);

@@ -57,7 +57,8 @@ export const TITLE_RULES = [
   having(
     'ignore',
     0,
-    '(total|ext\\w*) (price|cost)|line total|subtotal|^total$|per (1000?|hundred|m)',
+    '(total|ext\\w*) (price|cost)|line total|subtotal|^total$',
+    '(per|je|pro|por|par) (100|1 ?000|hundred|thousand|m)',
   ),
   having('unitPrice', 3, `(${PRICE}) (per )?(tray|flat|case|bundle)|retail|msrp|rrp|pvp`),
   having('unitPrice', 2, `(${PRICE}|trade) (${WITH_TAX})|brutto\\w*`),

@@ -19,7 +19,7 @@ export const titleWords = (title: string) =>
     .replace('ß', 'ss')
     .replace('ł', 'l')
     .replace(/[/&+] ?(?=size)/, ' and ')
-    .replace(/\/ ?(?=(1000?|tray|flat|case|box)$)/, ' per ')
+    .replace(/\/ ?(?=((100|1[,.]?000)( ?\p{L}+\.?)?|m|tray|flat|case|box)$)/u, ' per ')
     .replace(/(?<=[a-z])(?=\d)/g, ' ')
     .replace(/[#$€£]/g, ' $& ')
     .replace(/[^a-z\d#$€£]+/g, ' ')

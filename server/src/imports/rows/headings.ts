@@ -10,9 +10,12 @@ export interface Heading {
   size?: string;
   price?: string;
   genus?: string;
+  site?: string;
   /** A heading in capitals outranks the others, as `TREES` does `Flowering`. */
   isUpperCase?: boolean;
 }
+
+export const isSiteName = (text: string) => /\S (farm|yard|ranch)$/i.test(text);
 
 /** The size in a heading such as `1 Gallon` or `4" Perennials`. */
 export function sizeInHeading(text: string): string | undefined {
@@ -31,6 +34,7 @@ export function headingOf(text: string): Heading {
 
 /** A genus, a size or a letter keeps what the headings before it said. A new group does not. */
 export function nextHeading(before: Heading, text: string, ofSheet: Heading): Heading {
+  if (isSiteName(text)) return { ...ofSheet, site: text };
   const { category, size, price } = headingOf(text);
   const genus = !isGroupName(text) && startsWithGenus(text) ? text : undefined;
   const isLesser = genus || size || text.length === 1 || (before.isUpperCase && !isUpperCase(text));
@@ -40,6 +44,7 @@ export function nextHeading(before: Heading, text: string, ofSheet: Heading): He
     size: size ?? outer.size,
     price: price ?? (size || category ? undefined : outer.price),
     genus,
+    site: before.site,
     isUpperCase: category || !isLesser ? isUpperCase(text) : before.isUpperCase,
   };
 }

@@ -3,6 +3,7 @@ import { isGroupName } from '../cells/categories';
 import { hasEpithet, isFullPlantName, startsWithGenus } from '../cells/names';
 import { isNote, isUpperCase } from '../cells/remarks';
 import { isMostly, type Column } from '../layout/column';
+import { isSiteName } from './headings';
 import { isRestOfName } from './plants';
 
 const LONGEST_NAME_IN_WORDS = 8;
@@ -28,7 +29,8 @@ export function kindOfLoneText(
   if (isGroupName(text) && !/[.!]$/.test(text)) return 'heading';
   if (isNote(text)) return 'note';
   if (!/\p{L}/u.test(text)) return 'no_name';
-  if (!isInNameColumn || text.length === 1 || text.endsWith(':')) return 'heading';
+  if (!isInNameColumn || text.length === 1 || text.endsWith(':') || isSiteName(text))
+    return 'heading';
   if (isUpperCase(text) && !isMostly(column, (cell) => isUpperCase(cell.text))) return 'heading';
 
   const fitsColumn = column.role === 'commonName' || startsWithGenus(text) || hasEpithet(text);

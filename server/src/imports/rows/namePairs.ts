@@ -4,6 +4,7 @@ import { hasEpithet, isFullPlantName, splitSizeFromName, startsWithGenus } from 
 import { isNote, isTotal } from '../cells/remarks';
 import { withRole, type Column } from '../layout/column';
 import { textOf, type Line } from '../sheet';
+import { isSiteName } from './headings';
 
 /** The lines of a list that writes a plant's two names one under the other, in one column. */
 export interface NamePairs {
@@ -43,7 +44,8 @@ function namesIn(column: Column, columns: Column[], lines: Line[]): Name[] {
       return other === column || !cell || cell.merged;
     });
     const isHeading =
-      isAlone && (isGroupName(text) || isNote(text) || /^\S+[^uis]s$|:$/i.test(text));
+      isAlone &&
+      (isGroupName(text) || isSiteName(text) || isNote(text) || /^\S+[^uis]s$|:$/i.test(text));
     if (!/^\p{L}.*\p{L}{2}/u.test(text) || isHeading || isTotal(text)) return [];
     return { line, text, latinity: latinityOf(text), isAlone };
   });
@@ -66,9 +68,7 @@ function isLayout(pairs: Pair[], names: Name[], { title }: Column): boolean {
   const share = (pairs.length * 2) / names.length;
   const clear = pairs.filter(isClear).length;
   if (TITLES_BOTH.test(fold(title)) || clear >= 5) return clear > pairs.length / 2 && share >= 0.6;
-  return (
-    clear >= 2 && share === 1 && pairs.some(({ upper, lower }) => upper.isAlone || lower.isAlone)
-  );
+  return clear >= 2 && share === 1 && pairs.some(({ lower }) => lower.isAlone);
 }
 
 /** Finds the pairs, in whichever order gives more, in a table that has one column of names. */

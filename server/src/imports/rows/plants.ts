@@ -14,8 +14,9 @@ export interface Plant {
   /** A size that was written inside a name. */
   size: string;
   category?: Category;
-  /** A price that a heading gave. */
+  /** These two come from a heading. */
   price?: string;
+  site?: string;
 }
 
 const digitsOf = (text: string) => text.replace(/\D/g, '');
@@ -47,6 +48,9 @@ export function plantOn(table: Table, line: Line): Plant {
 
 export const nameOf = (plant: Plant) => plant.botanical || plant.common || plant.variety;
 
+const CULTIVAR_ALONE = /^['‘"“].*['’"”]$/;
+const CONTINUED = /[ ,–-]+\(?cont(?:inued|['’]?d)?\.?\)?$/i;
+
 /** Fills in what a line leaves out because the line above has said it. */
 export function continuing(above: Plant, plant: Plant): Plant {
   const category = plant.category ?? above.category;
@@ -55,8 +59,12 @@ export function continuing(above: Plant, plant: Plant): Plant {
     const common = plant.common || (above.botanical ? '' : above.common);
     return { ...plant, botanical: above.botanical, common, category };
   }
+  if (CULTIVAR_ALONE.test(plant.botanical) && /^\p{L}/u.test(above.botanical)) {
+    const species = above.botanical.replace(/ ['‘"“].*/, '');
+    return { ...plant, botanical: `${species} ${plant.botanical}`, category };
+  }
   const isSame = (part: 'botanical' | 'common') =>
-    ['', above.botanical, above.common].includes(plant[part]);
+    ['', above.botanical, above.common].includes(plant[part].replace(CONTINUED, ''));
   return isSame('botanical') && isSame('common') && plant.variety === above.variety
     ? { ...above, size: plant.size, category }
     : plant;

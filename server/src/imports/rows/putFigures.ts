@@ -48,6 +48,11 @@ export function putFigures(row: ImportRow, table: Table, line: Line, plant: Plan
   }
 
   if (!price) return;
+  const unit = usableCell(line, table.priceUnits)?.text ?? '';
+  if (/\b1[,.]?00/.test(unit)) {
+    flag(row, 'not_a_price', `${price.text} / ${unit}`, 'unitPrice');
+    return;
+  }
   const { value, doubt } = readPrice(price, currency, decimalMark);
   flag(row, doubt, price.text, 'unitPrice');
   put(row, 'unitPrice', value, price.text);

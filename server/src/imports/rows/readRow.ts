@@ -83,7 +83,7 @@ export function readRow(table: Table, line: Line, plant: Plant, offer: Offer = {
     line: line.number,
     fields: {},
     problems: [],
-    location: offer.site ?? wordingsAt(table, line, 'location')[0],
+    location: offer.site ?? wordingsAt(table, line, 'location')[0] ?? plant.site,
     listingId: listingIdOn(table, line),
     stamp: wordingsAt(table, line, 'stamp')[0],
   };

@@ -14,6 +14,8 @@ export interface Table {
   byRole: Partial<Record<ColumnRole, Column[]>>;
   offers: Offer[];
   namePairs: NamePairs;
+  /** Says how many plants each line's price is for. */
+  priceUnits?: Column;
   sellsOnlyPots: boolean;
   decimalMark?: DecimalMark;
   currency: string;
@@ -36,6 +38,8 @@ function sellsOnlyPots(columns: Column[]): boolean {
   );
 }
 
+const PRICE_UNIT = /^(per|price unit|preiseinheit|prijseenheid)$/i;
+
 export function tableOf(columns: Column[], lines: Line[], currency: string): Table {
   const byRole: Table['byRole'] = {};
   for (const column of columns) (byRole[column.role ?? 'ignore'] ??= []).push(column);
@@ -46,6 +50,7 @@ export function tableOf(columns: Column[], lines: Line[], currency: string): Tab
     byRole,
     offers: offersOf(columns),
     namePairs: findNamePairs(columns, lines),
+    priceUnits: columns.find(({ title }) => PRICE_UNIT.test(title)),
     sellsOnlyPots: sellsOnlyPots(columns),
     decimalMark,
     currency,

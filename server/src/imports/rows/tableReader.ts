@@ -58,7 +58,7 @@ export class TableReader {
     const text = textOf(line.cells[first.index]);
     const name = nameOf(plant);
     const hasSize = this.hasSize(line, plant);
-    if (!(name && hasSize) && (isTotal(text) || isTotal(name))) {
+    if (!(name && hasSize) && (isTotal(text) || isTotal(name) || this.sumsGroup(line, name))) {
       this.above = undefined;
       return 'total';
     }
@@ -92,6 +92,13 @@ export class TableReader {
     return plant.size !== '' || filledOn(line, this.sizeColumns).length > 0;
   }
 
+  /** Under plants that have sizes, `Shade trees | 50` is their subtotal. */
+  private sumsGroup(line: Line, name: string): boolean {
+    const [first, second] = filledOn(line, this.stockColumns);
+    const isCountAlone = !second && (first?.role === 'quantity' || first?.role === 'onHand');
+    return isCountAlone && this.sizeColumns.length > 0 && !!this.above && isGroupName(name);
+  }
+
   private isUnderGenus(name: string): boolean {
     const { genus } = this.heading;
     return genus !== undefined && isRestOfName(genus, name) && !isNote(name);
@@ -116,6 +123,7 @@ export class TableReader {
       category: plant.category ?? this.heading.category,
       size: isSized ? plant.size : (this.heading.size ?? ''),
       price: this.heading.price,
+      site: this.heading.site,
     };
     const offers = offersOn(this.table, line);
     return (offers.length > 0 ? offers : [{}]).map((offer) =>
