@@ -46,7 +46,11 @@ const containing = (term: string) => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
 
 /** Call as listings are approved. Their names cannot change without another approval. */
 export async function makeSearchable(db: Queryable, approved: Listing[]): Promise<void> {
-  const rows = approved.map((listing) => ({ name: searchNameOf(listing) }));
+  // Sorted, so that two transactions with the same new names cannot each wait for the other.
+  const rows = approved
+    .map(searchNameOf)
+    .sort()
+    .map((name) => ({ name }));
   await db.insert(plantNames).values(rows).onConflictDoNothing();
 }
 
