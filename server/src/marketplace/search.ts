@@ -54,16 +54,19 @@ export async function makeSearchable(db: Queryable, approved: Listing[]): Promis
   await db.insert(plantNames).values(rows).onConflictDoNothing();
 }
 
-/** Sorted here, so that listings are read for only as many names as fill the page. */
+/**
+ * What the trigram index finds is sorted here, so that listings are read for only as many names as
+ * fill the page. Shorter words have no trigram, and are found sooner by reading names in order.
+ */
 function namesMatching(db: Queryable, q: string, from: Position) {
   const { name } = plantNames;
-  const holdsWords = searchTerms(q).map((term) => like(name, containing(term)));
-  return db
+  const terms = searchTerms(q);
+  const holdsWords = terms.map((term) => like(name, containing(term)));
+  const names = db
     .select()
     .from(plantNames)
-    .where(and(gte(name, from.name), ...holdsWords))
-    .orderBy(name)
-    .as('names');
+    .where(and(gte(name, from.name), ...holdsWords));
+  return (terms.some((term) => term.length >= 3) ? names.orderBy(name) : names).as('names');
 }
 
 function listingsNamed(db: Queryable, name: Column, from: Position, count: number) {
