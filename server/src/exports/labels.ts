@@ -47,7 +47,8 @@ function cornerOf(pdf: Pdf, paper: Paper, slot: number) {
 
 /** Drawn as shapes, so that it is sharp on any printer. */
 function drawCode(pdf: Pdf, text: string, x: number, y: number, side: number) {
-  const { size, data } = QRCode.create(text).modules;
+  // Naming the mode spares a search for the shortest mix of modes, which an id gains nothing from.
+  const { size, data } = QRCode.create([{ data: Buffer.from(text), mode: 'byte' }]).modules;
   pdf
     .save()
     .translate(x, y)
