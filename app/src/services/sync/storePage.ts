@@ -16,7 +16,7 @@ import {
 } from './restore';
 
 /** As many listings as a slow phone stores in a moment too short to notice. */
-const LISTINGS_PER_PART = 256;
+const LISTINGS_PER_PART = 128;
 
 /**
  * Cuts a page into smaller ones that can be committed in turn. Only the last moves the cursor on,
