@@ -94,6 +94,7 @@ export default defineConfig(
         'error',
         ...fullIntl.map((property) => ({ object: 'Intl', property, message: NOT_ON_PHONES })),
         ...missingMethods.map((property) => ({ property, message: NOT_ON_PHONES })),
+        { property: 'localeCompare', message: 'It is slow on Android. Keep one Intl.Collator.' },
       ],
     },
   },
