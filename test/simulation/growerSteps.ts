@@ -9,8 +9,12 @@ import {
 } from '../../app/src/services/field/count';
 import { lineOf } from '../../app/src/services/field/countLine';
 import { countChanges } from '../../app/src/services/field/countPlan';
+import { quickAdjust } from '../../app/src/services/field/quickAdjust';
 import { ROUNDINGS } from '../../app/src/services/field/repricing';
+import { applyImport, compareWithInventory } from '../../app/src/services/imports/importing';
+import { NO_DECISIONS, planImport } from '../../app/src/services/imports/plan';
 import { listingFields, siteFields } from '../support/ops';
+import { sold } from '../support/phone/nursery';
 import { uniqueJpeg } from './world';
 
 export const pick = (items, n: number) => items[n % items.length];
@@ -29,15 +33,15 @@ const onListing = onOne(allListings);
 const onSite = onOne((app) => app.sites.list());
 
 /** Marks the draft's ops as dealt with if the user's decision went through. */
-const onReview = (act) =>
-  onOne((app) => app.reviews.list())(async (app, review, how, { phone, settledOps }) => {
-    const heldOps = () =>
-      phone.database.all('select id from outbox where held').map(({ id }) => id);
-    const before = heldOps();
-    await act(app, review, how);
-    const after = heldOps();
-    settledOps.push(...before.filter((id) => !after.includes(id)));
-  });
+const deciding = (step) => async (user, choices) => {
+  const heldOps = () =>
+    user.phone.database.all('select id from outbox where held').map(({ id }) => id);
+  const before = heldOps();
+  await step(user, choices);
+  const after = heldOps();
+  user.settledOps.push(...before.filter((id) => !after.includes(id)));
+};
+const onReview = (act) => deciding(onOne((app) => app.reviews.list())(act));
 
 const someSiteId = async (app, n: number) => pick(await app.sites.list(), n)?.id ?? null;
 
@@ -66,9 +70,14 @@ export const GROWER_STEPS = {
   duplicate: onListing((app, { photos, locationId }, how) =>
     app.listings.create(listingFields({ commonName: `Copy ${how}`, photos, locationId })),
   ),
-  sell: onListing((app, seen) =>
-    app.listings.update(seen, { quantity: seen.quantity - 1, quantityMode: 'adjust' }),
-  ),
+  sell: onListing(async (app, seen, _, user) => {
+    user.lastSale = await quickAdjust(app, seen, sold(seen.quantity - 1));
+  }),
+  async undo(user) {
+    const { saved, back } = user.lastSale;
+    user.lastSale = {};
+    if (back) await user.phone.app.listings.update(saved, back);
+  },
   reprice: onListing((app, seen, how) => app.listings.update(seen, { unitPrice: `${how + 1}` })),
   addPhoto: onListing(async (app, seen, _, { phone }) =>
     app.listings.update(seen, { photos: [await phone.takePhoto(uniqueJpeg()), ...seen.photos] }),
@@ -78,9 +87,7 @@ export const GROWER_STEPS = {
       action: LISTING_ACTIONS.find((name) => canAct(seen.status, name)),
     }),
   ),
-  deleteListing: onListing((app, seen, _, { deleted }) =>
-    app.listings.delete(seen).then(() => deleted.push(seen.id)),
-  ),
+  deleteListing: deciding(onListing((app, seen) => app.listings.delete(seen))),
   openEditor: onListing((_app, seen, _how, user) => (user.inEditor = seen)),
   async saveEditor({ phone, inEditor: seen }, { how }) {
     if (seen) await phone.app.listings.update(seen, { notes: `Note ${how}`, photos: seen.photos });
@@ -98,15 +105,35 @@ export const GROWER_STEPS = {
   },
   moveAll: onSite((app, { id }) => editAll(app, { kind: 'edit', edit: { locationId: id } })),
   editAll: ({ phone }, { how }) => editAll(phone.app, pick(BULK_EDITS, how)),
+  async previewImport(user, { which, how }) {
+    // A preview pulls first, which would wait for the reply that the network is holding.
+    if (user.syncing) return;
+    const { app } = user.phone;
+    const rows = ['Holly', 'Yew'].map((commonName, line) => ({
+      line,
+      fields: { commonName, quantity: how },
+      problems: [],
+    }));
+    const reading = {
+      preview: { sheet: '', sheets: [], columns: [], skipped: [], rows },
+      corrections: [],
+      placement: { siteId: (await someSiteId(app, which)) ?? undefined, byName: {} },
+    };
+    const plan = planImport(await compareWithInventory(app, reading), NO_DECISIONS);
+    user.inPreview = [reading, plan];
+  },
+  async applyImport(user) {
+    const { phone, inPreview } = user;
+    user.inPreview = undefined;
+    if (inPreview) await applyImport(phone.app, ...inPreview);
+  },
 
   addSite: ({ phone }, { which, how }) =>
     phone.app.sites.create(siteFields({ name: `Field ${which}`, isPrimary: how % 2 === 0 })),
   editSite: onSite((app, seen, how) =>
     app.sites.update(seen, how % 2 ? { isPrimary: true } : { city: `Town ${how}` }),
   ),
-  deleteSite: onSite((app, seen, _, { deleted }) =>
-    app.sites.delete(seen).then(() => deleted.push(seen.id)),
-  ),
+  deleteSite: deciding(onSite((app, seen) => app.sites.delete(seen))),
 
   applyReview: onReview((app, review, how) => {
     const side = pick(['mine', 'theirs'], how);

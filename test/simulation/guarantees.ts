@@ -25,13 +25,14 @@ export async function everyPhoneEqualsTheServer({ users }, stock) {
   }
 }
 
-export async function everySavedEditIsAppliedOrInReview({ users, answers }) {
+export async function everySavedEditIsAppliedOrInReview({ users, answers, undoneByRestore }) {
   for (const { outcomes } of answers.values()) expect([...outcomes]).toHaveLength(1);
 
-  for (const { phone, settledOps, deleted } of users) {
+  for (const { phone, settledOps } of users) {
     const inReview = (await phone.app.reviews.list()).map(({ entityId }) => entityId);
     const rows = phone.database.all('select * from saved_ops left join outbox using (id)');
     const ops = rows.map((row) => ({ ...row, ...JSON.parse(row.saved) }));
+    const deleted = ops.filter(({ op }) => op === 'delete').map(({ entityId }) => entityId);
     const shown = [...(await phone.app.listings.find({})), ...(await phone.app.sites.list())];
     for (const { id, entityId, held, saved } of ops) {
       const applied = answers.get(id)?.outcomes.has('applied');
@@ -41,7 +42,8 @@ export async function everySavedEditIsAppliedOrInReview({ users, answers }) {
       // What the user deleted, and the server no longer has either, leaves nothing to review.
       const goneAsWished =
         deleted.includes(entityId) && !shown.some((record) => record.id === entityId);
-      expect(fates.length, `the fates of ${saved}`).toBeOneOf(goneAsWished ? [0, 1] : [1]);
+      const mayHaveNone = goneAsWished || undoneByRestore.has(id);
+      expect(fates.length, `the fates of ${saved}`).toBeOneOf(mayHaveNone ? [0, 1] : [1]);
     }
   }
 }

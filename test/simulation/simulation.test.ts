@@ -1,31 +1,35 @@
 import fc from 'fast-check';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { onTestFinished, test, vi } from 'vitest';
 import { RefusedError } from '../../app/src/services';
 import { serverInMemory, wholeStock } from '../support/phone/nursery';
 import { startTestServer } from '../support/server';
 import { GROWER_STEPS } from './growerSteps';
 import * as guarantees from './guarantees';
+import { LONE_STEPS, playAlone } from './lonePhone';
 import { createWorld } from './world';
-import { deliverDelayed, FATES, WORLD_STEPS } from './worldSteps';
+import { FATES, heal, pickUp, WORLD_STEPS } from './worldSteps';
 
 const SCHEDULES = Number(process.env.SCHEDULES ?? 100);
 const SEED = Number(process.env.SEED ?? 1);
 
 const anyOf = (table) => fc.noBias(fc.constantFrom(...Object.keys(table)));
 
-const schedule = fc.array(
-  fc.record({
-    name: fc.oneof(
-      { weight: 4, arbitrary: anyOf(GROWER_STEPS) },
-      { weight: 2, arbitrary: anyOf(WORLD_STEPS) },
-      { weight: 2, arbitrary: fc.constant('sync') },
-    ),
-    user: fc.nat(2),
-    which: fc.nat(59),
-    how: fc.nat(119),
-    fates: fc.array(anyOf(FATES), { maxLength: 3 }),
-  }),
-  { maxLength: 100, size: 'max' },
+const scheduleOf = (name, maxLength: number) =>
+  fc.array(
+    fc.record({
+      name,
+      user: fc.nat(2),
+      which: fc.nat(59),
+      how: fc.nat(119),
+      fates: fc.array(anyOf(FATES), { maxLength: 3 }),
+    }),
+    { maxLength, size: 'max' },
+  );
+
+const anyStep = fc.oneof(
+  { weight: 4, arbitrary: anyOf(GROWER_STEPS) },
+  { weight: 2, arbitrary: anyOf(WORLD_STEPS) },
+  { weight: 2, arbitrary: fc.constant('sync') },
 );
 
 async function asGrower(user, step) {
@@ -36,28 +40,6 @@ async function asGrower(user, step) {
     if (!(error instanceof RefusedError || user.phone.isDead())) throw error;
   } finally {
     vi.useRealTimers();
-  }
-}
-
-/** Opens the app again if it was killed, and signs in again if it asks. */
-async function pickUp(user) {
-  if (user.phone.isDead()) await user.phone.restart();
-  if (user.syncing || user.phone.app.session.state.getState().profile) return;
-  await user
-    .signIn()
-    .catch((error) => (user.phone.isDead() ? pickUp(user) : Promise.reject(error)));
-}
-
-async function heal(world) {
-  await deliverDelayed(world);
-  for (const user of world.users) await user.phone.restart();
-  // One round finds ended sessions, one sends, and one brings each phone what the others sent.
-  for (let round = 0; round < 3; round += 1) {
-    for (const user of world.users) {
-      await pickUp(user);
-      const allSent = await user.phone.app.sync.syncNow();
-      if (round > 0) expect(allSent).toBe(true);
-    }
   }
 }
 
@@ -78,11 +60,19 @@ async function play(server, steps) {
   }
 }
 
+const check = (schedule, playOne, numRuns: number) =>
+  fc.assert(fc.asyncProperty(schedule, playOne), {
+    seed: SEED,
+    numRuns,
+    endOnFailure: !process.env.SHRINK,
+  });
+
 const simulate = (serverFor, numRuns: number) =>
-  fc.assert(
-    fc.asyncProperty(schedule, (steps) => play(serverFor(), steps)),
-    { seed: SEED, numRuns, endOnFailure: !process.env.SHRINK },
-  );
+  check(scheduleOf(anyStep, 100), (steps) => play(serverFor(), steps), numRuns);
+
+test("each of a lone phone's sales counts once, whatever is restored", { timeout: 0 }, () =>
+  check(scheduleOf(anyOf(LONE_STEPS), 50), playAlone, Math.ceil(SCHEDULES / 10)),
+);
 
 test('the guarantees hold on the in-memory server', { timeout: 0 }, () =>
   simulate(serverInMemory, SCHEDULES),

@@ -24,8 +24,8 @@ const RECORD_SAVED_OPS = `
     begin insert into saved_ops values (new.id, new.op); end;
 `;
 
-/** One nursery with three phones, and a record of everything that the server told anyone. */
-export async function createWorld(server) {
+/** One nursery with its phones, and a record of everything that the server told anyone. */
+export async function createWorld(server, phones = 3) {
   const supplier = await server.addSupplier();
   const world = {
     server,
@@ -34,9 +34,13 @@ export async function createWorld(server) {
     buyer: await server.addBuyer(),
     /** The listings that were there before the phones. */
     seeded: [],
+    accounts: [],
     users: [],
     /** Each op that the server answered, by id, with every outcome that it gave. */
     answers: new Map<string, { op; outcomes: Set<string> }>(),
+    /** The ops that were applied after a backup from which the server was then restored. */
+    undoneByRestore: new Set<string>(),
+    backups: [] as (() => void)[],
     /** Each decision that the server accepted, with the listing as the administrator saw it. */
     decisions: [],
     seenApproved: [],
@@ -72,19 +76,23 @@ export async function createWorld(server) {
   }
   await decide(world, world.seeded[0], 'approve');
 
-  for (let count = 0; count < 3; count += 1) {
+  for (let count = 0; count < phones; count += 1) {
     const phone = await createPhone(server);
-    const { email, password, accountId } = await server.addColleague(supplier);
+    world.accounts.push(await server.addColleague(supplier));
     const user = {
       phone,
-      accountId,
+      account: world.accounts[count],
       clockSkewMs: 0,
       /** The ops of conflict drafts that the user applied or discarded. */
       settledOps: [] as string[],
-      deleted: [] as string[],
+      lastSale: {},
       /** What becomes of this phone's next requests. */
       faults: [] as Fault[],
-      signIn: () => phone.app.session.signIn({ email, password }),
+      async signIn() {
+        const { email, password } = user.account;
+        const handover = await phone.app.session.signIn({ email, password });
+        await handover?.send();
+      },
     };
     phone.network = (request, deliver) => {
       const isThumbnail = pathOf(request).startsWith('/media/');
@@ -96,7 +104,23 @@ export async function createWorld(server) {
     await phone.app.sync.syncNow();
     world.users.push(user);
   }
+  backUp(world);
   return world;
+}
+
+/** A restore takes the record of what happened back with the server. Only the in-memory one can. */
+export function backUp(world) {
+  const restoreServer = world.server.backUp?.();
+  if (!restoreServer) return;
+  const { answers, decisions, seenApproved } = world;
+  const record = structuredClone({ answers, decisions, seenApproved });
+  world.backups.push(() => {
+    for (const [id, { outcomes }] of world.answers) {
+      if (outcomes.has('applied') && !record.answers.has(id)) world.undoneByRestore.add(id);
+    }
+    Object.assign(world, structuredClone(record), { openAtDesk: undefined });
+    restoreServer();
+  });
 }
 
 export async function decide(world, seen, decision: 'approve' | 'reject') {

@@ -1,7 +1,8 @@
+import { expect } from 'vitest';
 import { healthy, loseReply, offline, page, type Fault } from '../support/phone/faults';
 import { wholeStock } from '../support/phone/nursery';
 import { pick } from './growerSteps';
-import { decide } from './world';
+import { backUp, decide } from './world';
 
 const YEAR_MS = 365 * 24 * 3_600_000;
 
@@ -33,7 +34,7 @@ export async function deliverDelayed(world) {
 const listingsIn = async (world, status: string) =>
   (await wholeStock(world.supplier)).listings.filter((listing) => listing.status === status);
 
-/** What the network, the system, the administrator and the buyer do. */
+/** What the network, the system, the operator, the administrator and the buyer do. */
 export const WORLD_STEPS = {
   sync: (world, user, { fates }) =>
     user.syncing === undefined &&
@@ -46,8 +47,23 @@ export const WORLD_STEPS = {
     }),
   deliverDelayed,
   killSoon: (_, { phone }, { how }) => phone.killAfter(how % 40),
-  expireToken: ({ server }, user) => server.expireAccessTokens(user),
-  endSession: ({ server }, user) => server.endSessions(user),
+  expireToken: ({ server }, user) => server.expireAccessTokens(user.account),
+  endSession: ({ server }, user) => server.endSessions(user.account),
+  /** Whoever picks the phone up next signs in, and sends what a colleague left unsent. */
+  async signOut({ accounts }, user, { which }) {
+    if (user.syncing) return;
+    user.account = pick(accounts, which);
+    await user.phone.app.session.signOut().catch((error) => {
+      if (!user.phone.isDead()) throw error;
+    });
+  },
+  async backUpOrRestore(world, _, { which, how }) {
+    await deliverDelayed(world);
+    if (how % 2) return backUp(world);
+    // The later backups are of a history that no longer counts.
+    world.backups.splice((which % world.backups.length) + 1);
+    world.backups.at(-1)?.();
+  },
   jumpClock: (_, user, { how }) => (user.clockSkewMs = ((how % 7) - 3) * YEAR_MS),
 
   async openAtDesk(world, _, { which }) {
@@ -70,3 +86,25 @@ export const WORLD_STEPS = {
       await world.buyer.patch(`/marketplace/requests/${request.id}`, { status: 'closed' });
   },
 };
+
+/** Opens the app again if it was killed, and signs in again if it asks. */
+export async function pickUp(user) {
+  if (user.phone.isDead()) await user.phone.restart();
+  if (user.syncing || user.phone.app.session.state.getState().profile) return;
+  await user
+    .signIn()
+    .catch((error) => (user.phone.isDead() ? pickUp(user) : Promise.reject(error)));
+}
+
+export async function heal(world) {
+  await deliverDelayed(world);
+  for (const user of world.users) await user.phone.restart();
+  // One round finds ended sessions, one sends, and one brings each phone what the others sent.
+  for (let round = 0; round < 3; round += 1) {
+    for (const user of world.users) {
+      await pickUp(user);
+      const allSent = await user.phone.app.sync.syncNow();
+      if (round > 0) expect(allSent).toBe(true);
+    }
+  }
+}
