@@ -90,6 +90,19 @@ test('a batch that gets through ends the report of no connection', async () => {
   expect(phone.app.sync.status.getState()).toMatchObject({ reachable: true, trouble: null });
 });
 
+test('a thumbnail that failed is fetched when the app is opened again', async () => {
+  const { phone, maple, onServer } = await openApp();
+  phone.network = (request, deliver) =>
+    request.url.endsWith('thumb') ? offline() : deliver(request);
+  await phone.edit(maple, { photos: [await phone.takePhoto()] });
+  await pass(1);
+  phone.app.sync.setForeground(false);
+  phone.network = healthy;
+  phone.app.sync.setForeground(true);
+  await pass(1);
+  expect([...phone.files.thumbnails]).toEqual([(await onServer()).photos[0].key]);
+});
+
 test('an upload that stalls is given up and sent again', async () => {
   const { phone, maple, waiting } = await openApp();
   phone.network = only('/media', hang);

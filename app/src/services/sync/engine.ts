@@ -83,7 +83,8 @@ export function createSyncEngine(
     status.setState({ reachable: true });
     pulling.noteProgress();
     if (reachable === false) restartSending();
-    if (!reachable || page.listings.length > 0) fetchingThumbnails.nudge();
+    const thumbnailsAreDue = page.listings.length > 0 || fetchingThumbnails.snapshot().error;
+    if (!reachable || thumbnailsAreDue) fetchingThumbnails.nudge();
     if (pushAwaitsPull && !page.hasMore) sending.nudge();
   }
 
