@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { siteFields } from '../support/ops';
 import { healthy, loseReply, offline, only } from '../support/phone/faults';
-import { openNursery, serverInMemory, sold } from '../support/phone/nursery';
+import { openNursery, serverInMemory, sold, wholeStock } from '../support/phone/nursery';
+import { addSite } from '../support/stock';
 
 async function nurseryWithBackup() {
   const server = serverInMemory();
@@ -89,4 +90,20 @@ test('applying all does not relist what a colleague took down after the restore'
   await phone.app.sync.syncNow();
 
   expect(await phone.app.reviews.applyStraightforward()).toBe(0);
+});
+
+test('a lost choice of primary site is offered again, and no earlier choice', async () => {
+  const { phone, supplier, backUp, applyAll } = await nurseryWithBackup();
+  const yard = await addSite(supplier, { name: 'Yard' });
+  const restore = backUp();
+  await phone.app.sites.create(siteFields({ name: 'Field', isPrimary: true }));
+  await phone.app.sync.syncNow();
+  await phone.app.sites.update(yard, { isPrimary: true });
+  await phone.app.sync.syncNow();
+  await restore();
+
+  const choices = (await phone.app.reviews.list()).filter(({ action }) => action);
+  expect(choices).toMatchObject([{ entityId: yard.id }]);
+  await applyAll();
+  expect((await wholeStock(supplier)).supplier.primaryLocationId).toBe(yard.id);
 });

@@ -1,8 +1,15 @@
-import { isOffered, type ListingAction, type ListingStatus } from '@stockbed/domain';
+import {
+  isOffered,
+  withPrimary,
+  type ListingAction,
+  type ListingStatus,
+  type Supplier,
+} from '@stockbed/domain';
 import { isNotNull, isNull } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { deletedSites, notifications, records, requests } from '../database/schema';
 import { changesFrom } from '../outbox/enqueue';
+import { loadEntries } from '../outbox/entries';
 import type { Edit, Entry, LocalOp, StockRecord } from '../outbox/types';
 import { FIELDS_OF, holdFrom, isListing, pickFields, queuedOps } from '../outbox/view';
 
@@ -12,8 +19,18 @@ export interface Restore {
   newId(): string;
 }
 
+/** Only the supplier's record tells which site is primary, and the restored one will replace it. */
+async function notePrimary(db: Db, supplier: Supplier) {
+  const sites = await loadEntries(db, [], supplier);
+  for (const site of sites.stored.filter(({ formerEpoch }) => !formerEpoch)) {
+    site.record &&= withPrimary(site.record, supplier.primaryLocationId);
+  }
+  await sites.save();
+}
+
 /** Marks every record for comparison. They stay on screen while the server is pulled afresh. */
-export async function beginRecovery(db: Db, formerEpoch: string) {
+export async function beginRecovery(db: Db, formerEpoch: string, supplier: Supplier) {
+  await notePrimary(db, supplier);
   await db
     .update(records)
     .set({ formerEpoch, ownVersions: null })
@@ -51,8 +68,12 @@ function actionTowards(wanted: ListingStatus, from: ListingStatus): ListingActio
 
 function editTowards(entry: Entry, former: StockRecord, restored: StockRecord | null): Edit {
   const edit: Edit = changesFrom(entry, restored ?? {}, former);
+  if (!isListing(former)) {
+    const stillPrimary = restored && !isListing(restored) && restored.isPrimary;
+    return former.isPrimary && !stillPrimary ? { ...edit, isPrimary: true } : edit;
+  }
   const from = restored && isListing(restored) ? restored.status : 'draft';
-  const action = isListing(former) && actionTowards(former.status, from);
+  const action = actionTowards(former.status, from);
   return action ? { ...edit, action } : edit;
 }
 

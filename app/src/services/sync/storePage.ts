@@ -83,7 +83,7 @@ export async function storePage(db: Db, page: SyncPage, now: string, newId: () =
   const { cursor, epoch, supplier, hasMore } = page;
   const restore = { at: page.epochStartedAt, newId };
   const formerEpoch = before.epoch !== epoch && before.epoch;
-  if (formerEpoch) await beginRecovery(db, formerEpoch);
+  if (formerEpoch) await beginRecovery(db, formerEpoch, before.supplier ?? supplier);
   const recovering = Boolean(formerEpoch || before.recovering);
 
   await storeRecords(db, page, restore);
