@@ -34,12 +34,11 @@ const onSite = onOne((app) => app.sites.list());
 
 /** Marks the draft's ops as dealt with if the user's decision went through. */
 const deciding = (step) => async (user, choices) => {
-  const heldOps = () =>
-    user.phone.database.all('select id from outbox where held').map(({ id }) => id);
-  const before = heldOps();
+  const { database } = user.phone;
+  const dropped = () => database.all('select id from dropped_drafts').map(({ id }) => id);
+  const before = dropped().length;
   await step(user, choices);
-  const after = heldOps();
-  user.settledOps.push(...before.filter((id) => !after.includes(id)));
+  user.settledOps.push(...dropped().slice(before));
 };
 const onReview = (act) => deciding(onOne((app) => app.reviews.list())(act));
 

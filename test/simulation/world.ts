@@ -22,6 +22,9 @@ const RECORD_SAVED_OPS = `
   create temp table saved_ops (id, saved);
   create temp trigger op_saved after insert on outbox
     begin insert into saved_ops values (new.id, new.op); end;
+  create temp table dropped_drafts (id);
+  create temp trigger draft_dropped after delete on outbox when old.held
+    begin insert into dropped_drafts values (old.id); end;
 `;
 
 /** One nursery with its phones, and a record of everything that the server told anyone. */
