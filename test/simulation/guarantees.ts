@@ -28,6 +28,7 @@ export async function everyPhoneEqualsTheServer({ users }, stock) {
 export async function everySavedEditIsAppliedOrInReview({ users, answers, undoneByRestore }) {
   for (const { outcomes } of answers.values()) expect([...outcomes]).toHaveLength(1);
 
+  const broughtBack = undoneByRestore.filter(({ op }) => op === 'delete').map((op) => op.entityId);
   for (const { phone, settledOps } of users) {
     const inReview = (await phone.app.reviews.list()).map(({ entityId }) => entityId);
     const rows = phone.database.all('select * from saved_ops left join outbox using (id)');
@@ -40,9 +41,9 @@ export async function everySavedEditIsAppliedOrInReview({ users, answers, undone
         Boolean,
       );
       // What the user deleted, and the server no longer has either, leaves nothing to review.
-      const goneAsWished =
-        deleted.includes(entityId) && !shown.some((record) => record.id === entityId);
-      const mayHaveNone = goneAsWished || undoneByRestore.has(id);
+      const wasGone = broughtBack.includes(entityId) || !shown.some((own) => own.id === entityId);
+      const goneAsWished = deleted.includes(entityId) && wasGone;
+      const mayHaveNone = goneAsWished || undoneByRestore.some((op) => op.id === id);
       expect(fates.length, `the fates of ${saved}`).toBeOneOf(mayHaveNone ? [0, 1] : [1]);
     }
   }

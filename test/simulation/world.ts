@@ -42,7 +42,7 @@ export async function createWorld(server, phones = 3) {
     /** Each op that the server answered, by id, with every outcome that it gave. */
     answers: new Map<string, { op; outcomes: Set<string> }>(),
     /** The ops that were applied after a backup from which the server was then restored. */
-    undoneByRestore: new Set<string>(),
+    undoneByRestore: [],
     backups: [] as (() => void)[],
     /** Each decision that the server accepted, with the listing as the administrator saw it. */
     decisions: [],
@@ -118,8 +118,8 @@ export function backUp(world) {
   const { answers, decisions, seenApproved } = world;
   const record = structuredClone({ answers, decisions, seenApproved });
   world.backups.push(() => {
-    for (const [id, { outcomes }] of world.answers) {
-      if (outcomes.has('applied') && !record.answers.has(id)) world.undoneByRestore.add(id);
+    for (const [id, { op, outcomes }] of world.answers) {
+      if (outcomes.has('applied') && !record.answers.has(id)) world.undoneByRestore.push(op);
     }
     Object.assign(world, structuredClone(record), { openAtDesk: undefined });
     restoreServer();
