@@ -28,7 +28,8 @@ export async function everyPhoneEqualsTheServer({ users }, stock) {
 export async function everySavedEditIsAppliedOrInReview({ users, answers, undoneByRestore }) {
   for (const { outcomes } of answers.values()) expect([...outcomes]).toHaveLength(1);
 
-  const broughtBack = undoneByRestore.filter(({ op }) => op === 'delete').map((op) => op.entityId);
+  // A restore brings back what was deleted, and a colleague's phone what the restore lost.
+  const broughtBack = undoneByRestore.filter(({ op }) => op !== 'update').map((op) => op.entityId);
   for (const { phone, settledOps } of users) {
     const inReview = (await phone.app.reviews.list()).map(({ entityId }) => entityId);
     const rows = phone.database.all('select * from saved_ops left join outbox using (id)');
