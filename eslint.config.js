@@ -15,9 +15,10 @@ const phoneRuntime = {
 };
 const userInterface = {
   regex: '/(components|context|hooks|navigation|screens|stores|i18n)(/|$)',
-  message: 'Imports run from screens to hooks to services, never back.',
+  message: 'Imports run from screens to components to hooks to services, never back.',
 };
 const views = { ...userInterface, regex: '/(components|hooks|navigation|screens)(/|$)' };
+const components = { ...userInterface, regex: '/components/' };
 const storage = {
   regex: '^drizzle-orm|^axios$|/services/database/',
   message: 'Only services talk to SQLite and the network.',
@@ -105,7 +106,8 @@ export default defineConfig(
   ),
   forbid(['app/**/*.{ts,tsx}'], [server]),
   forbid(['app/src/screens/**/*.{ts,tsx}'], [server, storage]),
-  forbid(['app/src/{components,hooks}/**/*.{ts,tsx}'], [server, storage, screens]),
+  forbid(['app/src/components/**/*.{ts,tsx}'], [server, storage, screens]),
+  forbid(['app/src/hooks/**/*.{ts,tsx}'], [server, storage, screens, components]),
   forbid(['app/src/{constants,i18n,stores,utils}/**/*.ts'], [server, storage, views]),
   forbid(
     ['app/src/services/**/*.ts'],

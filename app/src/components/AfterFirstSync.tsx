@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../context';
-import { useSyncStatus } from '../stores/syncStatus';
+import { useSyncStatus } from '../hooks/sync/useSyncStatus';
 import { EmptyState, LoadingState } from './ui';
 
 /** Holds back a "nothing yet" until the phone has heard from the server that there is nothing. */

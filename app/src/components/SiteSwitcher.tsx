@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSites } from '../hooks/useSites';
+import { useSites } from '../hooks/locations/useSites';
 import { changeFilter, useSelectedSiteId } from '../stores/inventoryFilter';
 import { Chip, SelectSheet, type SelectOption } from './ui';
 

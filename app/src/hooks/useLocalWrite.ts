@@ -1,8 +1,8 @@
 import type { Problems } from '@stockbed/domain';
 import { useCallback } from 'react';
-import { showToast } from '../components/ui/overlays/prompts';
 import { useServices } from '../context';
 import { RefusedError, type Services } from '../services';
+import { showToast } from '../stores/overlays';
 import { failureMessage } from '../utils/messages';
 
 type Written<Value> = { ok: true; value: Value } | { ok: false };

@@ -8,6 +8,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../constants';
+import { useProfile } from '../hooks/account/useSession';
 import { useListingLinks } from '../hooks/lifecycle/useListingLinks';
 import { PasswordScreen } from '../screens/auth/PasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -27,7 +28,6 @@ import { LocationEditorScreen } from '../screens/locations/LocationEditorScreen'
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { ReviewChangesScreen } from '../screens/sync/ReviewChangesScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
-import { useProfile } from '../stores/session';
 import { TabNavigator } from './TabNavigator';
 import type { RootParams, ScreenProps, SignedInParams, SignedOutParams } from './types';
 

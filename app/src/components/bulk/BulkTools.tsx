@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, showMenu } from '../ui';
+import { showMenu } from '../../stores/overlays';
+import { Button, ButtonRow } from '../ui';
 
 const MENU = [
   { value: 'submit', icon: 'paper-plane-outline' },

@@ -1,6 +1,6 @@
 import { BLANK_LISTING } from '@stockbed/domain';
 import { useTranslation } from 'react-i18next';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import { useFormat } from '../../hooks/useFormat';
 import { problemMessageIn } from '../../utils/listings/formMessages';
 import { parseValues, toValues, type ListingValues } from '../../utils/listings/formValues';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWording } from '../../hooks/sync/useWording';
 import { goesBackToReview, type BulkPlan } from '../../services/field/bulkEdit';
 import { refusalMessage } from '../../utils/messages';
-import { fieldsIn } from '../../utils/sync/wording';
+import { fieldsIn } from '../../utils/reviewWording';
 import { RecordRow } from '../sync/RecordRow';
 import { Badge, Text } from '../ui';
 

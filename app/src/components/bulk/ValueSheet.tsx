@@ -1,7 +1,7 @@
 import { CATEGORIES, type ListingEdit } from '@stockbed/domain';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useSites } from '../../hooks/useSites';
+import { useSites } from '../../hooks/locations/useSites';
 import { Card, EmptyState, Row, Sheet } from '../ui';
 import { FieldSheet, type TypedTool } from './FieldSheet';
 import { PriceSheet, type BulkSheetProps } from './PriceSheet';

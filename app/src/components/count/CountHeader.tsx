@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSiteNames } from '../../hooks/listings/useSiteNames';
+import { useSiteNames } from '../../hooks/locations/useSiteNames';
 import type { CountScope } from '../../services/field/count';
 import { StackHeader } from '../ui';
 

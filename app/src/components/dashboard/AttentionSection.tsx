@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useOutboxCounts } from '../../hooks/useOutboxCounts';
 import { useLeftForms } from '../../hooks/dashboard/useLeftForms';
 import { useOpenCounted } from '../../hooks/dashboard/useOpenCounted';
 import { useUnsavedCount } from '../../hooks/field/useUnsavedCount';
-import type { DashboardCounts } from '../../services';
+import { useOutboxCounts } from '../../hooks/sync/useOutboxCounts';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOpenRequests } from '../../hooks/useOpenRequests';
+import type { DashboardCounts } from '../../services';
 import { Row, Section } from '../ui';
 
 export function AttentionSection({ counts }: { counts: DashboardCounts }) {

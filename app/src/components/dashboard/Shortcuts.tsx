@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useListingTotal } from '../../hooks/listings/useListingTotal';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useSyncStatus } from '../../stores/syncStatus';
 import { Row, Section } from '../ui';
 
 /** The field tools, or the first steps for a nursery that has listed nothing yet. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useOutboxCounts } from '../../hooks/sync/useOutboxCounts';
+import { useIsOffline, useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useOutboxCounts } from '../../hooks/useOutboxCounts';
-import { useIsOffline, useSyncStatus } from '../../stores/syncStatus';
 import { Banner, ProgressBar } from '../ui';
 
 /** Says how the phone stands with the server, and nothing when the two agree. */

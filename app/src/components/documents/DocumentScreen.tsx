@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDocumentSharing } from '../../hooks/documents/useDocumentSharing';
+import { useOutboxCounts } from '../../hooks/sync/useOutboxCounts';
+import { useIsOffline } from '../../hooks/sync/useSyncStatus';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useOutboxCounts } from '../../hooks/useOutboxCounts';
 import { i18n } from '../../i18n';
 import type { DocumentOrder } from '../../services/documents/download';
-import { useIsOffline } from '../../stores/syncStatus';
 import { errorCodeOf, failureMessage } from '../../utils/messages';
 import { Banner, Button, Screen, StackHeader } from '../ui';
 

@@ -1,14 +1,14 @@
 import { hasProblems, submissionProblems, type Listing } from '@stockbed/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useListingActions } from '../../hooks/listings/useListingActions';
 import type { FormOpening } from '../../hooks/listings/useFormOpening';
+import { useListingActions } from '../../hooks/listings/useListingActions';
 import {
   useListingForm,
   useListingSave,
   type ListingForm,
 } from '../../hooks/listings/useListingForm';
-import { useSiteNames } from '../../hooks/listings/useSiteNames';
+import { useSiteNames } from '../../hooks/locations/useSiteNames';
 import { useFormat } from '../../hooks/useFormat';
 import { ActionBar } from '../listing/ActionBar';
 import { LengthField } from '../listingForm/LengthField';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
 import type { ListingForm } from '../../hooks/listings/useListingForm';
-import { useSiteNames } from '../../hooks/listings/useSiteNames';
+import { useSiteNames } from '../../hooks/locations/useSiteNames';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { photoDonorFor, plantNameOf } from '../../utils/listings/twins';
 import { Button, Field, Photo } from '../ui';

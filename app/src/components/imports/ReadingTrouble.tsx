@@ -1,7 +1,7 @@
 import { IMPORT_LIMITS } from '@stockbed/domain';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks/sync/useSyncStatus';
 import { fileRefusalOf } from '../../services/imports/reading';
-import { useIsOffline } from '../../stores/syncStatus';
 import { failureMessage } from '../../utils/messages';
 import { Banner } from '../ui';
 

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useInventoryFilter } from '../../stores/inventoryFilter';
-import { IconButton, showMenu, TabHeader } from '../ui';
+import { showMenu } from '../../stores/overlays';
+import { IconButton, TabHeader } from '../ui';
 
 const TOOLS = [
   { route: 'SelectListings', icon: 'checkbox-outline' },

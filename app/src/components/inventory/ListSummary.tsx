@@ -2,9 +2,9 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../constants';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { ACTIVE_STATUSES, LISTING_SORTS } from '../../services';
 import { changeFilter, useInventoryFilter } from '../../stores/inventoryFilter';
-import { useSyncStatus } from '../../stores/syncStatus';
 import { Icon, ProgressBar, SelectSheet, Text, Touchable } from '../ui';
 
 /** The line above the rows: how many match, how far a long sync has come, and their order. */

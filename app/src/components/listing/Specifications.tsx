@@ -1,6 +1,6 @@
 import type { Listing, ListingField } from '@stockbed/domain';
 import { useTranslation } from 'react-i18next';
-import { useSiteNames } from '../../hooks/listings/useSiteNames';
+import { useSiteNames } from '../../hooks/locations/useSiteNames';
 import { useFormat } from '../../hooks/useFormat';
 import { Section, Text, ValueRow } from '../ui';
 

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../constants';
 import { useDevice } from '../../context';
 import type { ListingForm } from '../../hooks/listings/useListingForm';
-import { Banner, Field, Icon, Photo, showMenu, Text, Touchable } from '../ui';
+import { showMenu } from '../../stores/overlays';
+import { Banner, Field, Icon, Photo, Text, Touchable } from '../ui';
 
 const TILE = 90;
 

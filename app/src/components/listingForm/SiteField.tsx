@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ListingForm } from '../../hooks/listings/useListingForm';
+import { useSites } from '../../hooks/locations/useSites';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useSites } from '../../hooks/useSites';
 import { Button, Field, Select } from '../ui';
 
 /** Chooses the site. A nursery that has none can add its first without leaving the form. */

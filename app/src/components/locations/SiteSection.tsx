@@ -1,7 +1,7 @@
 import type { Site } from '@stockbed/domain';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSites } from '../../hooks/useSites';
+import { useSites } from '../../hooks/locations/useSites';
 import type { SiteForm } from '../../utils/sites';
 import { Banner, Card, FormTextField, Section, SwitchRow } from '../ui';
 

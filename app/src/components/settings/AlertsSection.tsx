@@ -2,9 +2,10 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice, useServices } from '../../context';
-import { useProfile } from '../../stores/session';
+import { useProfile } from '../../hooks/account/useSession';
+import { showToast } from '../../stores/overlays';
 import { failureMessage } from '../../utils/messages';
-import { Row, Section, showToast, SwitchRow } from '../ui';
+import { Row, Section, SwitchRow } from '../ui';
 
 export function AlertsSection() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSupplier } from '../../context';
-import { useProfile } from '../../stores/session';
+import { useProfile } from '../../hooks/account/useSession';
 import { Card, Icon, Row, ValueRow } from '../ui';
 
 export function ProfileCard() {

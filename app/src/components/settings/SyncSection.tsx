@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { colors } from '../../constants';
 import { useServices } from '../../context';
+import { useOutboxCounts } from '../../hooks/sync/useOutboxCounts';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
-import { useOutboxCounts } from '../../hooks/useOutboxCounts';
-import { useSyncStatus } from '../../stores/syncStatus';
-import { Row, Section, showToast } from '../ui';
+import { showToast } from '../../stores/overlays';
+import { Row, Section } from '../ui';
 
 export function SyncSection() {
   const { t } = useTranslation();

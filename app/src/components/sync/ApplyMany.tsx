@@ -10,8 +10,9 @@ import type { Review, Services } from '../../services';
 import { isListing } from '../../services/outbox/view';
 import { countedTwice } from '../../services/reviews/elsewhere';
 import { chosenEdit } from '../../services/reviews/resolve';
+import { showDialog, showToast } from '../../stores/overlays';
 import { failureMessage } from '../../utils/messages';
-import { Button, showDialog, showToast, Text } from '../ui';
+import { Button, Text } from '../ui';
 
 function hidesListing(review: Review) {
   const edit = chosenEdit(review, {});

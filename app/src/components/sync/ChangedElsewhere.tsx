@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context';
+import { useIsOffline } from '../../hooks/sync/useSyncStatus';
 import type { Review } from '../../services';
 import { changesElsewhere } from '../../services/reviews/elsewhere';
-import { useIsOffline } from '../../stores/syncStatus';
 import { StockEntry } from '../listing/StockHistory';
 import { Section } from '../ui';
 

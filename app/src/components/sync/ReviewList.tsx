@@ -4,7 +4,7 @@ import { useWording } from '../../hooks/sync/useWording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { isDisputedCount } from '../../services/reviews/review';
-import { whyInReview } from '../../utils/sync/wording';
+import { whyInReview } from '../../utils/reviewWording';
 import { Button, Section, Text } from '../ui';
 import { ApplyStraightforward, SettleCounts } from './ApplyMany';
 import { RecordRow } from './RecordRow';

@@ -5,7 +5,7 @@ import { useWording } from '../../hooks/sync/useWording';
 import type { Review } from '../../services';
 import type { FieldValues } from '../../services/outbox/types';
 import { isListing } from '../../services/outbox/view';
-import { fieldsIn } from '../../utils/sync/wording';
+import { fieldsIn } from '../../utils/reviewWording';
 import { Card, Section, StatusChip, Text, ValueRow } from '../ui';
 import { RecordRow } from './RecordRow';
 

@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../constants';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useFormat } from '../../hooks/useFormat';
 import type { SyncStatus } from '../../services';
 import type { OutboxCounts } from '../../services/outbox/queue';
-import { useSyncStatus } from '../../stores/syncStatus';
 import { Banner, ProgressBar, Text, type IconName } from '../ui';
 
 type State = NonNullable<SyncStatus['trouble']> | 'syncing' | 'review' | 'synced';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWording } from '../../hooks/sync/useWording';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { LocalOp } from '../../services/outbox/types';
-import { actionName, fieldsIn } from '../../utils/sync/wording';
+import { actionName, fieldsIn } from '../../utils/reviewWording';
 import { Button, Row, Section, Text } from '../ui';
 import { RecordRow } from './RecordRow';
 

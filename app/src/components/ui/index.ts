@@ -27,14 +27,5 @@ export { Screen } from './layout/Screen';
 export { StackHeader } from './layout/StackHeader';
 export { TabHeader } from './layout/TabHeader';
 export { OverlayLayer } from './overlays/OverlayLayer';
-export {
-  clearOverlays,
-  confirm,
-  hideToast,
-  showDialog,
-  showMenu,
-  showToast,
-  type MenuItem,
-} from './overlays/prompts';
 export { SelectSheet, type SelectOption } from './overlays/SelectSheet';
 export { Sheet } from './overlays/Sheet';

@@ -3,7 +3,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal, Platform, TextInput } from 'react-native';
-import { confirm, OverlayLayer, Sheet, Stepper, SwitchRow, Text } from '.';
+import { confirm } from '../../stores/overlays';
+import { OverlayLayer, Sheet, Stepper, SwitchRow, Text } from '.';
 import '../../i18n';
 
 function Stepped({ start, ...props }) {

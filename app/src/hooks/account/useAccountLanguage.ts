@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useServices } from '../../context';
 import { usePreferences } from '../../stores/preferences';
-import { useProfile } from '../../stores/session';
-import { useSyncStatus } from '../../stores/syncStatus';
+import { useSyncStatus } from '../sync/useSyncStatus';
+import { useProfile } from './useSession';
 
 /** Tells the server the chosen language whenever it can be reached, so that e-mails use it too. */
 export function useAccountLanguage() {

@@ -1,7 +1,7 @@
 import type { Credentials } from '@stockbed/domain';
 import { useTranslation } from 'react-i18next';
-import { showDialog } from '../../components/ui';
 import { useServices } from '../../context';
+import { showDialog } from '../../stores/overlays';
 
 /** Signs in, first asking what to do with any unsent work of another user. Throws on failure. */
 export function useSignIn() {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { confirm, showToast } from '../../components/ui';
 import { useServices } from '../../context';
+import { confirm, showToast } from '../../stores/overlays';
 import { failureMessage } from '../../utils/messages';
 import { within } from '../../utils/within';
 

@@ -1,11 +1,11 @@
 import { StackActions, useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { showDialog } from '../../components/ui';
 import { useServices } from '../../context';
+import { showDialog } from '../../stores/overlays';
+import type { WayBack } from '../forms/useUnsavedWork';
 import { useAppNavigation } from '../useAppNavigation';
 import { useLocalWrite } from '../useLocalWrite';
-import type { WayBack } from '../useUnsavedWork';
 
 /** The half-filled forms that a killed app left, each with the offer to continue or discard it. */
 export function useLeftForms() {

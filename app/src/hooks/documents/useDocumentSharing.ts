@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import moment from 'moment';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../../components/ui';
 import { useDevice, useServices, useSupplier } from '../../context';
 import { downloadDocument, type DocumentOrder } from '../../services/documents/download';
+import { confirm } from '../../stores/overlays';
 import { usePreferences } from '../../stores/preferences';
 import { useOneAtATime } from '../useOneAtATime';
 

@@ -1,9 +1,9 @@
 import type { Listing } from '@stockbed/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, showToast } from '../../components/ui';
 import type { ListingChange } from '../../services';
 import { finishCount } from '../../services/field/count';
+import { confirm, showToast } from '../../stores/overlays';
 import { useFormat } from '../useFormat';
 import { useLocalWrite } from '../useLocalWrite';
 import { useOneAtATime } from '../useOneAtATime';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/ui';
 import type { LocalListing } from '../../services';
+import { showToast } from '../../stores/overlays';
 import { useAppNavigation } from '../useAppNavigation';
 
 /** Shows `message` after a write of many listings, unless some of them went to review. */

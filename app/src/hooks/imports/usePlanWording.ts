@@ -1,7 +1,7 @@
 import { BLANK_LISTING, type BaselineField, type SheetFields } from '@stockbed/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSiteNames } from '../listings/useSiteNames';
+import { useSiteNames } from '../locations/useSiteNames';
 import { useWording } from '../sync/useWording';
 import { useFormat } from '../useFormat';
 

@@ -4,7 +4,7 @@ import {
   resetInventoryFilter,
   useInventoryFilter,
 } from '../../stores/inventoryFilter';
-import { useSites } from '../useSites';
+import { useSites } from '../locations/useSites';
 
 /** Falls back to all sites when the selected one is deleted, and forgets filters at sign-out. */
 export function useFilterUpkeep() {

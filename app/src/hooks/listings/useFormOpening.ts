@@ -5,7 +5,7 @@ import type { ShownDraft } from '../../services/outbox/writer';
 import { useSelectedSiteId } from '../../stores/inventoryFilter';
 import { usePreferences } from '../../stores/preferences';
 import { toValues, type FormOrigin, type ListingValues } from '../../utils/listings/formValues';
-import { useOpeningWork } from '../useUnsavedWork';
+import { useOpeningWork } from '../forms/useUnsavedWork';
 
 type Purpose = RootParams['ListingEditor'];
 

@@ -6,8 +6,8 @@ import {
   type Problems,
 } from '@stockbed/domain';
 import { useTranslation } from 'react-i18next';
-import { confirm, showToast } from '../../components/ui';
 import type { LocalListing } from '../../services';
+import { confirm, showToast } from '../../stores/overlays';
 import { problemMessage } from '../../utils/messages';
 import { useAppNavigation } from '../useAppNavigation';
 import { useLocalWrite } from '../useLocalWrite';

@@ -4,9 +4,9 @@ import { useWatch } from 'react-hook-form';
 import type { LocalListing } from '../../services';
 import { problemMessageIn } from '../../utils/listings/formMessages';
 import { parseValues, toValues, type ListingValues } from '../../utils/listings/formValues';
-import { useCheckedForm } from '../useCheckedForm';
+import { useCheckedForm } from '../forms/useCheckedForm';
+import { useUnsavedWork } from '../forms/useUnsavedWork';
 import { useLocalWrite } from '../useLocalWrite';
-import { useUnsavedWork } from '../useUnsavedWork';
 import type { FormOpening } from './useFormOpening';
 import { usePhotoPicking } from './usePhotoPicking';
 

@@ -10,7 +10,6 @@ const mockRecover = jest.fn(async () => [shot]);
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('../../components/ui', () => ({ showToast: jest.fn() }));
 jest.mock('../useAppNavigation', () => ({ useAppNavigation: () => ({ navigate: mockNavigate }) }));
 jest.mock('../../context', () => ({
   useDevice: () => ({ photoPicker: { recover: mockRecover } }),

@@ -2,9 +2,9 @@ import type { Photo } from '@stockbed/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { showToast } from '../../components/ui';
 import { useDevice } from '../../context';
 import { useCropJob } from '../../stores/cropJob';
+import { showToast } from '../../stores/overlays';
 import type { PhotoSource, PickedImage } from '../../types/device';
 import { useAppNavigation } from '../useAppNavigation';
 

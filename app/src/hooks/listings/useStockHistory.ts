@@ -2,7 +2,7 @@ import type { StockEvent } from '@stockbed/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useServices } from '../../context';
 import type { LocalListing } from '../../services';
-import { useIsOffline } from '../../stores/syncStatus';
+import { useIsOffline } from '../sync/useSyncStatus';
 import { useLocalQuery } from '../useLocalQuery';
 
 /** Newest first: from the server when it answers, and otherwise as it was last loaded. */

@@ -1,7 +1,7 @@
 import { deleteSite, type Site } from '@stockbed/domain';
 import { useTranslation } from 'react-i18next';
-import { confirm, showToast } from '../../components/ui';
 import { useServices } from '../../context';
+import { confirm, showToast } from '../../stores/overlays';
 import { refusalMessage } from '../../utils/messages';
 import { activeAt } from '../../utils/sites';
 import { useAppNavigation } from '../useAppNavigation';

@@ -1,9 +1,9 @@
 import type { Position } from '@stockbed/domain';
 import { useMutation } from '@tanstack/react-query';
 import * as Location from 'expo-location';
-import { showToast } from '../../components/ui';
 import { useServices } from '../../context';
 import { failureOf } from '../../services';
+import { showToast } from '../../stores/overlays';
 import { failureMessage } from '../../utils/messages';
 import { movePin, type SiteForm } from '../../utils/sites';
 import { within } from '../../utils/within';

@@ -1,9 +1,9 @@
 import type { Problems } from '@stockbed/domain';
 import { useTranslation } from 'react-i18next';
-import { confirm, showToast } from '../../components/ui';
 import { useServices } from '../../context';
 import type { Review } from '../../services';
 import { chosenEdit, type Decision } from '../../services/reviews/resolve';
+import { confirm, showToast } from '../../stores/overlays';
 import { refusalMessage } from '../../utils/messages';
 import { useAppNavigation } from '../useAppNavigation';
 import { useLocalWrite } from '../useLocalWrite';

@@ -1,6 +1,6 @@
 import type { UploadState } from '../../services/outbox/queue';
-import { useIsOffline, useSyncStatus } from '../../stores/syncStatus';
 import { useLocalQuery } from '../useLocalQuery';
+import { useIsOffline, useSyncStatus } from './useSyncStatus';
 
 /** The state of each photo that still has to go up, by key. */
 export function useUploadStates(): Record<string, UploadState> {

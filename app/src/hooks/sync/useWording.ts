@@ -5,7 +5,7 @@ import type { FieldValues, StockRecord } from '../../services/outbox/types';
 import { isListing } from '../../services/outbox/view';
 import { usePreferences } from '../../stores/preferences';
 import { countryOptions } from '../../utils/countries';
-import { useSiteNames } from '../listings/useSiteNames';
+import { useSiteNames } from '../locations/useSiteNames';
 import { useFormat } from '../useFormat';
 
 type Field = keyof FieldValues;

@@ -12,7 +12,7 @@ import { EmailField, PasswordField } from '../../components/auth/AuthFields';
 import { Banner, Button, FormTextField, Screen, StackHeader, Text } from '../../components/ui';
 import { useServices } from '../../context';
 import { useSignIn } from '../../hooks/account/useSignIn';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import type { ScreenProps } from '../../navigation/types';
 import { errorCodeOf, failureMessage } from '../../utils/messages';
 

@@ -5,10 +5,10 @@ import { AuthColumn } from '../../components/auth/AuthColumn';
 import { EmailField, PasswordField } from '../../components/auth/AuthFields';
 import { Brand } from '../../components/auth/Brand';
 import { Banner, Button, Divider, Screen, Text } from '../../components/ui';
+import { useSession } from '../../hooks/account/useSession';
 import { useSignIn } from '../../hooks/account/useSignIn';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
 import type { ScreenProps } from '../../navigation/types';
-import { useSession } from '../../stores/session';
 import { errorCodeOf, failureMessage } from '../../utils/messages';
 
 const isAboutPassword = (error: unknown) => errorCodeOf(error) === 'wrong_password';

@@ -12,11 +12,11 @@ import {
   Select,
   StackHeader,
 } from '../../components/ui';
+import { useSites } from '../../hooks/locations/useSites';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
-import { useSites } from '../../hooks/useSites';
 import type { LocalSite } from '../../services';
 import { filterOf, startCount, type Count, type CountScope } from '../../services/field/count';
 import { useSelectedSiteId } from '../../stores/inventoryFilter';

@@ -6,14 +6,15 @@ import { CountHeader } from '../../components/count/CountHeader';
 import { CountProgress } from '../../components/count/CountProgress';
 import { LineCard } from '../../components/count/LineCard';
 import { LineEntry } from '../../components/count/LineEntry';
+import { useCodeLookup } from '../../components/scan/useCodeLookup';
 import { Viewfinder } from '../../components/scan/Viewfinder';
-import { confirm, EmptyState, IconButton, Loaded, Screen, Text } from '../../components/ui';
+import { EmptyState, IconButton, Loaded, Screen, Text } from '../../components/ui';
 import { sizes, spacing } from '../../constants';
-import { useCodeLookup } from '../../hooks/field/useCodeLookup';
 import { useOpenListing } from '../../hooks/field/useOpenListing';
 import type { Walk } from '../../hooks/field/useWalk';
 import { useWording } from '../../hooks/sync/useWording';
 import type { LocalListing } from '../../services';
+import { confirm } from '../../stores/overlays';
 
 /** `aiming` waits for a label. `scanned` has its line open, and the camera still on. */
 type Camera = 'off' | 'aiming' | 'scanned';

@@ -2,9 +2,9 @@ import { FIELD_LIMITS } from '@stockbed/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useCodeLookup } from '../../components/scan/useCodeLookup';
 import { Viewfinder } from '../../components/scan/Viewfinder';
 import { Card, IconButton, Screen, StackHeader, Text, TextField } from '../../components/ui';
-import { useCodeLookup } from '../../hooks/field/useCodeLookup';
 import type { ScreenProps } from '../../navigation/types';
 
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {

@@ -5,7 +5,6 @@ import { PlanList } from '../../components/imports/PlanList';
 import {
   Button,
   Card,
-  confirm,
   ProgressBar,
   Screen,
   StackHeader,
@@ -21,6 +20,7 @@ import { applyImport, type ImportOutcome } from '../../services/imports/importin
 import { NO_DECISIONS } from '../../services/imports/plan';
 import type { Reading } from '../../services/imports/reading';
 import type { Comparison } from '../../services/imports/types';
+import { confirm } from '../../stores/overlays';
 
 const OPTIONAL_SCOPES = ['prices', 'details'] as const;
 

@@ -5,8 +5,8 @@ import { InventoryHeader } from '../../components/inventory/InventoryHeader';
 import { InventoryList } from '../../components/inventory/InventoryList';
 import { SiteSwitcher } from '../../components/SiteSwitcher';
 import { IconButton, ListPanel, Screen, SearchBox } from '../../components/ui';
+import { usePullToSync } from '../../hooks/sync/usePullToSync';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { usePullToSync } from '../../hooks/usePullToSync';
 import { changeFilter, useInventoryFilter } from '../../stores/inventoryFilter';
 
 /** Each part follows only its own share of the filter, so that a keystroke redraws little. */

@@ -4,10 +4,11 @@ import { ListingNotFound } from '../../components/listing/ListingNotFound';
 import { EditorActions } from '../../components/listingForm/EditorActions';
 import { EditorFields } from '../../components/listingForm/EditorFields';
 import { EditorNotices } from '../../components/listingForm/EditorNotices';
-import { hideToast, Loaded, Screen, StackHeader } from '../../components/ui';
+import { Loaded, Screen, StackHeader } from '../../components/ui';
 import { useFormOpening, type FormOpening } from '../../hooks/listings/useFormOpening';
 import { useListingForm } from '../../hooks/listings/useListingForm';
 import type { RootParams, ScreenProps } from '../../navigation/types';
+import { hideToast } from '../../stores/overlays';
 
 function kindOf({ id, duplicateOf, fromReview }: RootParams['ListingEditor']) {
   if (id) return fromReview ? 'review' : 'edit';

@@ -6,23 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { AddressSection } from '../../components/locations/AddressSection';
 import { PositionSection } from '../../components/locations/PositionSection';
 import { SiteSection } from '../../components/locations/SiteSection';
-import {
-  Button,
-  ButtonRow,
-  EmptyState,
-  Loaded,
-  Screen,
-  showToast,
-  StackHeader,
-} from '../../components/ui';
+import { Button, ButtonRow, EmptyState, Loaded, Screen, StackHeader } from '../../components/ui';
+import { useCheckedForm } from '../../hooks/forms/useCheckedForm';
+import { useOpeningWork, useUnsavedWork } from '../../hooks/forms/useUnsavedWork';
 import { useDeleteSite } from '../../hooks/locations/useDeleteSite';
 import { usePinFinders } from '../../hooks/locations/usePinFinders';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
-import { useOpeningWork, useUnsavedWork } from '../../hooks/useUnsavedWork';
 import type { ScreenProps } from '../../navigation/types';
 import type { ScratchKey, Services } from '../../services';
+import { showToast } from '../../stores/overlays';
 import { parseSiteForm, toSiteForm, type SiteFormValues } from '../../utils/sites';
 
 interface SiteWork {

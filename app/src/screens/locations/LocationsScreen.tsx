@@ -10,8 +10,8 @@ import {
   Screen,
   TabHeader,
 } from '../../components/ui';
-import { usePullToSync } from '../../hooks/usePullToSync';
-import { useSites } from '../../hooks/useSites';
+import { useSites } from '../../hooks/locations/useSites';
+import { usePullToSync } from '../../hooks/sync/usePullToSync';
 import type { TabProps } from '../../navigation/types';
 import type { LocalSite } from '../../services';
 import { useSelectedSiteId } from '../../stores/inventoryFilter';

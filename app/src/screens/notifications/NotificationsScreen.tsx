@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { AfterFirstSync } from '../../components/AfterFirstSync';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
 import { EmptyState, IconButton, Loaded, Screen, StackHeader } from '../../components/ui';
+import { usePullToSync } from '../../hooks/sync/usePullToSync';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
-import { usePullToSync } from '../../hooks/usePullToSync';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
 import type { ScreenProps } from '../../navigation/types';
 

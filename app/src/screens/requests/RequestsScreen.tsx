@@ -15,8 +15,8 @@ import {
   Text,
 } from '../../components/ui';
 import { colors, spacing } from '../../constants';
+import { usePullToSync } from '../../hooks/sync/usePullToSync';
 import { useOpenRequests } from '../../hooks/useOpenRequests';
-import { usePullToSync } from '../../hooks/usePullToSync';
 import type { TabProps } from '../../navigation/types';
 import { changeFilter, useSelectedSiteId } from '../../stores/inventoryFilter';
 

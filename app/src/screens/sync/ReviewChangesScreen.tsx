@@ -25,8 +25,8 @@ import { isListing } from '../../services/outbox/view';
 import type { FieldChoice } from '../../services/reviews/fieldChoices';
 import type { Decision } from '../../services/reviews/resolve';
 import { refusalMessage } from '../../utils/messages';
+import { actionName, refusalReason } from '../../utils/reviewWording';
 import { activeAt } from '../../utils/sites';
-import { actionName, refusalReason } from '../../utils/sync/wording';
 
 interface OpenReview {
   review: Review;

@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, sizes, spacing, type ColorName } from '../../../constants';
+import type { ButtonVariant } from '../../../types/ui';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
@@ -12,12 +13,12 @@ const VARIANTS = {
   link: { fill: 'transparent', edge: 'transparent', text: 'accent' },
   danger: { fill: 'surface', edge: 'outline', text: 'danger' },
   destructive: { fill: 'danger', edge: 'danger', text: 'onAccent' },
-} satisfies Record<string, Record<'fill' | 'edge' | 'text', ColorName>>;
+} satisfies Record<ButtonVariant, Record<'fill' | 'edge' | 'text', ColorName>>;
 
 export interface ButtonProps {
   label: string;
   onPress(): void;
-  variant?: keyof typeof VARIANTS;
+  variant?: ButtonVariant;
   icon?: IconName;
   disabled?: boolean;
   /** Shows a spinner and ignores taps. For network calls: a local write never waits. */

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, sizes, spacing } from '../../../constants';
+import type { DialogPrompt } from '../../../stores/overlays';
 import { Button } from '../controls/Button';
 import { Text } from '../display/Text';
 import { Backdrop } from './Backdrop';
-import type { DialogPrompt } from './prompts';
 
 export function DialogView({ title, message, choices, cancelLabel, answer }: DialogPrompt) {
   const { t } = useTranslation();

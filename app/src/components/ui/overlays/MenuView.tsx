@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
+import type { MenuPrompt } from '../../../stores/overlays';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
-import type { MenuPrompt } from './prompts';
 import { SheetPanel } from './SheetPanel';
 
 export function MenuView({ title, items, answer }: MenuPrompt) {

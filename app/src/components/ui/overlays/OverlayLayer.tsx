@@ -1,8 +1,8 @@
 import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { dismissPrompt, useOverlays } from '../../../stores/overlays';
 import { DialogView } from './DialogView';
 import { MenuView } from './MenuView';
-import { dismissPrompt, useOverlays } from './prompts';
 import { ToastView } from './ToastView';
 
 /**

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { colors, spacing } from '../../../constants';
+import { dismissPrompt } from '../../../stores/overlays';
 import { OverlayLayer } from './OverlayLayer';
-import { dismissPrompt } from './prompts';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 interface SheetProps extends SheetPanelProps {

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, sizes, spacing } from '../../../constants';
+import { hideToast, useOverlays, type Toast } from '../../../stores/overlays';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { hideToast, useOverlays, type Toast } from './prompts';
 
 const LOOKS = {
   success: { icon: 'checkmark-circle', fill: colors.ink, ms: 3_500 },

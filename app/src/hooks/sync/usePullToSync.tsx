@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { colors } from '../constants';
-import { useServices } from '../context';
+import { colors } from '../../constants';
+import { useServices } from '../../context';
 
 /** A `refreshControl` that syncs. It spins for the pull alone, since photos can take minutes. */
 export function usePullToSync() {

@@ -1,7 +1,6 @@
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { create } from 'zustand';
-import type { ButtonProps } from '../controls/Button';
-import type { IconName } from '../display/Icon';
+import type { ButtonVariant, IconName } from '../types/ui';
 
 interface Choice<Value> {
   value: Value;
@@ -12,11 +11,11 @@ interface Dialog<Value> {
   title: string;
   message?: string;
   /** The first is the main one. A button that cancels follows them. */
-  choices: (Choice<Value> & Pick<ButtonProps, 'variant'>)[];
+  choices: (Choice<Value> & { variant?: ButtonVariant })[];
   cancelLabel?: string;
 }
 
-export interface MenuItem<Value> extends Choice<Value> {
+interface MenuItem<Value> extends Choice<Value> {
   icon?: IconName;
   detail?: string;
   destructive?: boolean;

@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
-import { useDevice, useServices } from '../context';
-import { announceNews } from '../services/push/announce';
-import { listenForPush } from '../services/push/listenForPush';
-import { createStreamGateway } from '../services/push/streamGateway';
-import { usePreferences } from '../stores/preferences';
-import { useAppNavigation } from './useAppNavigation';
+import { useDevice, useServices } from '../../context';
+import { announceNews } from '../../services/push/announce';
+import { listenForPush } from '../../services/push/listenForPush';
+import { createStreamGateway } from '../../services/push/streamGateway';
+import { usePreferences } from '../../stores/preferences';
+import { useAppNavigation } from '../useAppNavigation';
 
 const TOKEN_KEY = 'installationToken';
 const PLATFORM = Platform.OS === 'ios' ? 'ios' : 'android';

@@ -1,16 +1,16 @@
 import { listingIdOfLabel } from '@stockbed/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListingPicker } from '../../components/scan/ListingPicker';
-import { RecordRow } from '../../components/sync/RecordRow';
-import { confirm, showMenu, showToast } from '../../components/ui';
 import { useServices } from '../../context';
+import { useListingActions } from '../../hooks/listings/useListingActions';
+import { useWording } from '../../hooks/sync/useWording';
+import { useLocalWrite } from '../../hooks/useLocalWrite';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
 import type { LocalListing } from '../../services';
+import { confirm, showMenu, showToast } from '../../stores/overlays';
 import { buzz } from '../../utils/haptics';
-import { useListingActions } from '../listings/useListingActions';
-import { useWording } from '../sync/useWording';
-import { useLocalWrite } from '../useLocalWrite';
-import { useOneAtATime } from '../useOneAtATime';
+import { RecordRow } from '../sync/RecordRow';
+import { ListingPicker } from './ListingPicker';
 
 /** A QR code can hold pages of text. */
 const SHOWN_CHARACTERS = 60;

@@ -7,8 +7,8 @@ import {
   type Path,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { problemMessage } from '../utils/messages';
-import { useOneAtATime } from './useOneAtATime';
+import { problemMessage } from '../../utils/messages';
+import { useOneAtATime } from '../useOneAtATime';
 
 interface CheckedForm<Values, Output> {
   /** List them in the order of the screen: that is how the first error is found. */

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import { useServices } from '../context';
-import type { SyncStatus } from '../services';
+import { useServices } from '../../context';
+import type { SyncStatus } from '../../services';
 
 /** Pick only what is shown: the status changes many times in one sync. */
 export const useSyncStatus = <Part>(pick: (status: SyncStatus) => Part) =>

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useServices } from '../context';
+import { useServices } from '../../context';
 
 export const useSession = () => useStore(useServices().session.state);
 

@@ -1,4 +1,4 @@
-import { useLocalQuery } from './useLocalQuery';
+import { useLocalQuery } from '../useLocalQuery';
 
 /** How many changes wait for the server, and how many for the user's review. */
 export function useOutboxCounts() {

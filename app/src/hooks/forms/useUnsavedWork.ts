@@ -1,8 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useId, useRef } from 'react';
-import { useServices } from '../context';
-import type { ScratchKey, Services } from '../services';
+import { useServices } from '../../context';
+import type { ScratchKey, Services } from '../../services';
 import { useLeaveGuard } from './useLeaveGuard';
 
 /** Stored with a form's work, so that the Dashboard can lead back to it. */

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../components/ui/overlays/prompts';
+import { confirm } from '../../stores/overlays';
 
 /**
  * Asks before the user leaves a screen that holds unsaved changes, by any way back. Call what it

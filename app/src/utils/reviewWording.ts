@@ -1,11 +1,11 @@
 import { LISTING_FIELDS, SITE_FIELDS, type Problem } from '@stockbed/domain';
-import { i18n } from '../../i18n';
-import type { Review } from '../../services';
-import type { FieldValues } from '../../services/outbox/types';
-import { isListing } from '../../services/outbox/view';
-import type { ReviewField } from '../../services/reviews/fieldChoices';
-import type { ReviewAction } from '../../services/reviews/review';
-import { refusalMessage } from '../messages';
+import { i18n } from '../i18n';
+import type { Review } from '../services';
+import type { FieldValues } from '../services/outbox/types';
+import { isListing } from '../services/outbox/view';
+import type { ReviewField } from '../services/reviews/fieldChoices';
+import type { ReviewAction } from '../services/reviews/review';
+import { refusalMessage } from './messages';
 
 /** The phone runs the same rules first, so the server faults only what the phone could not know. */
 const SERVER_PROBLEMS: Record<string, Problem> = {

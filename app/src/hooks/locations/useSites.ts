@@ -1,4 +1,4 @@
-import { useLocalQuery } from './useLocalQuery';
+import { useLocalQuery } from '../useLocalQuery';
 
 /** The nursery's sites, by name. */
 export const useSites = () => useLocalQuery(['sites'], ({ sites }) => sites.list());

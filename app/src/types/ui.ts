@@ -1,0 +1,5 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'link' | 'danger' | 'destructive';
