@@ -4,8 +4,8 @@ import type { Language } from '@stockbed/domain';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en } from '../locales/en';
-import { es } from '../locales/es';
+import en from '../locales/en.json';
+import es from '../locales/es.json';
 import { usePreferences } from '../stores/preferences';
 
 declare module 'i18next' {

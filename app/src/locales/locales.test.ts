@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { en } from './en';
-import { es } from './es';
+import en from './en.json';
+import es from './es.json';
 
 const flatten = (strings, prefix = '') =>
   Object.entries(strings).flatMap(([name, value]) =>
