@@ -25,7 +25,7 @@ export const FATES: Record<string, (world, stall: () => void) => Fault> = {
   },
 };
 
-export async function deliverDelayed(world) {
+async function deliverDelayed(world) {
   for (const user of world.users) user.faults = [];
   for (const deliver of world.delayed.splice(0).reverse()) await deliver();
   for (const user of world.users) await user.syncing;

@@ -18,7 +18,7 @@ import { createReviews } from './reviews/reviews';
 import { openSession } from './session/session';
 import { createSyncEngine, type SyncEngine } from './sync/engine';
 
-export { failureOf, type ApiFailure } from './api/failure';
+export { failureOf } from './api/failure';
 export type { ScratchKey } from './database/scratch';
 export { DASHBOARD_FILTERS, type DashboardCounts } from './inventory/dashboard';
 export type { ListingChange } from './inventory/listingChanges';
@@ -31,7 +31,7 @@ export {
 export type { PlantName } from './inventory/listingReads';
 export type { OpenRequest } from './inventory/requestReads';
 export { RefusedError } from './outbox/enqueue';
-export type { LocalListing, LocalSite, SyncState } from './outbox/types';
+export type { LocalListing, LocalSite } from './outbox/types';
 export type { Review } from './reviews/review';
 export type { SyncStatus } from './sync/types';
 

@@ -34,7 +34,7 @@ export interface NotificationCenter {
   dismissAll(): Promise<void>;
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   bytes: Uint8Array;

@@ -22,7 +22,7 @@ const degrees = ({ min, max }: { min: number; max: number }) =>
     .max(max, asProblem('out_of_range'));
 
 /** A field often has no street or postcode, so every line but the country may be empty. */
-export const addressSchema = z.object({
+const addressSchema = z.object({
   addressLine1: trimmedText(LIMITS.addressLine1.max),
   addressLine2: optionalText(LIMITS.addressLine2.max),
   city: trimmedText(LIMITS.city.max),
@@ -67,7 +67,6 @@ export const siteFieldsSchema = z.object({
   ...positionSchema.shape,
 });
 export type SiteFields = z.infer<typeof siteFieldsSchema>;
-export type SiteField = keyof SiteFields;
 
 export const SITE_FIELDS = siteFieldsSchema.keyof().options;
 

@@ -12,7 +12,7 @@ export type Call = Pick<AxiosRequestConfig, 'method' | 'params' | 'data' | 'time
   accessToken?: string;
 };
 
-export interface DownloadedFile {
+interface DownloadedFile {
   bytes: Uint8Array;
   mimeType: string;
 }

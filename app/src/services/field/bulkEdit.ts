@@ -20,7 +20,7 @@ export type BulkEdit =
   | { kind: 'reprice'; change: PriceChange }
   | { kind: 'delete' };
 
-export type SkipReason = Refusal | 'unchanged' | 'noPrice' | 'inReview';
+type SkipReason = Refusal | 'unchanged' | 'noPrice' | 'inReview';
 
 export interface BulkPlan {
   /** `after` is null for a deletion. */

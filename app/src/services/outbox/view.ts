@@ -69,7 +69,7 @@ export function expectedRecord(entry: Entry, supplier: Supplier): StockRecord | 
 }
 
 /** The user's own version of a record that the server does not have. */
-export function orphanOf(entry: Entry, supplier: Supplier): StockRecord | null {
+function orphanOf(entry: Entry, supplier: Supplier): StockRecord | null {
   return [...queuedOps(entry), ...heldOps(entry)]
     .filter((op) => op.op !== 'delete')
     .map((op) => ({ ...op, edit: { ...op.edit, action: undefined } }))

@@ -32,8 +32,6 @@ export interface Handover {
   discard(): Promise<void>;
 }
 
-export type Session = Awaited<ReturnType<typeof openSession>>;
-
 /** `settle` must stop all syncing, and resolve once nothing more of it can reach the database. */
 export async function openSession(
   database: Database,
