@@ -31,7 +31,7 @@ test('iOS asks for the camera, photos and position alone, in English and Spanish
   ]);
   for (const purpose of purposes) {
     expect(infoPlist[purpose]).toMatch(/^Stockbed (uses|adds) /);
-    expect(config.locales.es.ios[purpose]).toMatch(/^Stockbed (usa|añade) /);
+    expect(config.locales.es.ios[purpose]).toMatch(/^Stockbed (usa|agrega) /);
   }
   expect(entitlements).toEqual({});
 });
