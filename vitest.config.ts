@@ -1,9 +1,14 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+
+/** More would use up the 100 connections that PostgreSQL allows by default. */
+const MOST_WORKERS = 4;
 
 const elsewhere = ['**/node_modules/**', '**/*.native.test.*'];
 
 export default defineConfig({
   test: {
+    maxWorkers: Math.min(availableParallelism(), MOST_WORKERS),
     hookTimeout: 120_000,
     projects: [
       {

@@ -19,7 +19,7 @@ module.exports = {
     // The other tests run no code that asks which platform it is on.
     project('ios', ['**/{index,screens,ui}.native.test.tsx']),
   ],
-  // One for each platform. More would compile the same files side by side.
-  maxWorkers: 2,
+  // More would compile the same files side by side.
+  maxWorkers: 1,
   testTimeout: 180_000,
 };

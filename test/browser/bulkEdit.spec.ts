@@ -55,7 +55,7 @@ test('200 filtered listings are repriced, with rounding, in 7 taps', async ({
   await expect.poll(prices).toEqual(['45.00', ...Array(200).fill('48.50')]);
 });
 
-test('status actions change what the rules allow, and say why they skip the rest', async ({
+test('status actions change what the rules allow, and say why they skip the rest @slow', async ({
   nursery,
   phone,
   page,
@@ -91,7 +91,7 @@ test('status actions change what the rules allow, and say why they skip the rest
     ]);
 });
 
-test('category, height and threshold are set for many, and labels are offered', async ({
+test('category, height and threshold are set for many, and labels are offered @slow', async ({
   nursery,
   phone,
   page,

@@ -63,7 +63,7 @@ test('the availability screen says what is left out, and the file holds the rest
   ]);
 });
 
-test('an export needs a connection, and then holds what was changed offline', async ({
+test('an export needs a connection, and then holds what was changed offline @slow', async ({
   nursery,
   phone,
   page,
@@ -85,7 +85,7 @@ test('an export needs a connection, and then holds what was changed offline', as
   ]);
 });
 
-test('a file is made without a change that will not send only if the user agrees', async ({
+test('a file is made without a change that will not send only if the user agrees @slow', async ({
   nursery,
   phone,
   context,

@@ -89,7 +89,7 @@ test('a file becomes drafts and a submitted listing, is updated by the next, and
   expect(exported).toMatch(/^00502,Boxwood,.*,120,.*,draft,/im);
 });
 
-test('a weekly import asks about what it cannot decide, and warns before taking prices', async ({
+test('a weekly import asks about what it cannot decide, and warns before taking prices @slow', async ({
   nursery,
   phone,
   page,
@@ -150,7 +150,7 @@ test('a weekly import asks about what it cannot decide, and warns before taking 
     ]);
 });
 
-test('a file that cannot be read says why, and a misread column can be corrected', async ({
+test('a file that cannot be read says why, and a misread column can be corrected @slow', async ({
   nursery,
   phone,
   page,

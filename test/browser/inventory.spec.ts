@@ -48,7 +48,7 @@ test('search, chips, the site and the sort narrow and order the list', async ({
   await expectAccessible(page);
 });
 
-test('any place among 10,000 listings shows its rows, and only those', async ({
+test('any place among 10,000 listings shows its rows, and only those @slow', async ({
   server,
   nursery,
   phone,

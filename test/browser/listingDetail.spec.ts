@@ -59,7 +59,7 @@ test('selling out offers to take the listing down, and it can be relisted', asyn
   await expect.poll(() => nursery.listingOnServer(maple)).toMatchObject({ status: 'pending' });
 });
 
-test('a draft that cannot be submitted says what it lacks, and can be deleted', async ({
+test('a draft that cannot be submitted says what it lacks, and can be deleted @slow', async ({
   nursery,
   phone,
 }) => {

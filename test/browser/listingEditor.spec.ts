@@ -105,7 +105,7 @@ test('in feet and inches, only a length that was typed over is changed', async (
     });
 });
 
-test('a form survives a kill, and does not overwrite what changed meanwhile', async ({
+test('a form survives a kill, and does not overwrite what changed meanwhile @slow', async ({
   nursery,
   phone,
 }) => {
@@ -129,7 +129,7 @@ test('a form survives a kill, and does not overwrite what changed meanwhile', as
   expect(await nursery.listingOnServer(maple)).toMatchObject({ quantity: 7 });
 });
 
-test('a first location can be added from the editor, which keeps what was typed', async ({
+test('a first location can be added from the editor, which keeps what was typed @slow', async ({
   nursery,
   phone,
 }) => {

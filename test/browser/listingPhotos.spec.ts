@@ -71,7 +71,7 @@ test('what is stored is what the crop frame showed, at no more than 2048 px', as
   ]);
 });
 
-test('eight photos at most are kept through a kill, reordered and removed', async ({
+test('eight photos at most are kept through a kill, reordered and removed @slow', async ({
   nursery,
   phone,
 }) => {

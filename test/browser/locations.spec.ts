@@ -47,7 +47,7 @@ test.describe('when the position may not be used', () => {
   });
 });
 
-test('a half-filled site survives a restart, is not left without a question, and saves once', async ({
+test('a half-filled site survives a restart, is not left without a question, and saves once @slow', async ({
   phone,
   nursery,
 }) => {
@@ -87,7 +87,7 @@ test('a half-filled site survives a restart, is not left without a question, and
   await expect(phone.field('Name')).toBeEmpty();
 });
 
-test('deleting the selected primary site promotes another and shows all sites again', async ({
+test('deleting the selected primary site promotes another and shows all sites again @slow', async ({
   phone,
   page,
   nursery,
@@ -107,7 +107,7 @@ test('deleting the selected primary site promotes another and shows all sites ag
   await expect(phone.button('Location: All locations')).toBeVisible();
 });
 
-test('a site that a colleague changed meanwhile leads to Review changes', async ({
+test('a site that a colleague changed meanwhile leads to Review changes @slow', async ({
   phone,
   page,
   nursery,

@@ -62,7 +62,7 @@ test('a plant listed with no signal survives a restart and reaches the marketpla
   });
 });
 
-test('thumbnails show offline, including those never scrolled to', async ({
+test('thumbnails show offline, including those never scrolled to @slow', async ({
   phone,
   nursery,
   page,

@@ -1,7 +1,7 @@
 import { addPhoto } from '../support/stock';
 import { expect, test } from './fixtures';
 
-test('a second tab says why it cannot open, and starts when the first closes', async ({
+test('a second tab says why it cannot open, and starts when the first closes @slow', async ({
   phone,
   context,
 }) => {
@@ -15,7 +15,7 @@ test('a second tab says why it cannot open, and starts when the first closes', a
   await expect(secondTab.getByRole('tablist')).toBeVisible();
 });
 
-test('airplane mode breaks the open stream, cuts off photos and survives a reload', async ({
+test('airplane mode breaks the open stream, cuts off photos and survives a reload @slow', async ({
   phone,
   page,
   nursery,

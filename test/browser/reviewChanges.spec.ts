@@ -45,7 +45,10 @@ test('two phones that each sell 5 of 20 end at 10', async ({
     .toMatchObject({ quantity: 10, unitPrice: '45.00', status: 'approved' });
 });
 
-test('a disputed value must be chosen, and discarding asks first', async ({ nursery, phone }) => {
+test('a disputed value must be chosen, and discarding asks first @slow', async ({
+  nursery,
+  phone,
+}) => {
   const maple = await nursery.addListing();
   await phone.signIn();
   await phone.setAirplaneMode(true);
@@ -66,7 +69,10 @@ test('a disputed value must be chosen, and discarding asks first', async ({ nurs
   expect(await nursery.listingOnServer(maple)).toMatchObject({ unitPrice: '50.00' });
 });
 
-test('a decision that the rules refuse is taken into the editor', async ({ nursery, phone }) => {
+test('a decision that the rules refuse is taken into the editor @slow', async ({
+  nursery,
+  phone,
+}) => {
   const draft = await nursery.addListing({ status: 'draft' });
   await phone.signIn();
   await phone.setAirplaneMode(true);
@@ -88,7 +94,7 @@ test('a decision that the rules refuse is taken into the editor', async ({ nurse
   await expect(phone.button(/^Review changes/)).toBeHidden();
 });
 
-test('an edit of a deleted listing is saved as new', async ({ nursery, phone, page }) => {
+test('an edit of a deleted listing is saved as new @slow', async ({ nursery, phone, page }) => {
   const draft = await nursery.addListing({ status: 'draft' });
   await phone.signIn();
   await phone.setAirplaneMode(true);
@@ -145,7 +151,7 @@ test('Sync shows what waits, and a refused listing is mended in the editor', asy
   await expect(phone.text('Everything is up to date')).toBeVisible();
 });
 
-test('a location that gained a listing is deleted once that has moved', async ({
+test('a location that gained a listing is deleted once that has moved @slow', async ({
   nursery,
   phone,
   page,

@@ -106,7 +106,7 @@ test('an expired session returns to Sign-in, and its unsent work goes out afterw
     .toMatchObject([{ name: 'Hill Beds' }]);
 });
 
-test('a colleague who signs in can send the work that was left on the phone', async ({
+test('a colleague who signs in can send the work that was left on the phone @slow', async ({
   phone,
   page,
   nursery,

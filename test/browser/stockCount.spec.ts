@@ -93,7 +93,7 @@ test('a count goes in bed order, outlives a restart and is saved once', async ({
   await expect(phone.button('Start counting')).toBeVisible();
 });
 
-test('a sale recorded during a count is asked about', async ({ nursery, phone, page }) => {
+test('a sale recorded during a count is asked about @slow', async ({ nursery, phone, page }) => {
   const maple = await nursery.addListing();
   await startCountOffline(phone);
   await key(phone, '18');
