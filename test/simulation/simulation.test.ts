@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { RefusedError } from '../../app/src/services';
 import { serverInMemory, wholeStock } from '../support/phone/nursery';
 import { startTestServer } from '../support/server';
@@ -12,6 +12,8 @@ import { FATES, heal, pickUp, WORLD_STEPS } from './worldSteps';
 const SCHEDULES = Number(process.env.SCHEDULES ?? 100);
 const SEED = Number(process.env.SEED ?? 1);
 
+const CALLS_IN_A_SAVE = 10;
+
 const anyOf = (table) => fc.noBias(fc.constantFrom(...Object.keys(table)));
 
 const scheduleOf = (name, maxLength: number) =>
@@ -22,6 +24,10 @@ const scheduleOf = (name, maxLength: number) =>
       which: fc.nat(59),
       how: fc.nat(119),
       fates: fc.array(anyOf(FATES), { maxLength: 3 }),
+      killedAfter: fc.oneof(
+        { weight: 7, arbitrary: fc.constant(null) },
+        { weight: 1, arbitrary: fc.noBias(fc.nat(CALLS_IN_A_SAVE)) },
+      ),
     }),
     { maxLength, size: 'max' },
   );
@@ -32,7 +38,15 @@ const anyStep = fc.oneof(
   { weight: 2, arbitrary: fc.constant('sync') },
 );
 
+/** Checked at once, since a later sync of the same record would hide it. */
+function expectNoHalfStoredSave({ database }) {
+  const torn = `select id from records
+    where (sync_state != 'synced') != (id in (select entity_id from outbox))`;
+  expect(database.all(torn), 'records that disagree with the outbox').toEqual([]);
+}
+
 async function asGrower(user, step) {
+  if (step.killedAfter !== null) user.phone.killAfter(step.killedAfter);
   vi.setSystemTime(Date.now() + user.clockSkewMs);
   try {
     await GROWER_STEPS[step.name](user, step);
@@ -48,7 +62,9 @@ async function play(server, steps) {
   try {
     for (const step of steps) {
       const user = world.users[step.user];
+      const wasKilled = user.phone.isDead();
       await pickUp(user);
+      if (wasKilled) expectNoHalfStoredSave(user.phone);
       if (step.name in GROWER_STEPS) await asGrower(user, step);
       else await WORLD_STEPS[step.name](world, user, step);
     }
