@@ -1,14 +1,12 @@
 import { createHash } from 'node:crypto';
 import { batchStatus, deviceSchema, outboxBatchSchema, SYNC_PAGE } from '@stockbed/domain';
 import { Hono } from 'hono';
-import { z } from 'zod';
 import { HttpError } from '../../server/src/http/errors';
-import { encodeCursor, limitSchema, readCursor } from '../../server/src/http/paging';
+import { limitSchema } from '../../server/src/http/paging';
 import { toPhoto } from '../../server/src/listings/records';
+import { cursorAt, positionOf } from '../../server/src/sync/position';
 import { applyOps, changesAfter, holdsId, numberRecords } from './nursery';
 import { found, nurseryOf, parse, type MemoryEnv } from './state';
-
-const positionSchema = z.object({ epoch: z.string(), seq: z.int() });
 
 const FRAME_MARKERS = [0xffc0, 0xffc1, 0xffc2];
 
@@ -31,12 +29,12 @@ export const supplierRoutes = new Hono<MemoryEnv>()
     const nursery = nurseryOf(c);
     const { epoch, epochStartedAt } = c.env;
     const limit = parse(limitSchema(SYNC_PAGE), c.req.query('limit'));
-    const since = readCursor(positionSchema, c.req.query('since'), 'since');
+    const since = positionOf(c.req.query('since'));
     const start = since?.epoch === epoch && since.seq <= nursery.counter ? since.seq : 0;
     const { end, ...changes } = changesAfter(nursery, start, limit);
     const hasMore = end < nursery.counter;
     return c.json({
-      cursor: encodeCursor({ epoch, seq: end }),
+      cursor: cursorAt({ epoch, seq: end, from: 0 }),
       hasMore,
       progress: hasMore ? end / nursery.counter : 1,
       epoch,
@@ -59,9 +57,9 @@ export const supplierRoutes = new Hono<MemoryEnv>()
     const results = applyOps(nursery, ops, { epoch, now: c.env.now() });
     const { end, listings, ...besideListings } = changesAfter(nursery, start, Infinity);
     const missesNothing =
-      since === encodeCursor({ epoch, seq: start }) &&
+      since === cursorAt({ epoch, seq: start, from: 0 }) &&
       Object.values(besideListings).flat().length === 0;
-    const cursor = missesNothing ? encodeCursor({ epoch, seq: end }) : undefined;
+    const cursor = missesNothing ? cursorAt({ epoch, seq: end, from: 0 }) : undefined;
     return c.json({ results, supplier: nursery.supplier, epoch, cursor }, batchStatus(results));
   })
   .post('/media', async (c) => {

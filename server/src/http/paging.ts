@@ -14,15 +14,17 @@ function decodeCursor(cursor: string): unknown {
   }
 }
 
+export const notACursor = (field: string) =>
+  invalidFields({ [field]: 'This is not a cursor of this server.' });
+
 /** Reads back what `encodeCursor` wrote. No cursor, or an empty one, is the beginning. */
 export function readCursor<Position>(
   schema: z.ZodType<Position>,
   cursor: string | undefined,
-  field = 'cursor',
 ): Position | undefined {
   if (!cursor) return undefined;
   const position = schema.safeParse(decodeCursor(cursor));
-  if (!position.success) throw invalidFields({ [field]: 'This is not a cursor of this server.' });
+  if (!position.success) throw notACursor('cursor');
   return position.data;
 }
 

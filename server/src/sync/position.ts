@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { encodeCursor, readCursor } from '../http/paging';
+import { notACursor } from '../http/paging';
 
 export interface Position {
   epoch: string;
@@ -9,11 +8,15 @@ export interface Position {
   from: number;
 }
 
-// Every pull carries a cursor each way, so it holds no field names.
-const cursorSchema = z
-  .tuple([z.string(), z.int().min(0), z.int().min(0)])
-  .transform(([epoch, seq, from]): Position => ({ epoch, seq, from }));
+// Every pull carries a cursor each way, so it is plain text, which is short and compresses.
+const CURSOR = /^([\w-]+)\.(\d{1,15})\.(\d{1,15})$/;
 
-export const positionOf = (since: string | undefined) => readCursor(cursorSchema, since, 'since');
+export const cursorAt = ({ epoch, seq, from }: Position) => `${epoch}.${seq}.${from}`;
 
-export const cursorAt = ({ epoch, seq, from }: Position) => encodeCursor([epoch, seq, from]);
+/** No cursor, or an empty one, is the beginning. */
+export function positionOf(since: string | undefined): Position | undefined {
+  if (!since) return undefined;
+  const [, epoch, seq, from] = CURSOR.exec(since) ?? [];
+  if (!epoch) throw notACursor('since');
+  return { epoch, seq: Number(seq), from: Number(from) };
+}
