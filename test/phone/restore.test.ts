@@ -151,3 +151,25 @@ test('a comparison that is cut off half way goes on after a restart', async () =
   phone.network = healthy;
   expect(await reviewsAfterSync(phone)).toMatchObject([{ mine: { commonName: 'Yew' } }]);
 });
+
+test.each([
+  ['listings', listingFields({ commonName: 'Yew' }), { bed: 'C3' }],
+  ['sites', siteFields({ name: 'Yard' }), { city: 'Dayton' }],
+])('a form that outlives one of the %s can be saved as new, whole', async (kind, fields, edit) => {
+  const server = serverInMemory();
+  const { phone } = await openNursery(server);
+  const restore = server.backUp();
+  const { id } = await phone.app[kind].create(fields);
+  const shown = [...(await phone.app.listings.find({})), ...(await phone.app.sites.list())];
+  const inForm = shown.find((record) => record.id === id);
+  await phone.app[kind].delete(inForm);
+  await phone.app.sync.syncNow();
+  restore();
+  await phone.app.sync.syncNow();
+  await phone.app[kind].update(inForm, edit);
+
+  const [review] = await reviewsAfterSync(phone);
+  expect(review).toMatchObject({ intent: 'recreate', mine: { ...fields, ...edit } });
+  await phone.app.reviews.apply(review);
+  expect(await reviewsAfterSync(phone)).toEqual([]);
+});

@@ -36,14 +36,17 @@ export async function everySavedEditIsAppliedOrInReview({ users, answers, undone
     const ops = rows.map((row) => ({ ...row, ...JSON.parse(row.saved) }));
     const deleted = ops.filter(({ op }) => op === 'delete').map(({ entityId }) => entityId);
     const shown = [...(await phone.app.listings.find({})), ...(await phone.app.sites.list())];
-    for (const { id, entityId, held, saved } of ops) {
+    for (const [place, { id, entityId, held, saved }] of ops.entries()) {
       const applied = answers.get(id)?.outcomes.has('applied');
       const fates = [applied, held && inReview.includes(entityId), settledOps.includes(id)].filter(
         Boolean,
       );
       // What the user deleted, and the server no longer has either, leaves nothing to review.
       const wasGone = broughtBack.includes(entityId) || !shown.some((own) => own.id === entityId);
-      const goneAsWished = deleted.includes(entityId) && wasGone;
+      const savedAgain = ops
+        .slice(place + 1)
+        .some((later) => later.entityId === entityId && later.op === 'create');
+      const goneAsWished = deleted.includes(entityId) && (wasGone || savedAgain);
       const mayHaveNone = goneAsWished || undoneByRestore.some((op) => op.id === id);
       expect(fates.length, `the fates of ${saved}`).toBeOneOf(mayHaveNone ? [0, 1] : [1]);
     }

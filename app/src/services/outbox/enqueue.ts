@@ -60,8 +60,17 @@ interface Change {
   conflicts?: boolean;
 }
 
+/** A form can outlive every trace of its record. Its edit must then bring all the fields along. */
+function standingAlone(entry: Entry, change: Change): Change {
+  const { op, edit, base } = change;
+  const isKnown = entry.record !== null || entry.ops.some((each) => each.op === 'create');
+  if (isKnown || op !== 'update' || !base) return change;
+  const fields = pickFields(base, FIELDS_OF[entry.entity]);
+  return { op: 'create', edit: { ...fields, ...edit }, conflicts: true };
+}
+
 export function enqueue(entry: Entry, change: Change, context: WriteContext) {
-  const { op, edit, base, conflicts } = change;
+  const { op, edit, base, conflicts } = standingAlone(entry, change);
   const changed = FIELDS_OF[entry.entity].filter((field) => edit[field] !== undefined);
   const next: LocalOp = {
     id: context.newId(),
