@@ -17,6 +17,7 @@ export * from './problems';
 export * from './requests';
 export * from './sites/edit';
 export * from './sites/site';
+export * from './sortKeys';
 export * from './spreadsheets';
 export * from './sync/applyBatch';
 export * from './sync/applyOp';

@@ -1,6 +1,6 @@
 import { INVENTORY_COLUMNS, inventoryRow, type InventoryExportQuery } from '@stockbed/domain';
 import { parseListing } from '../listings/records';
-import { inCatalogueOrder } from './catalogueOrder';
+import { sortCatalogue } from './catalogueOrder';
 import { siteNameLookup, type Job } from './stock';
 import { writeTable } from './table';
 import { WORDING } from './wording';
@@ -10,7 +10,7 @@ const NARROW_WIDTHS: Partial<Record<string, number>> = { listingId: 14, stamp: 1
 
 export function writeInventory({ stock, request: query }: Job<InventoryExportQuery>) {
   const siteName = siteNameLookup(stock.sites);
-  const listings = inCatalogueOrder(stock.records.map((record) => parseListing(record)));
+  const listings = sortCatalogue(stock.records.map((record) => parseListing(record)));
   return writeTable(
     {
       sheetName: `${WORDING[query.language].inventory} ${query.date}`,

@@ -70,6 +70,13 @@ test('plants go by category, then botanical name, then from small to large', asy
   ]);
 });
 
+test('decimal container sizes sort by numeric value', async () => {
+  const nursery = await openNursery();
+  await nursery.stock(['10L', '7.5L', '7L'].map((containerSize) => ({ containerSize })));
+  const rows = await nursery.rows();
+  expect(rows.map((row) => row['Container size'])).toEqual(['7L', '7.5L', '10L']);
+});
+
 test("one location's list holds only its stock, under its own address", async () => {
   const nursery = await openNursery();
   const yard = await addSite(nursery, { name: 'River Yard', addressLine1: '4 Ferry Lane' });

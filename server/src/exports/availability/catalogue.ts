@@ -1,6 +1,6 @@
 import { isInStock, usualPaper, type AvailabilityQuery } from '@stockbed/domain';
 import { parseListing } from '../../listings/records';
-import { inCatalogueOrder } from '../catalogueOrder';
+import { sortCatalogue } from '../catalogueOrder';
 import { siteNameLookup, type Settled, type Stock } from '../stock';
 import { WORDING } from '../wording';
 
@@ -21,7 +21,7 @@ export function toCatalogue(
     /** The site whose address heads the list. */
     homeSite,
     paper: query.paper ?? usualPaper(homeSite?.country),
-    listings: inCatalogueOrder(records.map((record) => parseListing(record)).filter(isInStock)),
+    listings: sortCatalogue(records.map((record) => parseListing(record)).filter(isInStock)),
     siteName: siteNameLookup(sites),
     words: WORDING[query.language],
     longDate: longDate.format(new Date(query.date)),
