@@ -19,6 +19,12 @@ test.each([
   ['containerSize', '#7', '#15'],
   ['containerSize', 'C7L', 'C7,5L'],
   ['containerSize', '2.25 gal', '2.5 gal'],
+  ['containerSize', '45L', '1,000L'],
+  ['containerSize', '2 gal', '2 1/2 gal'],
+  ['containerSize', '4.25"', '4½"'],
+  ['containerSize', '4½"', '4.75"'],
+  ['commonName', 'Clone 99999', 'Clone 100000'],
+  ['grade', '1.125"', '2"'],
   ['caliperMm', 64, 102],
   ['grade', '8/10', '10/12'],
 ])('%s %j sorts before %j', (field, smaller, larger) => {

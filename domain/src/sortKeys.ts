@@ -4,29 +4,45 @@ import type { ListingFields } from './listings/listing';
 import { fold } from './names';
 
 const DECIMAL_NUMBER = /(\d+)(?:[.,](\d+))?/g;
-const INTEGER_DIGITS = 5;
+const GROUPED_THOUSANDS = /([1-9]\d*)[.,](\d00)(?!\d)/g;
+const MIXED_FRACTION = /(\d)(?: (1\/4|1\/2|3\/4)| ?([¼½¾]))/g;
+const DECIMALS_BY_FRACTION: Record<string, string> = {
+  '1/4': '25',
+  '¼': '25',
+  '1/2': '5',
+  '½': '5',
+  '3/4': '75',
+  '¾': '75',
+};
+const INTEGER_DIGITS = 8;
 const FRACTION_DIGITS = 3;
 
-/** Sorts before every printable character, and never occurs in the output of `fold`. */
-const KEY_SEPARATOR = '\t';
+/** The ASCII unit separator. It sorts before every printable character, and `fold` keeps it. */
+const FIELD_SEPARATOR = '\x1f';
 
-/** Pads each number in `text` to a fixed width, so that `7L` < `7.5L` < `10L`. */
-function getTextSortKey(text: string | null): string {
-  if (!text) return '';
-  return fold(text).replace(
-    DECIMAL_NUMBER,
-    (_match, integer: string, fraction = '') =>
-      integer.padStart(INTEGER_DIGITS, '0') + fraction.padEnd(FRACTION_DIGITS, '0'),
-  );
+/** Rewrites `1,000` as `1000`, and `2 1/2` or `2½` as `2.5`. */
+function normalizeNumbers(text: string): string {
+  return text
+    .replace(GROUPED_THOUSANDS, '$1$2')
+    .replace(
+      MIXED_FRACTION,
+      (_match, digit: string, slashed: string | undefined, glyph: string) => {
+        return `${digit}.${DECIMALS_BY_FRACTION[slashed ?? glyph]}`;
+      },
+    );
 }
 
-function getIntegerSortKey(value: number | null): string {
-  return value === null ? '' : String(value).padStart(INTEGER_DIGITS, '0');
+function padNumber(_match: string, integer: string, fraction = ''): string {
+  return integer.padStart(INTEGER_DIGITS, '0') + fraction.padEnd(FRACTION_DIGITS, '0');
 }
 
-/** Builds a composite key. Earlier elements of `keys` take precedence. */
-export function joinSortKeys(keys: string[]): string {
-  return keys.join(KEY_SEPARATOR);
+/**
+ * Builds a key that orders by each of `values` in turn, with null first.
+ * Numbers are padded to a fixed width, so that `7L` < `7.5L` < `10L`.
+ */
+export function buildSortKey(values: (string | number | null)[]): string {
+  const text = fold(values.join(FIELD_SEPARATOR));
+  return normalizeNumbers(text).replace(DECIMAL_NUMBER, padNumber);
 }
 
 export function compareSortKeys(a: string, b: string): number {
@@ -34,21 +50,12 @@ export function compareSortKeys(a: string, b: string): number {
   return a < b ? -1 : 1;
 }
 
-/** Orders by ascending size. A null field sorts first. */
-export function getSizeSortKey(listing: ListingFields): string {
-  return joinSortKeys([
-    getIntegerSortKey(listing.heightCm),
-    getTextSortKey(listing.containerSize),
-    getIntegerSortKey(listing.caliperMm),
-    getTextSortKey(listing.grade),
-  ]);
+/** Returns the size fields of `listing` in order of sort precedence. */
+export function getSizeValues(listing: ListingFields) {
+  return [listing.heightCm, listing.containerSize, listing.caliperMm, listing.grade];
 }
 
-/** Orders by `commonName`, then `botanicalName`, then size. */
+/** Orders by `commonName`, then `botanicalName`, then ascending size. */
 export function getNameSortKey(listing: ListingFields): string {
-  return joinSortKeys([
-    getTextSortKey(listing.commonName),
-    getTextSortKey(listing.botanicalName),
-    getSizeSortKey(listing),
-  ]);
+  return buildSortKey([listing.commonName, listing.botanicalName, ...getSizeValues(listing)]);
 }

@@ -6,6 +6,7 @@ import { readState } from './database/state';
 import { countDashboard } from './inventory/dashboard';
 import * as listingReads from './inventory/listingReads';
 import { createListingWrites } from './inventory/listingWrites';
+import { rebuildListingColumns } from './inventory/rebuildListingColumns';
 import { openRequests } from './inventory/requestReads';
 import { listSites, siteNames } from './inventory/siteReads';
 import { createSiteWrites } from './inventory/siteWrites';
@@ -37,10 +38,10 @@ export type { SyncStatus } from './sync/types';
 
 export type Services = Awaited<ReturnType<typeof openServices>>;
 
-/** Everything that the app does without a screen. It opens offline, and runs unchanged in Node. */
+/** Opens the database and creates the non-UI services. Needs no network, and also runs in Node. */
 export async function openServices(platform: Platform) {
-  const database = await openDatabase(await platform.openDatabase());
-  const reading =
+  const database = await openDatabase(await platform.openDatabase(), rebuildListingColumns);
+  const bindQuery =
     <Args extends unknown[], Result>(query: (db: Db, ...args: Args) => Promise<Result>) =>
     (...args: Args) =>
       database.read((db) => query(db, ...args));
@@ -55,17 +56,17 @@ export async function openServices(platform: Platform) {
   const { onQueued, settle, ...sync } = engine;
   const writer = createWriter(database, platform.newId, onQueued);
 
-  async function resume() {
+  async function resumeSession() {
     await loadOriginals(database, platform, originals);
     const { lastSyncedAt = null } = await database.read(readState);
     sync.status.setState({ lastSyncedAt });
     sync.wake();
   }
   await sweepPhotoFiles(database, platform);
-  await resume();
-  session.state.subscribe((now, before) => {
-    // Should the read fail, the engine meets the same fault and reports it in its status.
-    if (now.profile && !before.profile) resume().catch(sync.wake);
+  await resumeSession();
+  session.state.subscribe((state, previousState) => {
+    // If the read fails, the engine's own read fails too and sets `sync.status`.
+    if (state.profile && !previousState.profile) resumeSession().catch(sync.wake);
   });
 
   return {
@@ -81,25 +82,25 @@ export async function openServices(platform: Platform) {
         storeAccount(await api.updateAccount(changes)),
     },
     supplier: async () => (await database.read(readState)).supplier ?? null,
-    dashboard: reading(countDashboard),
+    dashboard: bindQuery(countDashboard),
     listings: {
-      find: reading(listingReads.findListings),
-      count: reading(listingReads.countListings),
-      window: reading(listingReads.readWindow),
-      ids: reading(listingReads.listingIds),
-      get: reading(listingReads.getListing),
-      findByCode: reading(listingReads.findByCode),
-      suggestNames: reading(listingReads.suggestNames),
-      beds: reading(listingReads.listBeds),
+      find: bindQuery(listingReads.findListings),
+      count: bindQuery(listingReads.countListings),
+      window: bindQuery(listingReads.readWindow),
+      ids: bindQuery(listingReads.listingIds),
+      get: bindQuery(listingReads.getListing),
+      findByCode: bindQuery(listingReads.findByCode),
+      suggestNames: bindQuery(listingReads.suggestNames),
+      beds: bindQuery(listingReads.listBeds),
       ...createListingWrites(writer),
     },
-    sites: { list: reading(listSites), names: reading(siteNames), ...createSiteWrites(writer) },
-    requests: { open: reading(openRequests) },
+    sites: { list: bindQuery(listSites), names: bindQuery(siteNames), ...createSiteWrites(writer) },
+    requests: { open: bindQuery(openRequests) },
     notifications: createNotificationFeed(writer),
     outbox: {
-      counts: reading(countOutbox),
-      waiting: reading(waitingChanges),
-      uploadStates: reading(uploadStates),
+      counts: bindQuery(countOutbox),
+      waiting: bindQuery(waitingChanges),
+      uploadStates: bindQuery(uploadStates),
     },
     reviews: createReviews(writer),
     photos: createPhotos(platform, originals),

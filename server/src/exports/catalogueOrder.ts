@@ -1,9 +1,9 @@
 import {
+  buildSortKey,
   CATEGORIES,
   compareSortKeys,
   fold,
-  getSizeSortKey,
-  joinSortKeys,
+  getSizeValues,
   type Category,
   type Listing,
 } from '@stockbed/domain';
@@ -20,11 +20,15 @@ export function sortCatalogue(listings: Listing[]): Listing[] {
       listing,
       category: CATEGORIES.indexOf(categoryOf(listing)),
       name: fold(listing.botanicalName ?? listing.commonName),
-      sizeKey: joinSortKeys([getSizeSortKey(listing), listing.locationId ?? '', listing.id]),
+      sizeKey: buildSortKey(getSizeValues(listing)),
+      tieBreaker: [listing.locationId, listing.id].join(' '),
     }))
     .sort(
       (a, b) =>
-        a.category - b.category || compare(a.name, b.name) || compareSortKeys(a.sizeKey, b.sizeKey),
+        a.category - b.category ||
+        compare(a.name, b.name) ||
+        compareSortKeys(a.sizeKey, b.sizeKey) ||
+        compare(a.tieBreaker, b.tieBreaker),
     )
     .map(({ listing }) => listing);
 }

@@ -46,56 +46,69 @@ async function transact<Result>(connection: SqlConnection, work: () => Promise<R
   }
 }
 
-async function migrate(connection: SqlConnection) {
+type AfterMigrations = (db: Db) => Promise<void>;
+
+/** Runs the pending scripts and `afterMigrations` in one transaction. */
+async function runMigrations(db: Db, afterMigrations: AfterMigrations) {
+  const { connection } = db;
   const [row] = await connection.query('pragma user_version', []);
-  const version = Number(row?.[0]);
-  if (version > MIGRATIONS.length) throw new Error('A newer Stockbed wrote this database.');
-  for (const [index, script] of MIGRATIONS.entries()) {
-    if (index < version) continue;
-    await transact(connection, () =>
-      connection.execute(`${script}; pragma user_version = ${index + 1}`),
+  const storedVersion = Number(row?.[0]);
+  const latestVersion = MIGRATIONS.length;
+  if (storedVersion === latestVersion) return;
+  if (storedVersion > latestVersion) {
+    throw new Error(
+      `Database user_version ${storedVersion} exceeds the latest supported version ${latestVersion}.`,
     );
   }
+  await transact(connection, async () => {
+    for (const script of MIGRATIONS.slice(storedVersion)) await connection.execute(script);
+    await afterMigrations(db);
+    await connection.execute(`pragma user_version = ${latestVersion}`);
+  });
 }
 
-export async function openDatabase(connection: SqlConnection): Promise<Database> {
-  await connection.execute(PRAGMAS);
-  await migrate(connection);
-
+/** `afterMigrations` runs on the latest schema, and only if a migration was pending. */
+export async function openDatabase(
+  connection: SqlConnection,
+  afterMigrations: AfterMigrations,
+): Promise<Database> {
   const queries = drizzle(async (statement, parameters) => ({
     rows: await connection.query(statement, parameters),
   }));
   const db = Object.assign(queries, { connection });
-  // Statements on one connection share its transaction, so reads take turns with writes too.
-  const turns = createTurns();
+  await connection.execute(PRAGMAS);
+  await runMigrations(db, afterMigrations);
+
+  // Statements on one connection share its transaction, so reads also acquire the mutex.
+  const mutex = createTurns();
   const listeners = new Set<() => void>();
 
-  const commit = <Result>(change: () => Promise<Result>) =>
-    turns.take(() => transact(connection, change));
+  const runTransaction = <Result>(change: () => Promise<Result>) =>
+    mutex.take(() => transact(connection, change));
 
-  function announce(options = { quiet: false }) {
+  function notifyListeners(options = { quiet: false }) {
     if (!options.quiet) listeners.forEach((listener) => listener());
   }
 
   return {
-    read: (query) => turns.take(() => query(db)),
+    read: (query) => mutex.take(() => query(db)),
     async write(change, options) {
-      const result = await commit(() => change(db));
-      announce(options);
+      const result = await runTransaction(() => change(db));
+      notifyListeners(options);
       return result;
     },
     async writeInParts(parts, change, options) {
-      const left = [...parts];
-      async function writeUntilAwaited() {
-        for (let part = left.shift(); part; part = left.shift()) {
+      const remainingParts = [...parts];
+      async function writePartsUntilContended() {
+        for (let part = remainingParts.shift(); part; part = remainingParts.shift()) {
           await change(db, part);
-          if (turns.isAwaited()) return;
+          if (mutex.isAwaited()) return;
         }
       }
       try {
-        while (left.length > 0) await commit(writeUntilAwaited);
+        while (remainingParts.length > 0) await runTransaction(writePartsUntilContended);
       } finally {
-        announce(options);
+        notifyListeners(options);
       }
     },
     onCommit(listener) {

@@ -1,6 +1,7 @@
 /**
  * Script N takes a database from `user_version` N to N + 1. Released scripts never change: add
  * one, and have it rewrite any stored JSON whose shape changes, waiting ops included.
+ * Derived listing columns need no backfill here: `rebuildListingColumns` runs after the scripts.
  */
 export const MIGRATIONS = [
   `
@@ -71,5 +72,13 @@ export const MIGRATIONS = [
 
   create table state (key text primary key, value text not null) without rowid;
   create table scratch (key text primary key, value text not null);
+  `,
+  `
+  alter table records add column name_sort_key text;
+  drop index records_listed;
+  create index records_listed on records (
+    created_at, status, site_id, low_stock, quantity, updated_at, price_cents, bed_order, search,
+    name_sort_key, cover_key, id
+  ) where status is not null;
   `,
 ];

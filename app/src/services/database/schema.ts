@@ -25,6 +25,7 @@ export const records = sqliteTable('records', {
   lowStock: integer('low_stock', { mode: 'boolean' }),
   priceCents: integer('price_cents'),
   search: text('search'),
+  nameSortKey: text('name_sort_key'),
   bedOrder: text('bed_order'),
   coverKey: text('cover_key'),
   createdAt: integer('created_at'),

@@ -46,8 +46,8 @@ export type ListingSort = (typeof LISTING_SORTS)[number];
 export const ORDER_BY: Record<ListingSort, SQL> = {
   newest: sql`${records.createdAt} desc, rowid`,
   updated: sql`${records.updatedAt} desc, rowid`,
-  name: sql`${records.search}, rowid`,
+  name: sql`${records.nameSortKey}, rowid`,
   quantity: sql`${records.quantity} nulls last, rowid`,
   price: sql`${records.priceCents} desc, rowid`,
-  bed: sql`${records.bedOrder} nulls last, ${records.search}, rowid`,
+  bed: sql`${records.bedOrder} nulls last, ${records.nameSortKey}, rowid`,
 };

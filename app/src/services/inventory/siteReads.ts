@@ -1,5 +1,6 @@
 import { choosePrimary, withPrimary, type Site } from '@stockbed/domain';
 import { and, desc, inArray, not } from 'drizzle-orm';
+import { compareText } from '../compareText';
 import type { Db } from '../database/database';
 import { deletedSites, outbox, records } from '../database/schema';
 import { readState } from '../database/state';
@@ -28,16 +29,13 @@ async function chosenPrimary(db: Db): Promise<string | null> {
   return choice?.op.entityId ?? (await readState(db)).supplier?.primaryLocationId ?? null;
 }
 
-// On Android, each `localeCompare` would build a collator of its own.
-const collator = new Intl.Collator();
-const byName = (a: Site, b: Site) =>
-  collator.compare(a.name, b.name) || collator.compare(a.id, b.id);
+const compareSites = (a: Site, b: Site) => compareText(a.name, b.name) || compareText(a.id, b.id);
 
 export async function listSites(db: Db): Promise<LocalSite[]> {
   const rows = await siteRows(db);
   const sites = rows.flatMap(({ site, syncState }) => (syncState ? { ...site, syncState } : []));
   const primaryId = choosePrimary(sites, await chosenPrimary(db));
-  return sites.map((site) => withPrimary(site, primaryId)).sort(byName);
+  return sites.map((site) => withPrimary(site, primaryId)).sort(compareSites);
 }
 
 /** Names by id, deleted sites included: withdrawn listings and stock history still show those. */

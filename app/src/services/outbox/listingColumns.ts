@@ -1,12 +1,11 @@
-import { fold, isLowStock, toCents, type Listing } from '@stockbed/domain';
+import { fold, getNameSortKey, isLowStock, toCents, type Listing } from '@stockbed/domain';
 import { isLocalPhoto } from './localPhotos';
 
 /** Sorts as people walk: bed B2 comes before B10. */
 export const bedOrderOf = (bed: string) =>
   fold(bed).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
 
-/** It starts with the common name, so sorting by it sorts by name. */
-function searchTextOf(listing: Listing) {
+function getSearchText(listing: Listing) {
   const { commonName, botanicalName, containerSize, grade, sku, barcode, bed } = listing;
   return fold([commonName, botanicalName, containerSize, grade, sku, barcode, bed].join(' '));
 }
@@ -20,7 +19,8 @@ export function listingColumns(listing: Listing | null) {
     quantity: listing && listing.quantity,
     lowStock: listing && isLowStock(listing),
     priceCents: listing?.unitPrice ? toCents(listing.unitPrice) : null,
-    search: listing && searchTextOf(listing),
+    search: listing && getSearchText(listing),
+    nameSortKey: listing && getNameSortKey(listing),
     bedOrder: listing?.bed ? bedOrderOf(listing.bed) : null,
     coverKey: cover && !isLocalPhoto(cover) ? cover.key : null,
     createdAt: listing && Date.parse(listing.createdAt),

@@ -1,3 +1,4 @@
+import { compareText } from '../compareText';
 import type { Db } from '../database/database';
 import { allowed } from '../outbox/enqueue';
 import { entitiesInReview } from '../outbox/queue';
@@ -6,8 +7,6 @@ import { openWrite } from '../outbox/writeContext';
 import type { Writer } from '../outbox/writer';
 import { resolve, type Decision } from './resolve';
 import { reviewOf, type Review } from './review';
-
-const compareText = new Intl.Collator().compare;
 
 /** Sites come first, because listings may need them. */
 const sortKeyOf = ({ subject }: Review) => (isListing(subject) ? subject.commonName : '');
