@@ -51,3 +51,12 @@ export function cellOf(raw: string, number?: number): Cell | undefined {
 
 /** A cell's text on one line. */
 export const textOf = (cell: Cell | undefined) => cell?.text.replace(/\s{2,}|[^\S ]/g, ' ') ?? '';
+
+export const isFormulaError = ({ text }: Cell) => /^#(N\/A|[A-Z/0]+[!?]|#{2,})$/i.test(text);
+
+/** Dashes and programs' placeholders, which stand for an empty cell. */
+const FILLER = /^(?:[-–—_.]+|n\/a|null|default title)$/i;
+
+/** A cell's wording on one line, or '' when it says nothing. */
+export const wordingOf = (cell: Cell | undefined) =>
+  !cell || FILLER.test(cell.text) || isFormulaError(cell) ? '' : textOf(cell);

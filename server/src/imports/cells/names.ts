@@ -6,8 +6,8 @@ const LATIN_GENUS = /^[a-z]{2,}(?:a|us|um|is|ys|[aeioy]x|[^l]es|os|as|ops|[dmgpt
 /** Much-grown genera whose endings do not give them away. */
 const OTHER_GENERA = new Set(
   `acer agastache agave aloe amelanchier anemone aster bulbine chaenomeles chelone cordyline
-  cotoneaster cyclamen daphne erigeron hebe juglans leucothoe liquidambar liriope muscari papaver
-  silene`.split(/\s+/),
+  cotoneaster cyclamen daphne erigeron ginkgo hebe juglans leucothoe liquidambar liriope muscari
+  papaver silene`.split(/\s+/),
 );
 const LATIN_EPITHET =
   /^[a-z-]{2,}(?:a|us|um|is|ii?|ens|ans|oides|or|ex|ox|ale|are|ense|on|os|as)$|^spp?\.?$/;
@@ -20,6 +20,8 @@ export function startsWithGenus(text: string): boolean {
 
 /** Whether the second word is a species, in lower case as a heading's would not be. */
 export const hasEpithet = (text: string) => LATIN_EPITHET.test(text.split(' ')[1] ?? '');
+
+export const hasQuotedCultivar = (text: string) => QUOTED_CULTIVAR.test(text);
 
 /** A genus with its species, or any name with a cultivar: surely a plant, not a heading. */
 export const isFullPlantName = (text: string) =>

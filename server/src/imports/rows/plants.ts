@@ -14,6 +14,8 @@ export interface Plant {
   /** A size that was written inside a name. */
   size: string;
   category?: Category;
+  /** True if the name may be a continuation of the previous plant's name. */
+  isAmbiguous: boolean;
   /** These two come from a heading. */
   price?: string;
   site?: string;
@@ -30,7 +32,7 @@ function splitName(text: string, table: Table, line: Line) {
   return digitsOf(container) === digitsOf(parts.size) ? parts : { name: text, size: '' };
 }
 
-export function plantOn(table: Table, line: Line): Plant {
+export function readPlant(table: Table, line: Line): Plant {
   const paired = table.namePairs.names.get(line);
   const nameAt = (role: ColumnRole, text = wordingsAt(table, line, role).join(' ')) =>
     splitName(text, table, line);
@@ -43,6 +45,7 @@ export function plantOn(table: Table, line: Line): Plant {
     variety: variety.name,
     size: botanical.size || common.size || variety.size,
     category: table.byRole.category && categoryOf(wordingsAt(table, line, 'category').join(' ')),
+    isAmbiguous: table.namePairs.ambiguousLines.has(line),
   };
 }
 

@@ -1,11 +1,11 @@
 import { DIMENSIONS, type ImportRow, type LengthUnit, type SheetField } from '@stockbed/domain';
 import { readContainer, readDateAsSize, readDimension, readSize, type Size } from '../cells/sizes';
 import type { Column } from '../layout/column';
-import type { Line } from '../sheet';
+import { wordingOf, type Line } from '../sheet';
 import type { Offer } from './offers';
 import type { Plant } from './plants';
 import { flag, put } from './rowDraft';
-import { wordingOf, type Table } from './table';
+import type { Table } from './table';
 
 /** `3` under `Gallons`, or `45` under `Pot (L)`, says little without its title. */
 function withPotUnit(text: string, { title }: Column): string {

@@ -12,22 +12,22 @@ import {
 } from '@stockbed/domain';
 import { rangeBehindDate } from '../cells/dates';
 import { readDateAsSize, readDimension } from '../cells/sizes';
-import type { Line } from '../sheet';
+import { isFormulaError, wordingOf, type Line } from '../sheet';
 import type { Offer } from './offers';
 import { nameOf, namesOf, type Plant } from './plants';
 import { putFigures } from './putFigures';
 import { putSizes } from './putSizes';
 import { flag, put } from './rowDraft';
-import { isFormulaError, usableCell, wordingOf, wordingsAt, type Table } from './table';
+import { usableCell, wordingsAt, type Table } from './table';
 
 const ROUNDED_CODE = /^\d([.,]\d+)?E\+\d+$/i;
 
-function putWording(row: ImportRow, table: Table, line: Line, plant: Plant) {
+function putTextFields(row: ImportRow, table: Table, line: Line, plant: Plant) {
   const { botanicalName, commonName } = namesOf(plant);
   const hasCommonName = commonName.length >= FIELD_LIMITS.commonName.min;
   put(row, 'commonName', hasCommonName ? commonName : standInName(botanicalName));
   put(row, 'botanicalName', botanicalName);
-  if (table.namePairs.doubtful.has(line)) flag(row, 'maybe_same_plant', nameOf(plant));
+  if (plant.isAmbiguous) flag(row, 'maybe_same_plant', nameOf(plant));
   put(row, 'notes', wordingsAt(table, line, 'notes').join('; '));
   put(row, 'bed', wordingsAt(table, line, 'bed').join(' '));
   for (const field of ['sku', 'barcode'] as const) {
@@ -90,7 +90,7 @@ export function readRow(table: Table, line: Line, plant: Plant, offer: Offer = {
   if (row.listingId) {
     putExportedText(row, table, line);
   } else {
-    putWording(row, table, line, plant);
+    putTextFields(row, table, line, plant);
     putSizes(row, table, line, plant, offer);
   }
   put(row, 'category', plant.category);

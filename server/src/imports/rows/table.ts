@@ -4,7 +4,7 @@ import { splitSizeFromName } from '../cells/names';
 import { decimalMarkOf, type DecimalMark } from '../cells/numbers';
 import { readSize } from '../cells/sizes';
 import { withRole, type Column } from '../layout/column';
-import { textOf, type Cell, type Line } from '../sheet';
+import { isFormulaError, wordingOf, type Line } from '../sheet';
 import { offersOf, type Offer } from './offers';
 import { findNamePairs, type NamePairs } from './namePairs';
 
@@ -56,15 +56,6 @@ export function tableOf(columns: Column[], lines: Line[], currency: string): Tab
     currency,
   };
 }
-
-export const isFormulaError = ({ text }: Cell) => /^#(N\/A|[A-Z/0]+[!?]|#{2,})$/i.test(text);
-
-/** Dashes and programs' placeholders, which stand for an empty cell. */
-const FILLER = /^(?:[-–—_.]+|n\/a|null|default title)$/i;
-
-/** A cell's wording on one line, or '' when it says nothing. */
-export const wordingOf = (cell: Cell | undefined) =>
-  !cell || FILLER.test(cell.text) || isFormulaError(cell) ? '' : textOf(cell);
 
 /** The wording of each filled cell that has this role. */
 export const wordingsAt = (table: Table, line: Line, role: ColumnRole) =>

@@ -6,7 +6,7 @@ import { withRole, type Column } from '../layout/column';
 import { textOf, type Line } from '../sheet';
 import { nextHeading, sizeInHeading, type Heading } from './headings';
 import { kindOfLoneText } from './loneText';
-import { continuing, isRestOfName, nameOf, plantOn, underGenus, type Plant } from './plants';
+import { continuing, isRestOfName, nameOf, readPlant, underGenus, type Plant } from './plants';
 import { listingIdOn, readRow } from './readRow';
 import { filledOn, offersOn, type Table } from './table';
 
@@ -49,11 +49,12 @@ export class TableReader {
 
   /** The line's rows, or why it has none. Undefined when it is blank in this table. */
   read(line: Line, next?: Line): ImportRow[] | SkipCode | undefined {
-    const plant = plantOn(this.table, line);
+    const plant = readPlant(this.table, line);
     if (listingIdOn(this.table, line)) return [readRow(this.table, line, plant)];
     const [first, second] = filledOn(line, this.table.columns);
     if (!first) return undefined;
-    if (this.table.namePairs.spare.has(line)) return 'other_name';
+    const skipCode = this.table.namePairs.skipCodes.get(line);
+    if (skipCode) return skipCode;
 
     const text = textOf(line.cells[first.index]);
     const name = nameOf(plant);
@@ -65,7 +66,7 @@ export class TableReader {
 
     // A lone size over plants that have none of their own is theirs.
     const isLoneSize = !second && !this.sizeColumns.includes(first) && sizeInHeading(text);
-    if (isLoneSize && next && !this.hasSize(next, plantOn(this.table, next))) {
+    if (isLoneSize && next && !this.hasSize(next, readPlant(this.table, next))) {
       this.enter(text);
       return 'heading';
     }
@@ -81,8 +82,8 @@ export class TableReader {
       : isGroupName(text) || (plant.size === '' && !isOnlySize(text) && !this.isUnderGenus(name));
     const kind =
       standsAlone &&
-      !this.table.namePairs.names.has(line) &&
-      kindOfLoneText(text, first, next ? nameOf(plantOn(this.table, next)) : '');
+      !this.table.namePairs.nonHeadingLines.has(line) &&
+      kindOfLoneText(text, first, next ? nameOf(readPlant(this.table, next)) : '');
     if (kind === 'heading') this.enter(text);
     if (kind) return kind;
     return name || hasSize ? this.rowsOf(line, this.complete(plant)) : 'no_name';
@@ -105,7 +106,7 @@ export class TableReader {
   }
 
   private isSizeOnly(line: Line): boolean {
-    const plant = plantOn(this.table, line);
+    const plant = readPlant(this.table, line);
     return !nameOf(plant) && this.hasSize(line, plant);
   }
 

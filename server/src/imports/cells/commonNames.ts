@@ -1,0 +1,35 @@
+import { fold } from '@stockbed/domain';
+import { hasEpithet, isFullPlantName, startsWithGenus } from './names';
+
+/** `Acer rubrum` is botanical and `Red maple` common. `Hosta` or `Pagoda dogwood` may be either. */
+export const NameScore = { common: 0, uncertain: 1, botanical: 2 } as const;
+
+/** Frequent first words of common names that have the suffix of a genus. */
+const NON_GENUS_PREFIX =
+  /^(alaska|arizona|california|canada|carolina|china|christmas|cinnamon|common|florida|lemon|oregon|pennsylvania|sierra|texas|virginia|washington) /i;
+
+export function getNameScore(text: string): number {
+  if (NON_GENUS_PREFIX.test(text)) return NameScore.common;
+  if (!startsWithGenus(text)) return hasEpithet(text) ? NameScore.uncertain : NameScore.common;
+  return isFullPlantName(text) || / [x×] /.test(text) ? NameScore.botanical : NameScore.uncertain;
+}
+
+const NAME_SYNTAX = /^(?:[\p{L}'’./&®™-]+ ){0,4}[\p{L}'’/®™-]+$/u;
+const REMARK_WORD = /\b(ready|sold|stock|until|with|for|from|only|not|see|zones?)\b/;
+/** Words that end a description or a heading, but rarely a common name. */
+const REMARK_LAST_WORD = new RegExp(
+  `\\b(${`new limited soon sale clearance collection series assorted spring summer fall autumn winter
+    native dwarf male female grafted clump stem form habit grown evergreen fragrant hardy resistant
+    tolerant growing colou?r foliage sun shade fruit red white pink blue yellow purple`
+    .split(/\s+/)
+    .join('|')})$`,
+);
+
+/** False for a description or a status, such as `Deer resistant` or `ready in May`. */
+export function isPlausibleName(text: string): boolean {
+  const folded = fold(text);
+  return NAME_SYNTAX.test(text) && !REMARK_WORD.test(folded) && !REMARK_LAST_WORD.test(folded);
+}
+
+export const hasSynonymPrefix = (text: string) =>
+  /^(?:=|(?:syn|synonym|a\.?k\.?a|formerly|also known as)[.: ])/i.test(text);

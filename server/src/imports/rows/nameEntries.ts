@@ -1,0 +1,156 @@
+import { DIMENSIONS, fold, type ColumnRole, type SkipCode } from '@stockbed/domain';
+import { isGroupName } from '../cells/categories';
+import { getNameScore, hasSynonymPrefix, isPlausibleName, NameScore } from '../cells/commonNames';
+import { hasQuotedCultivar, isFullPlantName, isOnlySize, splitSizeFromName } from '../cells/names';
+import { isNote, isTotal } from '../cells/remarks';
+import { withRole, type Column } from '../layout/column';
+import { wordingOf, type Line } from '../sheet';
+import { isSiteName } from './headings';
+
+/** A line that has a name, grouped with the following lines that omit or repeat that name. */
+export interface NameEntry {
+  line: Line;
+  lastLineNumber: number;
+  /** The name without enclosing brackets or a leading bullet. */
+  text: string;
+  /** A value of `NameScore`. */
+  score: number;
+  /** The folded size on `line`, or '' if it has none. */
+  size: string;
+  sku: string;
+  isBracketed: boolean;
+  /** True if the name spans several columns, such as botanical and common. */
+  isMultiColumn: boolean;
+  /** True if skipping `line` discards no value other than the name. */
+  isNameOnly: boolean;
+  hasSizeOrPrice: boolean;
+  hasQuantity: boolean;
+  /** Undefined for the first entry of the table, and for the first after a heading or total. */
+  previous?: NameEntry;
+}
+
+const SIZE_ROLES: ColumnRole[] = ['size', 'containerSize', 'grade', ...DIMENSIONS];
+const PRICE_ROLES: ColumnRole[] = ['unitPrice', 'priceOfSize'];
+const QUANTITY_ROLES: ColumnRole[] = ['quantity', 'onHand', 'quantityOfSize', 'quantityAtSite'];
+const NAME_ROLES: ColumnRole[] = ['botanicalName', 'variety', 'commonName'];
+
+const BRACKETED = /^[([]([^()[\]]*)[)\]]$/;
+const BULLET = /^[-–—•] ?/;
+const PLURAL_WORD_OR_LABEL = /^\S+[^uis]s$|:$/i;
+
+const isHeading = (text: string) =>
+  isGroupName(text) || isSiteName(text) || PLURAL_WORD_OR_LABEL.test(text) || text.length === 1;
+
+function groupColumns(columns: Column[]) {
+  const grouped = {
+    name: NAME_ROLES.flatMap((role) => withRole(columns, role)),
+    size: withRole(columns, ...SIZE_ROLES),
+    price: withRole(columns, ...PRICE_ROLES),
+    quantity: withRole(columns, ...QUANTITY_ROLES),
+  };
+  const groupedColumns = Object.values(grouped).flat();
+  const other = columns.filter((column) => !groupedColumns.includes(column));
+  return { ...grouped, other, sku: withRole(columns, 'sku') };
+}
+
+type ColumnGroups = ReturnType<typeof groupColumns>;
+
+const readValues = (line: Line, columns: Column[]) =>
+  columns.map(({ index }) => wordingOf(line.cells[index])).filter(Boolean);
+
+const filterOwnValues = (line: Line, columns: Column[]) =>
+  columns.filter(({ index }) => wordingOf(line.cells[index]) && !line.cells[index]?.merged);
+
+function readEntry(line: Line, columns: ColumnGroups, previous?: NameEntry): NameEntry {
+  const hasOwnValue = (group: Column[]) => filterOwnValues(line, group).length > 0;
+  const [rawName = '', secondName] = readValues(line, columns.name);
+  const text = rawName.replace(BRACKETED, '$1').replace(BULLET, '').trim();
+  const sizeInName = splitSizeFromName(text).size;
+  const hasSizeOrPrice =
+    sizeInName !== '' || hasOwnValue(columns.size) || hasOwnValue(columns.price);
+  const hasQuantity = hasOwnValue(columns.quantity);
+  const repeatsOtherValues = filterOwnValues(line, columns.other).every(
+    ({ index }) => line.cells[index]?.text === previous?.line.cells[index]?.text,
+  );
+  return {
+    line,
+    lastLineNumber: line.number,
+    text,
+    score: getNameScore(text),
+    size: fold([sizeInName, ...readValues(line, columns.size)].join(' ')),
+    sku: readValues(line, columns.sku).join(' '),
+    isBracketed: BRACKETED.test(rawName),
+    isMultiColumn: secondName !== undefined,
+    isNameOnly: !hasSizeOrPrice && !hasQuantity && repeatsOtherValues,
+    hasSizeOrPrice,
+    hasQuantity,
+    previous,
+  };
+}
+
+/** Returns the skip code of a synonym or bracketed remark under a plant, else undefined. */
+function classifyRemark(entry: NameEntry): SkipCode | undefined {
+  const { text } = entry;
+  if (!entry.previous || !entry.isNameOnly) return undefined;
+  if (hasSynonymPrefix(text)) return 'other_name';
+  if (!entry.isBracketed || isFullPlantName(text)) return undefined;
+  return isNote(text) || !isPlausibleName(text) ? 'note' : undefined;
+}
+
+/**
+ * Groups `lines` into `entries`. `inlineHeadings` are the headings that directly follow a plant,
+ * and `remarks` are the lines that only annotate one.
+ */
+export function readNameEntries(columns: Column[], lines: Line[]) {
+  const columnGroups = groupColumns(columns);
+  const entries: NameEntry[] = [];
+  const inlineHeadings: string[] = [];
+  const remarks = new Map<Line, SkipCode>();
+  let previous: NameEntry | undefined;
+  for (const line of lines) {
+    const entry = readEntry(line, columnGroups, previous);
+    const { text } = entry;
+    const isPlainText = entry.isNameOnly && !entry.isBracketed;
+    const remarkCode = classifyRemark(entry);
+    if (remarkCode) remarks.set(line, remarkCode);
+    if (isTotal(text)) {
+      previous = undefined;
+    } else if (entry.isNameOnly && (entry.isBracketed ? isGroupName(text) : isHeading(text))) {
+      if (isAdjacent(entry)) inlineHeadings.push(text);
+      previous = undefined;
+    } else if (hasNewName(entry) && !remarkCode && !(isPlainText && isNote(text))) {
+      entries.push(entry);
+      previous = entry;
+    } else if (previous) {
+      previous.lastLineNumber = line.number;
+      previous.hasSizeOrPrice ||= entry.hasSizeOrPrice;
+      previous.hasQuantity ||= entry.hasQuantity;
+    }
+  }
+  return { entries, inlineHeadings, remarks };
+}
+
+const hasNewName = ({ text, previous }: NameEntry) =>
+  text !== previous?.text && /\p{L}{2}/u.test(text) && !isOnlySize(text);
+
+/** True if no blank row separates the entry from the previous one. */
+export const isAdjacent = ({ line, previous }: NameEntry) =>
+  previous?.lastLineNumber === line.number - 1;
+
+/** True if no line of the entry has a size, price or quantity. */
+export const isBlank = (entry: NameEntry) => !entry.hasSizeOrPrice && !entry.hasQuantity;
+
+/** True for `Red Maple`, and false for a cultivar, a description or a possible botanical name. */
+export const isCommonName = ({ score, text }: NameEntry) =>
+  score === NameScore.common &&
+  /^\p{L}/u.test(text) &&
+  !hasQuotedCultivar(text) &&
+  isPlausibleName(text);
+
+/** A plant's second line has a different size, so stock in the same size indicates two plants. */
+export const hasSameSize = (upper: NameEntry, lower: NameEntry) =>
+  !upper.isNameOnly &&
+  !lower.isNameOnly &&
+  !isBlank(upper) &&
+  !isBlank(lower) &&
+  upper.size === lower.size;
