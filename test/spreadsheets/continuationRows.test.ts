@@ -31,7 +31,6 @@ describe('a continuation row', () => {
     [MAPLE, '[Red Maple]'],
     [MAPLE, '- Red Maple'],
     [MAPLE, 'Red Maple | - | - | -'],
-    ['Acer rubrum', 'Red Maple | #7 | 30 | 45'],
     ['Acer rubrum', 'Red Maple', '| #7 | 30 | 45'],
     ['Acer rubrum #7 | | 30 | 45', 'Red Maple'],
     ['Red Maple | #7 | 30 | 45', '(Acer rubrum)'],
@@ -47,8 +46,8 @@ describe('a continuation row', () => {
   });
 
   test('is merged when its first word has the suffix of a genus', () => {
-    const file = buildBotanicalList('Epilobium canum | #1 | 30 | 7', 'California fuchsia');
-    expect(readCommonNames(file).slice(0, 2)).toEqual(['California fuchsia', 'Betula nigra']);
+    const file = buildBotanicalList('Epilobium canum | #1 | 30 | 7', 'California Fuchsia');
+    expect(readCommonNames(file).slice(0, 2)).toEqual(['California Fuchsia', 'Betula nigra']);
   });
 
   test.each([['| #15 | 12 | 90', 'Red Maple'], ['(Red Maple) | #15 | 12 | 90']])(
@@ -93,10 +92,23 @@ describe('an ambiguous row is flagged', () => {
     ['has another size', ['Red Maple | #15 | 12 | 90']],
     ['has another size below it', ['Red Maple', '| #15 | 12 | 90']],
     ['is in a list with a name-only plant', ['Red Maple', 'Abies alba | #7', 'Quercus alba']],
+    ['has stock under a name-only row', ['Quercus alba', 'Red Maple | #7 | 3 | 45']],
     ['is in a mixed list', ['Red Maple', ...COMMON_LINES]],
     ['is formatted like the headings', ['Red Maple', 'Abies alba | #7', 'Shrubs']],
   ])('when it %s', (_, lines) => {
     expect(readFlaggedNames(buildBotanicalList(MAPLE, ...lines))).toEqual(['Red Maple']);
+  });
+
+  test.each(['Looking good', 'Atlas Cedar', "Red Maple 'October Glory'"])(
+    'when it is %s under a botanical name',
+    (text) => {
+      expect(readFlaggedNames(buildBotanicalList(MAPLE, text))).toEqual([text]);
+    },
+  );
+
+  test('when it is a plural with a size below it', () => {
+    const file = buildBotanicalList('Allium schoenoprasum', 'Chives', '| #1 | 20 | 4');
+    expect(readFlaggedNames(file)).toEqual(['Chives']);
   });
 
   test('when it lacks only a quantity', () => {
@@ -130,8 +142,8 @@ describe('every row stays an unflagged plant', () => {
 
   test.each([
     ['a mixed list that mostly alternates', HEADER, [...alternatingLines, ...COMMON_LINES]],
-    ['a common name in the same size as the row above', HEADER, [MAPLE, 'Pawpaw | #7 | | 40']],
-    ['a name-only botanical row', HEADER, [MAPLE, 'Quercus alba', ...BOTANICAL_LINES]],
+    ['a list with two names in the same size', HEADER, [MAPLE, 'Pawpaw | #7 | | 40']],
+    ['a list with a name-only botanical row', HEADER, [MAPLE, 'Quercus alba', ...BOTANICAL_LINES]],
     ['common names with blank quantities', 'Plant | Qty', ['Basil | 2', 'Dill', 'Mint | 4']],
     [
       'a mixed list with blank quantities',

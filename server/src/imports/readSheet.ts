@@ -70,7 +70,7 @@ function readLines(section: Section, blocks: Block[], reading: SheetReading) {
   section.lines.forEach((line, position) => {
     const outcomes = blocks.map(({ reader, own }) =>
       own.some(({ index }) => line.cells[index])
-        ? reader.read(line, section.lines[position + 1])
+        ? reader.readLine(line, section.lines[position + 1])
         : undefined,
     );
     // A heading with nothing beside it runs across the page.

@@ -14,7 +14,7 @@ export function getNameScore(text: string): number {
   return isFullPlantName(text) || / [x×] /.test(text) ? NameScore.botanical : NameScore.uncertain;
 }
 
-const NAME_SYNTAX = /^(?:[\p{L}'’./&®™-]+ ){0,4}[\p{L}'’/®™-]+$/u;
+const NAME_SYNTAX = /^(?:[\p{L}'’.,/&®™-]+ ){0,4}[\p{L}'’/®™*-]+$/u;
 const REMARK_WORD = /\b(ready|sold|stock|until|with|for|from|only|not|see|zones?)\b/;
 /** Words that end a description or a heading, but rarely a common name. */
 const REMARK_LAST_WORD = new RegExp(
@@ -30,6 +30,19 @@ export function isPlausibleName(text: string): boolean {
   const folded = fold(text);
   return NAME_SYNTAX.test(text) && !REMARK_WORD.test(folded) && !REMARK_LAST_WORD.test(folded);
 }
+
+const PLANT_NOUN_SUFFIX = new RegExp(
+  `(${`alder apple ash aster beech berry birch bud bush cedar cherry cypress daisy elm fern fir
+    flower grass gum hazel holly iris ivy juniper laurel lilac lily maple mint myrtle oak palm
+    pear pine plant plum poppy rose rush sage sedge spruce thorn tree vine weed willow wood wort yew`
+    .split(/\s+/)
+    .join('|')})$`,
+);
+const CAPITALIZED_LAST_WORD = /(?:^| )\p{Lu}\S*$/u;
+
+/** Sentence case is also the style of descriptions, so it needs a plant noun: `Red maple`. */
+export const isLikelyCommonName = (text: string) =>
+  isPlausibleName(text) && (CAPITALIZED_LAST_WORD.test(text) || PLANT_NOUN_SUFFIX.test(text));
 
 export const hasSynonymPrefix = (text: string) =>
   /^(?:=|(?:syn|synonym|a\.?k\.?a|formerly|also known as)[.: ])/i.test(text);

@@ -1,4 +1,4 @@
-import { isPlausibleName, NameScore } from '../cells/commonNames';
+import { isLikelyCommonName, isPlausibleName, NameScore } from '../cells/commonNames';
 import { hasQuotedCultivar } from '../cells/names';
 import { isUpperCase } from '../cells/remarks';
 import { hasSameSize, isAdjacent, isBlank, isCommonName, type NameEntry } from './nameEntries';
@@ -31,7 +31,7 @@ const followsBotanicalName = ({ score, previous }: NameEntry) =>
 function isBlankPlant(entry: NameEntry, next: NameEntry | undefined): boolean {
   if (!isBlank(entry) || entry.isBracketed || followsBotanicalName(entry)) return false;
   if (entry.score === NameScore.botanical) {
-    const hasCommonNameBelow = next?.previous === entry && isCommonName(next);
+    const hasCommonNameBelow = next !== undefined && followsBotanicalName(next);
     const hasCommonNameAbove =
       entry.previous && isCommonName(entry.previous) && !isBlank(entry.previous);
     return !hasCommonNameBelow && !hasCommonNameAbove;
@@ -76,19 +76,21 @@ export const isNonHeading = (entry: NameEntry, conventions: Conventions) =>
     isPlausibleName(entry.text) &&
     (entry.score === NameScore.common || entry.text.includes(' ')));
 
-/** True if the pair has one name of each type, and merging it leaves no row without stock. */
+/** True if the pair has one name of each type, and merging it discards or duplicates nothing. */
 const isMergeable = ({ upper, lower, botanical, common }: Pair) =>
   botanical.score > common.score &&
   /^\p{L}/u.test(common.text) &&
+  isLikelyCommonName(common.text) &&
   !hasSameSize(upper, lower) &&
   [upper, lower].every((entry) => !entry.isMultiColumn && (entry.isNameOnly || !isBlank(entry)));
 
-/** True if the name is blank where the table's plants never are, and of a type they never use. */
+/** True for a name-only common name in a table whose plants all have botanical names and stock. */
 function isCertainContinuation(pair: Pair, conventions: Conventions): boolean {
   const { upper, lower } = pair;
   return (
     isMergeable(pair) &&
     upper.score === NameScore.botanical &&
+    lower.isNameOnly &&
     isCommonName(lower) &&
     isNonHeading(lower, conventions) &&
     (upper.hasSizeOrPrice || lower.hasSizeOrPrice) &&
@@ -105,11 +107,15 @@ function isPossibleContinuation(pair: Pair, conventions: Conventions): boolean {
     const lacksOnlyQuantity = !upper.hasSizeOrPrice && !lower.hasSizeOrPrice;
     return !(lacksOnlyQuantity && conventions.allowsBlankCommonNames);
   }
-  const isCompleteName =
-    lower.isMultiColumn || lower.score === NameScore.botanical || hasQuotedCultivar(lower.text);
-  return (
-    isBlank(lower) && !isCompleteName && conventions.hasSizesOrPrices && !conventions.hasBlankPlants
-  );
+  if (lower.isMultiColumn) return false;
+  if (!isBlank(lower)) {
+    return (
+      upper.score === NameScore.botanical && lower.hasSizeOrPrice && !conventions.hasBlankPlants
+    );
+  }
+  if (upper.score > lower.score) return upper.hasSizeOrPrice || !conventions.hasBlankPlants;
+  const isCompleteName = lower.score === NameScore.botanical || hasQuotedCultivar(lower.text);
+  return !isCompleteName && conventions.hasSizesOrPrices && !conventions.hasBlankPlants;
 }
 
 /** For a pair with stock on both entries: true if `lower` may hold the second size of `upper`. */
@@ -128,7 +134,7 @@ export function classifyPair(pair: Pair, conventions: Conventions): Relation {
   }
   const hasDistinctSkus = upper.sku !== '' && lower.sku !== '' && upper.sku !== lower.sku;
   // A botanical name with stock starts a plant, whatever precedes it.
-  if (hasDistinctSkus || (!isBlank(lower) && !isCommonName(lower))) return 'separate';
+  if (hasDistinctSkus || (!isBlank(lower) && !followsBotanicalName(lower))) return 'separate';
   if (isCertainContinuation(pair, conventions)) return 'continuation';
   return isPossibleContinuation(pair, conventions) ? 'ambiguous' : 'separate';
 }

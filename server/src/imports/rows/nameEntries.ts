@@ -1,4 +1,4 @@
-import { DIMENSIONS, fold, type ColumnRole, type SkipCode } from '@stockbed/domain';
+import { DIMENSIONS, type ColumnRole, type SkipCode } from '@stockbed/domain';
 import { isGroupName } from '../cells/categories';
 import { getNameScore, hasSynonymPrefix, isPlausibleName, NameScore } from '../cells/commonNames';
 import { hasQuotedCultivar, isFullPlantName, isOnlySize, splitSizeFromName } from '../cells/names';
@@ -38,9 +38,6 @@ const BRACKETED = /^[([]([^()[\]]*)[)\]]$/;
 const BULLET = /^[-–—•] ?/;
 const PLURAL_WORD_OR_LABEL = /^\S+[^uis]s$|:$/i;
 
-const isHeading = (text: string) =>
-  isGroupName(text) || isSiteName(text) || PLURAL_WORD_OR_LABEL.test(text) || text.length === 1;
-
 function groupColumns(columns: Column[]) {
   const grouped = {
     name: NAME_ROLES.flatMap((role) => withRole(columns, role)),
@@ -58,18 +55,20 @@ type ColumnGroups = ReturnType<typeof groupColumns>;
 const readValues = (line: Line, columns: Column[]) =>
   columns.map(({ index }) => wordingOf(line.cells[index])).filter(Boolean);
 
-const filterOwnValues = (line: Line, columns: Column[]) =>
+/** Excludes merged cells, whose value belongs to the line above. */
+const findFilledColumns = (line: Line, columns: Column[]) =>
   columns.filter(({ index }) => wordingOf(line.cells[index]) && !line.cells[index]?.merged);
 
 function readEntry(line: Line, columns: ColumnGroups, previous?: NameEntry): NameEntry {
-  const hasOwnValue = (group: Column[]) => filterOwnValues(line, group).length > 0;
+  const hasOwnValue = (group: Column[]) => findFilledColumns(line, group).length > 0;
   const [rawName = '', secondName] = readValues(line, columns.name);
   const text = rawName.replace(BRACKETED, '$1').replace(BULLET, '').trim();
-  const sizeInName = splitSizeFromName(text).size;
+  const sizeInColumns = readValues(line, columns.size).join(' ');
+  const sizeInName = sizeInColumns ? '' : splitSizeFromName(text).size;
   const hasSizeOrPrice =
     sizeInName !== '' || hasOwnValue(columns.size) || hasOwnValue(columns.price);
   const hasQuantity = hasOwnValue(columns.quantity);
-  const repeatsOtherValues = filterOwnValues(line, columns.other).every(
+  const repeatsOtherValues = findFilledColumns(line, columns.other).every(
     ({ index }) => line.cells[index]?.text === previous?.line.cells[index]?.text,
   );
   return {
@@ -77,7 +76,7 @@ function readEntry(line: Line, columns: ColumnGroups, previous?: NameEntry): Nam
     lastLineNumber: line.number,
     text,
     score: getNameScore(text),
-    size: fold([sizeInName, ...readValues(line, columns.size)].join(' ')),
+    size: (sizeInColumns || sizeInName).toLowerCase(),
     sku: readValues(line, columns.sku).join(' '),
     isBracketed: BRACKETED.test(rawName),
     isMultiColumn: secondName !== undefined,
@@ -86,6 +85,18 @@ function readEntry(line: Line, columns: ColumnGroups, previous?: NameEntry): Nam
     hasQuantity,
     previous,
   };
+}
+
+/** A plural such as `Chives` is a name, not a heading, if the next line has a size and no name. */
+function isHeading(entry: NameEntry, nextLine: Line | undefined, columns: ColumnGroups): boolean {
+  const { text } = entry;
+  if (!entry.isNameOnly) return false;
+  if (isGroupName(text) || isSiteName(text) || text.length === 1) return true;
+  const hasSizeBelow =
+    nextLine !== undefined &&
+    readValues(nextLine, columns.name).length === 0 &&
+    readValues(nextLine, columns.size).length > 0;
+  return PLURAL_WORD_OR_LABEL.test(text) && !entry.isBracketed && !hasSizeBelow;
 }
 
 /** Returns the skip code of a synonym or bracketed remark under a plant, else undefined. */
@@ -107,7 +118,7 @@ export function readNameEntries(columns: Column[], lines: Line[]) {
   const inlineHeadings: string[] = [];
   const remarks = new Map<Line, SkipCode>();
   let previous: NameEntry | undefined;
-  for (const line of lines) {
+  for (const [index, line] of lines.entries()) {
     const entry = readEntry(line, columnGroups, previous);
     const { text } = entry;
     const isPlainText = entry.isNameOnly && !entry.isBracketed;
@@ -115,7 +126,7 @@ export function readNameEntries(columns: Column[], lines: Line[]) {
     if (remarkCode) remarks.set(line, remarkCode);
     if (isTotal(text)) {
       previous = undefined;
-    } else if (entry.isNameOnly && (entry.isBracketed ? isGroupName(text) : isHeading(text))) {
+    } else if (isHeading(entry, lines[index + 1], columnGroups)) {
       if (isAdjacent(entry)) inlineHeadings.push(text);
       previous = undefined;
     } else if (hasNewName(entry) && !remarkCode && !(isPlainText && isNote(text))) {

@@ -1,7 +1,7 @@
 import { fold } from '@stockbed/domain';
 import { splitSizeFromName } from '../cells/names';
 import { withRole, type Column } from '../layout/column';
-import { hasSameSize, isCommonName, type NameEntry } from './nameEntries';
+import { hasSameSize, isBlank, isCommonName, type NameEntry } from './nameEntries';
 
 export type Pair = Record<'upper' | 'lower' | 'botanical' | 'common', NameEntry>;
 
@@ -40,14 +40,22 @@ function isRegular(pairs: Pair[], entries: NameEntry[], hasBothInTitle: boolean)
 /** True if `pairs` are more likely to be adjacent plants of a list that mixes both name types. */
 function isCoincidental(pairs: Pair[], entries: NameEntry[]): boolean {
   const paired = new Set(
-    pairs.filter(({ upper, lower }) => !hasSameSize(upper, lower)).map(({ common }) => common),
+    pairs.flatMap(({ upper, lower }) => (hasSameSize(upper, lower) ? [] : [upper, lower])),
   );
-  const unpairedCount = entries.filter((entry) => isCommonName(entry) && !paired.has(entry)).length;
+  if (paired.size === entries.length) return false;
+  // A name-only line in a pair is evidence for the layout. An unpaired one is evidence against it,
+  // and so is an unpaired common name.
+  const counterexampleCount = entries.filter(
+    (entry) => !paired.has(entry) && (isCommonName(entry) || isBlank(entry)),
+  ).length;
   const nameOnlyCount = Math.max(
     pairs.filter(({ upper }) => upper.isNameOnly).length,
     pairs.filter(({ lower }) => lower.isNameOnly).length,
   );
-  return unpairedCount > 0 && unpairedCount >= nameOnlyCount;
+  // Without sizes or prices, a plant has no use for a second line with a quantity.
+  const hasOnlyQuantities = !entries.some((entry) => entry.hasSizeOrPrice);
+  if (hasOnlyQuantities && nameOnlyCount < pairs.length) return true;
+  return counterexampleCount >= nameOnlyCount;
 }
 
 /** Returns the pairs of a table that writes most plants' two names on consecutive lines, else []. */

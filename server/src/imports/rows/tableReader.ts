@@ -47,8 +47,8 @@ export class TableReader {
     this.heading = nextHeading(this.heading, text, this.ofSheet);
   }
 
-  /** The line's rows, or why it has none. Undefined when it is blank in this table. */
-  read(line: Line, next?: Line): ImportRow[] | SkipCode | undefined {
+  /** Returns the rows of `line`, its skip code, or undefined if it is blank in this table. */
+  readLine(line: Line, next?: Line): ImportRow[] | SkipCode | undefined {
     const plant = readPlant(this.table, line);
     if (listingIdOn(this.table, line)) return [readRow(this.table, line, plant)];
     const [first, second] = filledOn(line, this.table.columns);
@@ -64,7 +64,7 @@ export class TableReader {
       return 'total';
     }
 
-    // A lone size over plants that have none of their own is theirs.
+    // A size-only line is a heading if the next line has no size.
     const isLoneSize = !second && !this.sizeColumns.includes(first) && sizeInHeading(text);
     if (isLoneSize && next && !this.hasSize(next, readPlant(this.table, next))) {
       this.enter(text);
