@@ -70,6 +70,15 @@ describe('a continuation row', () => {
     expect(readCommonNames(buildCommonList(MAPLE, '(Red Maple)'))).toEqual(expected);
   });
 
+  test.each([
+    ['Maiden Pink', 'Dianthus deltoides'],
+    ['Snow in Summer', 'Cerastium tomentosum'],
+    ['Forget-me-not', 'Myosotis sylvatica'],
+  ])('(%s) is merged, not skipped as a note', (commonName, botanicalName) => {
+    const lines = [MAPLE, '(Red Maple)', `${botanicalName} | #1`, `(${commonName})`];
+    expect(readCommonNames(buildBotanicalList(...lines))[1]).toBe(commonName);
+  });
+
   test('does not change the category of later rows', () => {
     const file = buildBotanicalList('TREES', 'Acer circinatum | #7 | 3 | 45', 'Vine Maple');
     expect(readList(file).rows.at(-1).fields.category).toBe('tree');
@@ -78,6 +87,7 @@ describe('a continuation row', () => {
   test.each([
     ['(sold out)', 'note'],
     ['(ready in May)', 'note'],
+    ['(Limited Supply)', 'note'],
     ['(syn. Acer carolinianum)', 'other_name'],
     ['aka Swamp Maple', 'other_name'],
   ])('%s is skipped as %s', (text, code) => {

@@ -15,12 +15,12 @@ export function getNameScore(text: string): number {
 }
 
 const NAME_SYNTAX = /^(?:[\p{L}'’.,/&®™-]+ ){0,4}[\p{L}'’/®™*-]+$/u;
-const REMARK_WORD = /\b(ready|sold|stock|until|with|for|from|only|not|see|zones?)\b/;
+const REMARK_WORD = /\b(ready|sold|stock|limited|until|with|for|from|only|see|zones?)\b/;
 /** Words that end a description or a heading, but rarely a common name. */
 const REMARK_LAST_WORD = new RegExp(
-  `\\b(${`new limited soon sale clearance collection series assorted spring summer fall autumn winter
+  `\\b(${`new soon sale clearance collection series assorted spring fall autumn winter
     native dwarf male female grafted clump stem form habit grown evergreen fragrant hardy resistant
-    tolerant growing colou?r foliage sun shade fruit red white pink blue yellow purple`
+    tolerant growing colou?r foliage sun shade fruit red white blue yellow purple`
     .split(/\s+/)
     .join('|')})$`,
 );
