@@ -79,6 +79,18 @@ describe('a continuation row', () => {
     expect(readCommonNames(buildBotanicalList(...lines))[1]).toBe(commonName);
   });
 
+  test('is merged without a plant noun when another plant has a continuation row', () => {
+    const file = buildBotanicalList(MAPLE, 'Red Maple', 'Clethra alnifolia | #3', 'Summersweet');
+    expect(readCommonNames(file).slice(0, 2)).toEqual(['Red Maple', 'Summersweet']);
+  });
+
+  test('is merged with its own size when all plants but one have such a row', () => {
+    const commonNames = ['River Birch', 'Redbud', 'Dogwood', 'Inkberry', 'Sweetspire', 'Black Gum'];
+    const lines = BOTANICAL_LINES.flatMap((line, index) => [line, `${commonNames[index]} | #25`]);
+    const expected = ['Acer rubrum', ...commonNames.flatMap((name) => [name, name])];
+    expect(readCommonNames(table(HEADER, MAPLE, ...lines))).toEqual(expected);
+  });
+
   test('does not change the category of later rows', () => {
     const file = buildBotanicalList('TREES', 'Acer circinatum | #7 | 3 | 45', 'Vine Maple');
     expect(readList(file).rows.at(-1).fields.category).toBe('tree');
@@ -109,12 +121,23 @@ describe('an ambiguous row is flagged', () => {
     expect(readFlaggedNames(buildBotanicalList(MAPLE, ...lines))).toEqual(['Red Maple']);
   });
 
-  test.each(['Looking good', 'Atlas Cedar', "Red Maple 'October Glory'"])(
-    'when it is %s under a botanical name',
-    (text) => {
-      expect(readFlaggedNames(buildBotanicalList(MAPLE, text))).toEqual([text]);
-    },
-  );
+  test.each([
+    'Looking good',
+    'Best Seller',
+    '(Proven Winners)',
+    'Field Grown',
+    'Atlas Cedar',
+    "Red Maple 'October Glory'",
+  ])('when it is %s under a botanical name', (text) => {
+    expect(readFlaggedNames(buildBotanicalList(MAPLE, text))).toEqual([text]);
+  });
+
+  test.each([
+    ['Ornamental Grass', 'Shade Trees'],
+    ['Japanese Maple', 'TREES'],
+  ])('when %s may be the next heading after %s', (text, heading) => {
+    expect(readFlaggedNames(buildBotanicalList(heading, MAPLE, text))).toEqual([text]);
+  });
 
   test('when it is a plural with a size below it', () => {
     const file = buildBotanicalList('Allium schoenoprasum', 'Chives', '| #1 | 20 | 4');
@@ -175,4 +198,14 @@ test.each([
 ])('the heading %s is not a continuation row', (text, linesAbove) => {
   const { skipped } = readList(buildBotanicalList(...linesAbove, MAPLE, text));
   expect(skipped.at(-1)).toMatchObject({ text, code: 'heading' });
+});
+
+test('a name-only row under a plant that has both names is a heading', () => {
+  const file = table(
+    'Botanical name | Common name | Size',
+    'Acer rubrum | Red Maple | #7',
+    'Ornamental Grass',
+    'Panicum virgatum | Switchgrass | #1',
+  );
+  expect(readList(file).skipped.at(-1)).toMatchObject({ line: 3, code: 'heading' });
 });

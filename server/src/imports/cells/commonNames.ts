@@ -40,9 +40,13 @@ const PLANT_NOUN_SUFFIX = new RegExp(
 );
 const CAPITALIZED_LAST_WORD = /(?:^| )\p{Lu}\S*$/u;
 
-/** Sentence case is also the style of descriptions, so it needs a plant noun: `Red maple`. */
-export const isLikelyCommonName = (text: string) =>
-  isPlausibleName(text) && (CAPITALIZED_LAST_WORD.test(text) || PLANT_NOUN_SUFFIX.test(text));
+/** True for `Red maple` and `California Fuchsia`, whose words are typical of common names. */
+export const hasPlantWord = (text: string) =>
+  isPlausibleName(text) && (PLANT_NOUN_SUFFIX.test(fold(text)) || NON_GENUS_PREFIX.test(text));
+
+/** False for sentence case, which is the style of descriptions: `Looking good`. */
+export const isCapitalizedName = (text: string) =>
+  isPlausibleName(text) && CAPITALIZED_LAST_WORD.test(text);
 
 export const hasSynonymPrefix = (text: string) =>
   /^(?:=|(?:syn|synonym|a\.?k\.?a|formerly|also known as)[.: ])/i.test(text);

@@ -1,13 +1,10 @@
-import { isLikelyCommonName, isPlausibleName, NameScore } from '../cells/commonNames';
+import { hasPlantWord, isCapitalizedName, isPlausibleName, NameScore } from '../cells/commonNames';
 import { hasQuotedCultivar } from '../cells/names';
 import { isUpperCase } from '../cells/remarks';
 import { hasSameSize, isAdjacent, isBlank, isCommonName, type NameEntry } from './nameEntries';
-import type { Pair } from './pairedLayout';
+import { hasBothNameTypes, type Pair } from './pairedLayout';
 
-/** How the lower entry of a pair relates to the upper one. */
-type Relation = 'continuation' | 'ambiguous' | 'separate';
-
-/** The conventions that a table's unambiguous entries follow. */
+/** How a table writes its plants and headings. */
 interface Conventions {
   /** Some plants have a size or a price. */
   hasSizesOrPrices: boolean;
@@ -15,31 +12,43 @@ interface Conventions {
   hasBlankPlants: boolean;
   /** Some plants are listed by their common name. */
   hasCommonNamePlants: boolean;
-  /** Both of the above, so a blank common name is an ordinary plant. */
+  /** Both of the above, and no sizes or prices: a blank entry only lacks its quantity. */
   allowsBlankCommonNames: boolean;
+  /** Some botanical names have a name such as `Red Maple` alone under them. */
+  hasContinuations: boolean;
   /** Some headings are common names, such as `Maple` over the `Acer` lines. */
   hasCommonNameHeadings: boolean;
-  /** Some headings are marked by neither upper case nor a preceding blank row. */
-  hasUnmarkedHeadings: boolean;
+  /** Headings are formatted like continuation lines, or are at least as frequent. */
+  hasAmbiguousHeadings: boolean;
 }
 
 const PLURAL_SUFFIX = /[^uis]s$/i;
 
+const isBotanicalName = ({ score }: NameEntry) => score === NameScore.botanical;
+
+/** True if the previous name is more likely to be botanical than this one. */
 const followsBotanicalName = ({ score, previous }: NameEntry) =>
   previous !== undefined && previous.score > score;
 
+/** True for a plural, and for upper case after an entry that is not in upper case. */
+const isHeadingStyle = ({ text, previous }: NameEntry) =>
+  PLURAL_SUFFIX.test(text) || (isUpperCase(text) && !isUpperCase(previous?.text ?? ''));
+
+/** True for a blank entry that cannot be one half of a pair. */
 function isBlankPlant(entry: NameEntry, next: NameEntry | undefined): boolean {
   if (!isBlank(entry) || entry.isBracketed || followsBotanicalName(entry)) return false;
-  if (entry.score === NameScore.botanical) {
-    const hasCommonNameBelow = next !== undefined && followsBotanicalName(next);
-    const hasCommonNameAbove =
-      entry.previous && isCommonName(entry.previous) && !isBlank(entry.previous);
-    return !hasCommonNameBelow && !hasCommonNameAbove;
-  }
   const { previous } = entry;
-  return isCommonName(entry) && !!previous && isBlank(previous) && !followsBotanicalName(previous);
+  if (isBotanicalName(entry)) {
+    const hasCommonNameAbove = previous && isCommonName(previous) && !isBlank(previous);
+    const hasCommonNameBelow = next && followsBotanicalName(next);
+    return !hasCommonNameAbove && !hasCommonNameBelow;
+  }
+  // One blank common name may be a synonym of the plant above it, but a second one is a plant.
+  if (!previous || followsBotanicalName(previous)) return false;
+  return isCommonName(entry) && isBlank(previous);
 }
 
+/** True for a common name with stock that cannot be a second size of the previous plant. */
 function isCommonNamePlant(entry: NameEntry): boolean {
   if (!isCommonName(entry) || isBlank(entry) || entry.isBracketed) return false;
   return !entry.previous || !followsBotanicalName(entry) || hasSameSize(entry.previous, entry);
@@ -49,92 +58,88 @@ function isCommonNamePlant(entry: NameEntry): boolean {
 const isCommonNameHeading = (entry: NameEntry) =>
   isBlank(entry) && !isAdjacent(entry) && isCommonName(entry) && !isHeadingStyle(entry);
 
-export function detectConventions(entries: NameEntry[], inlineHeadings: string[]): Conventions {
+const isTypicalContinuation = (entry: NameEntry) =>
+  entry.isNameOnly && followsBotanicalName(entry) && hasPlantWord(entry.text);
+
+export function detectConventions(entries: NameEntry[], headings: NameEntry[]): Conventions {
+  const hasSizesOrPrices = entries.some((entry) => entry.hasSizeOrPrice);
   const hasBlankPlants = entries.some((entry, index) => isBlankPlant(entry, entries[index + 1]));
   const hasCommonNamePlants = entries.some(isCommonNamePlant);
-  const allowsBlankCommonNames = hasBlankPlants && hasCommonNamePlants;
+  const continuationCount = entries.filter(isTypicalContinuation).length;
+  const hasUnmarkedHeadings = headings.some(
+    (heading) => isAdjacent(heading) && !isUpperCase(heading.text),
+  );
   return {
-    hasSizesOrPrices: entries.some((entry) => entry.hasSizeOrPrice),
+    hasSizesOrPrices,
     hasBlankPlants,
     hasCommonNamePlants,
-    allowsBlankCommonNames,
-    hasCommonNameHeadings: !allowsBlankCommonNames && entries.some(isCommonNameHeading),
-    hasUnmarkedHeadings: inlineHeadings.some((text) => !isUpperCase(text)),
+    allowsBlankCommonNames: hasBlankPlants && hasCommonNamePlants && !hasSizesOrPrices,
+    hasContinuations: continuationCount > 0,
+    hasCommonNameHeadings: !hasCommonNamePlants && entries.some(isCommonNameHeading),
+    hasAmbiguousHeadings: hasUnmarkedHeadings || headings.length >= continuationCount,
   };
 }
 
-/** True for a plural, and for upper case after an entry that is not in upper case. */
-const isHeadingStyle = ({ text, previous }: NameEntry) =>
-  PLURAL_SUFFIX.test(text) || (isUpperCase(text) && !isUpperCase(previous?.text ?? ''));
-
 /** True if `entry` is a plant's name, whether its own plant's or the previous one's. */
-export const isNonHeading = (entry: NameEntry, conventions: Conventions) =>
-  entry.isBracketed ||
-  ((isAdjacent(entry) || conventions.allowsBlankCommonNames) &&
-    !conventions.hasCommonNameHeadings &&
-    !isHeadingStyle(entry) &&
-    isPlausibleName(entry.text) &&
-    (entry.score === NameScore.common || entry.text.includes(' ')));
+export function isNonHeading(entry: NameEntry, conventions: Conventions): boolean {
+  if (entry.isBracketed) return true;
+  const canContinuePrevious = isAdjacent(entry) && !entry.previous?.isMultiColumn;
+  if (!canContinuePrevious && !conventions.allowsBlankCommonNames) return false;
+  if (isHeadingStyle(entry) || conventions.hasCommonNameHeadings) return false;
+  const isGenusOnly = entry.score === NameScore.uncertain && !entry.text.includes(' ');
+  return !isGenusOnly && isPlausibleName(entry.text);
+}
 
 /** True if the pair has one name of each type, and merging it discards or duplicates nothing. */
-const isMergeable = ({ upper, lower, botanical, common }: Pair) =>
-  botanical.score > common.score &&
-  /^\p{L}/u.test(common.text) &&
-  isLikelyCommonName(common.text) &&
-  !hasSameSize(upper, lower) &&
-  [upper, lower].every((entry) => !entry.isMultiColumn && (entry.isNameOnly || !isBlank(entry)));
+const isMergeable = (pair: Pair) =>
+  hasBothNameTypes(pair) &&
+  !pair.upper.isMultiColumn &&
+  !hasSameSize(pair.upper, pair.lower) &&
+  [pair.upper, pair.lower].every((entry) => entry.isNameOnly || !isBlank(entry));
 
-/** True for a name-only common name in a table whose plants all have botanical names and stock. */
-function isCertainContinuation(pair: Pair, conventions: Conventions): boolean {
+/** `Summersweet` is formatted like `Best Seller`, so it needs evidence from other lines. */
+function hasLikelyCommonName({ botanical, common }: Pair, conventions: Conventions): boolean {
+  if (hasPlantWord(common.text)) return true;
+  return isCapitalizedName(common.text) && (botanical.isBracketed || conventions.hasContinuations);
+}
+
+/** True if `pair.lower` is the other name of `pair.upper`, and can be merged without a flag. */
+export function isCertainContinuation(pair: Pair, conventions: Conventions): boolean {
   const { upper, lower } = pair;
-  return (
-    isMergeable(pair) &&
-    upper.score === NameScore.botanical &&
-    lower.isNameOnly &&
-    isCommonName(lower) &&
-    isNonHeading(lower, conventions) &&
-    (upper.hasSizeOrPrice || lower.hasSizeOrPrice) &&
-    !conventions.hasBlankPlants &&
-    !conventions.hasCommonNamePlants &&
-    !conventions.hasUnmarkedHeadings
-  );
+  if (!isMergeable(pair) || !hasLikelyCommonName(pair, conventions)) return false;
+  if (lower.isBracketed) return true;
+
+  const mayBePlant = conventions.hasBlankPlants || conventions.hasCommonNamePlants;
+  const mayBeHeading = conventions.hasAmbiguousHeadings || !isNonHeading(lower, conventions);
+  if (mayBePlant || mayBeHeading) return false;
+
+  const hasOneSetOfSizes =
+    (upper.hasSizeOrPrice && isBlank(lower)) || (isBlank(upper) && lower.hasSizeOrPrice);
+  return hasOneSetOfSizes && isBotanicalName(upper) && isCommonName(lower) && lower.isNameOnly;
 }
 
-/** For a pair with a blank entry: true unless blank entries like it are normal in the table. */
-function isPossibleContinuation(pair: Pair, conventions: Conventions): boolean {
-  const { upper, lower, botanical, common } = pair;
-  if (botanical.score === NameScore.botanical && isCommonName(common)) {
-    const lacksOnlyQuantity = !upper.hasSizeOrPrice && !lower.hasSizeOrPrice;
-    return !(lacksOnlyQuantity && conventions.allowsBlankCommonNames);
-  }
-  if (lower.isMultiColumn) return false;
-  if (!isBlank(lower)) {
-    return (
-      upper.score === NameScore.botanical && lower.hasSizeOrPrice && !conventions.hasBlankPlants
-    );
-  }
-  if (upper.score > lower.score) return upper.hasSizeOrPrice || !conventions.hasBlankPlants;
-  const isCompleteName = lower.score === NameScore.botanical || hasQuotedCultivar(lower.text);
-  return !isCompleteName && conventions.hasSizesOrPrices && !conventions.hasBlankPlants;
-}
-
-/** For a pair with stock on both entries: true if `lower` may hold the second size of `upper`. */
+/** True if `lower` may be a common name that shares its line with the second size of `upper`. */
 const isPossibleSecondSize = ({ upper, lower }: Pair, conventions: Conventions) =>
   lower.line.number === upper.line.number + 1 &&
   !upper.isMultiColumn &&
-  !lower.isMultiColumn &&
   isCommonName(lower) &&
   !conventions.hasCommonNamePlants;
 
-export function classifyPair(pair: Pair, conventions: Conventions): Relation {
-  const { upper, lower } = pair;
-  if (lower.isBracketed) return isMergeable(pair) ? 'continuation' : 'ambiguous';
-  if (!isBlank(upper) && !isBlank(lower)) {
-    return isPossibleSecondSize(pair, conventions) ? 'ambiguous' : 'separate';
-  }
-  const hasDistinctSkus = upper.sku !== '' && lower.sku !== '' && upper.sku !== lower.sku;
+/** True if `pair.lower` could be either a separate plant or a part of `pair.upper`. */
+export function isPossibleContinuation(pair: Pair, conventions: Conventions): boolean {
+  const { upper, lower, botanical, common } = pair;
+  if (lower.isBracketed) return true;
+  if (!isBlank(upper) && !isBlank(lower)) return isPossibleSecondSize(pair, conventions);
+  if (conventions.allowsBlankCommonNames) return false;
+  if (upper.sku && lower.sku && upper.sku !== lower.sku) return false;
   // A botanical name with stock starts a plant, whatever precedes it.
-  if (hasDistinctSkus || (!isBlank(lower) && !followsBotanicalName(lower))) return 'separate';
-  if (isCertainContinuation(pair, conventions)) return 'continuation';
-  return isPossibleContinuation(pair, conventions) ? 'ambiguous' : 'separate';
+  if (!isBlank(lower) && !followsBotanicalName(lower)) return false;
+
+  if (isBotanicalName(botanical) && isCommonName(common)) return true;
+  // This may be a description, or a common name that looks Latin, such as `Atlas Cedar`.
+  if (followsBotanicalName(lower)) return upper.hasSizeOrPrice || !conventions.hasBlankPlants;
+
+  // Any other blank entry is suspect only if the table's plants are never blank.
+  const isCompleteName = isBotanicalName(lower) || hasQuotedCultivar(lower.text);
+  return !isCompleteName && conventions.hasSizesOrPrices && !conventions.hasBlankPlants;
 }

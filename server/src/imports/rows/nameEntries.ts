@@ -15,7 +15,7 @@ export interface NameEntry {
   text: string;
   /** A value of `NameScore`. */
   score: number;
-  /** The folded size on `line`, or '' if it has none. */
+  /** The lower-case size on `line`, or '' if it has none. */
   size: string;
   sku: string;
   isBracketed: boolean;
@@ -108,28 +108,29 @@ function classifyRemark(entry: NameEntry): SkipCode | undefined {
   return isNote(text) || !isPlausibleName(text) ? 'note' : undefined;
 }
 
-/**
- * Groups `lines` into `entries`. `inlineHeadings` are the headings that directly follow a plant,
- * and `remarks` are the lines that only annotate one.
- */
+/** False for small print, and for a line that omits or repeats the previous name. */
+function hasNewName({ text, previous, isNameOnly }: NameEntry): boolean {
+  if (text === previous?.text || (isNameOnly && isNote(text))) return false;
+  return /\p{L}{2}/u.test(splitSizeFromName(text).name);
+}
+
+/** Groups `lines` into `entries` and `headings`. `remarks` are lines that only annotate a plant. */
 export function readNameEntries(columns: Column[], lines: Line[]) {
   const columnGroups = groupColumns(columns);
   const entries: NameEntry[] = [];
-  const inlineHeadings: string[] = [];
+  const headings: NameEntry[] = [];
   const remarks = new Map<Line, SkipCode>();
   let previous: NameEntry | undefined;
   for (const [index, line] of lines.entries()) {
     const entry = readEntry(line, columnGroups, previous);
-    const { text } = entry;
-    const isPlainText = entry.isNameOnly && !entry.isBracketed;
     const remarkCode = classifyRemark(entry);
     if (remarkCode) remarks.set(line, remarkCode);
-    if (isTotal(text)) {
+    if (isTotal(entry.text)) {
       previous = undefined;
     } else if (isHeading(entry, lines[index + 1], columnGroups)) {
-      if (isAdjacent(entry)) inlineHeadings.push(text);
+      headings.push(entry);
       previous = undefined;
-    } else if (hasNewName(entry) && !remarkCode && !(isPlainText && isNote(text))) {
+    } else if (!remarkCode && hasNewName(entry)) {
       entries.push(entry);
       previous = entry;
     } else if (previous) {
@@ -138,11 +139,8 @@ export function readNameEntries(columns: Column[], lines: Line[]) {
       previous.hasQuantity ||= entry.hasQuantity;
     }
   }
-  return { entries, inlineHeadings, remarks };
+  return { entries, headings, remarks };
 }
-
-const hasNewName = ({ text, previous }: NameEntry) =>
-  text !== previous?.text && /\p{L}{2}/u.test(text) && !isOnlySize(text);
 
 /** True if no blank row separates the entry from the previous one. */
 export const isAdjacent = ({ line, previous }: NameEntry) =>
@@ -158,10 +156,8 @@ export const isCommonName = ({ score, text }: NameEntry) =>
   !hasQuotedCultivar(text) &&
   isPlausibleName(text);
 
+const hasOwnStock = (entry: NameEntry) => !entry.isNameOnly && !isBlank(entry);
+
 /** A plant's second line has a different size, so stock in the same size indicates two plants. */
 export const hasSameSize = (upper: NameEntry, lower: NameEntry) =>
-  !upper.isNameOnly &&
-  !lower.isNameOnly &&
-  !isBlank(upper) &&
-  !isBlank(lower) &&
-  upper.size === lower.size;
+  hasOwnStock(upper) && hasOwnStock(lower) && upper.size === lower.size;

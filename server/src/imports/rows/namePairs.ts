@@ -1,7 +1,12 @@
 import type { SkipCode } from '@stockbed/domain';
 import type { Column } from '../layout/column';
 import type { Line } from '../sheet';
-import { classifyPair, detectConventions, isNonHeading } from './continuations';
+import {
+  detectConventions,
+  isCertainContinuation,
+  isNonHeading,
+  isPossibleContinuation,
+} from './continuations';
 import { hasSameSize, isBlank, readNameEntries } from './nameEntries';
 import { createPair, findAlternatingPairs, findLayoutPairs, type Pair } from './pairedLayout';
 
@@ -27,9 +32,16 @@ function mergePair(result: NamePairs, { upper, lower, botanical, common }: Pair)
   if (redundant) result.skipCodes.set(redundant.line, 'other_name');
 }
 
+function flagPair(result: NamePairs, { upper, lower }: Pair) {
+  // A flag on a blank entry also covers its pair with the next plant.
+  const isAlreadyFlagged =
+    result.ambiguousLines.has(upper.line) && isBlank(upper) && !isBlank(lower);
+  if (!isAlreadyFlagged) result.ambiguousLines.add(lower.line);
+}
+
 /** Merges the pairs of a table-wide layout first, then classifies each remaining entry. */
 export function findNamePairs(columns: Column[], lines: Line[]): NamePairs {
-  const { entries, inlineHeadings, remarks } = readNameEntries(columns, lines);
+  const { entries, headings, remarks } = readNameEntries(columns, lines);
   const result: NamePairs = {
     names: new Map(),
     skipCodes: new Map(remarks),
@@ -43,23 +55,21 @@ export function findNamePairs(columns: Column[], lines: Line[]): NamePairs {
     else mergePair(result, pair);
   }
 
-  const conventions = detectConventions(entries, inlineHeadings);
-  for (const entry of entries) {
-    if (conventions.hasCommonNamePlants && isNonHeading(entry, conventions)) {
-      result.nonHeadingLines.add(entry.line);
-    }
-    if (!entry.previous || result.names.has(entry.line)) continue;
-    const pair = createPair(entry.previous, entry);
-    const relation = classifyPair(pair, conventions);
-    // A flag on a blank entry also covers its pair with the next plant.
-    const isAlreadyFlagged =
-      result.ambiguousLines.has(pair.upper.line) && isBlank(pair.upper) && !isBlank(entry);
-    if (relation === 'continuation' && !result.names.has(pair.upper.line)) {
+  const conventions = detectConventions(entries, headings);
+  for (const lower of entries) {
+    const upper = lower.previous;
+    if (!upper || lower.isMultiColumn || result.names.has(lower.line)) continue;
+    const pair = createPair(upper, lower);
+    if (isCertainContinuation(pair, conventions) && !result.names.has(upper.line)) {
       mergePair(result, pair);
-    } else if (relation !== 'separate' && !isAlreadyFlagged) {
-      result.ambiguousLines.add(entry.line);
-      if (isNonHeading(entry, conventions)) result.nonHeadingLines.add(entry.line);
+    } else if (isPossibleContinuation(pair, conventions)) {
+      flagPair(result, pair);
     }
+  }
+
+  for (const entry of entries) {
+    const mayBePlant = result.ambiguousLines.has(entry.line) || conventions.hasCommonNamePlants;
+    if (mayBePlant && isNonHeading(entry, conventions)) result.nonHeadingLines.add(entry.line);
   }
   return result;
 }
