@@ -149,6 +149,16 @@ describe('an ambiguous row is flagged', () => {
     expect(readFlaggedNames(file)).toEqual(['Basil']);
   });
 
+  test('when it is a botanical name under a common name in a list without sizes', () => {
+    const file = table('Plant | Qty', 'Basil | 3', 'Ocimum basilicum', 'Dill | 4', 'Mint | 2');
+    expect(readFlaggedNames(file)).toEqual(['Ocimum basilicum']);
+  });
+
+  test('when it is bracketed and repeats the size above it', () => {
+    const file = buildBotanicalList(MAPLE, '(Red Maple) | #7 | 5 | 45');
+    expect(readFlaggedNames(file)).toEqual(['(Red Maple)']);
+  });
+
   test('when merging would discard its notes', () => {
     const file = table('Plant | Size | Notes', 'Acer rubrum | #7', 'Red Maple | | Staked');
     expect(readFlaggedNames(file)).toEqual(['Red Maple']);
@@ -194,6 +204,7 @@ test.each([
   ['Native Birches', []],
   ['BIRCH', []],
   ['Small Fruit', []],
+  ['Betula', []],
   ['Birch', ['Maple']],
 ])('the heading %s is not a continuation row', (text, linesAbove) => {
   const { skipped } = readList(buildBotanicalList(...linesAbove, MAPLE, text));

@@ -1,5 +1,4 @@
 import { hasPlantWord, isCapitalizedName, isPlausibleName, NameScore } from '../cells/commonNames';
-import { hasQuotedCultivar } from '../cells/names';
 import { isUpperCase } from '../cells/remarks';
 import { hasSameSize, isAdjacent, isBlank, isCommonName, type NameEntry } from './nameEntries';
 import { hasBothNameTypes, type Pair } from './pairedLayout';
@@ -44,8 +43,7 @@ function isBlankPlant(entry: NameEntry, next: NameEntry | undefined): boolean {
     return !hasCommonNameAbove && !hasCommonNameBelow;
   }
   // One blank common name may be a synonym of the plant above it, but a second one is a plant.
-  if (!previous || followsBotanicalName(previous)) return false;
-  return isCommonName(entry) && isBlank(previous);
+  return isCommonName(entry) && previous !== undefined && isBlank(previous);
 }
 
 /** True for a common name with stock that cannot be a second size of the previous plant. */
@@ -113,25 +111,19 @@ export function isCertainContinuation(pair: Pair, conventions: Conventions): boo
   const mayBeHeading = conventions.hasAmbiguousHeadings || !isNonHeading(lower, conventions);
   if (mayBePlant || mayBeHeading) return false;
 
-  const hasOneSetOfSizes =
-    (upper.hasSizeOrPrice && isBlank(lower)) || (isBlank(upper) && lower.hasSizeOrPrice);
+  const hasOneSetOfSizes = upper.hasSizeOrPrice !== lower.hasSizeOrPrice;
   return hasOneSetOfSizes && isBotanicalName(upper) && isCommonName(lower) && lower.isNameOnly;
 }
-
-/** True if `lower` may be a common name that shares its line with the second size of `upper`. */
-const isPossibleSecondSize = ({ upper, lower }: Pair, conventions: Conventions) =>
-  lower.line.number === upper.line.number + 1 &&
-  !upper.isMultiColumn &&
-  isCommonName(lower) &&
-  !conventions.hasCommonNamePlants;
 
 /** True if `pair.lower` could be either a separate plant or a part of `pair.upper`. */
 export function isPossibleContinuation(pair: Pair, conventions: Conventions): boolean {
   const { upper, lower, botanical, common } = pair;
   if (lower.isBracketed) return true;
-  if (!isBlank(upper) && !isBlank(lower)) return isPossibleSecondSize(pair, conventions);
+  if (!isBlank(upper) && !isBlank(lower)) {
+    // A common name may share its line with the plant's second size.
+    return isCommonName(lower) && !upper.isMultiColumn && !conventions.hasCommonNamePlants;
+  }
   if (conventions.allowsBlankCommonNames) return false;
-  if (upper.sku && lower.sku && upper.sku !== lower.sku) return false;
   // A botanical name with stock starts a plant, whatever precedes it.
   if (!isBlank(lower) && !followsBotanicalName(lower)) return false;
 
@@ -139,7 +131,6 @@ export function isPossibleContinuation(pair: Pair, conventions: Conventions): bo
   // This may be a description, or a common name that looks Latin, such as `Atlas Cedar`.
   if (followsBotanicalName(lower)) return upper.hasSizeOrPrice || !conventions.hasBlankPlants;
 
-  // Any other blank entry is suspect only if the table's plants are never blank.
-  const isCompleteName = isBotanicalName(lower) || hasQuotedCultivar(lower.text);
-  return !isCompleteName && conventions.hasSizesOrPrices && !conventions.hasBlankPlants;
+  // Any other blank entry is ambiguous only if the table's plants are never blank.
+  return !isBotanicalName(lower) && conventions.hasSizesOrPrices && !conventions.hasBlankPlants;
 }

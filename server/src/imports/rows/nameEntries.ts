@@ -17,7 +17,6 @@ export interface NameEntry {
   score: number;
   /** The lower-case size on `line`, or '' if it has none. */
   size: string;
-  sku: string;
   isBracketed: boolean;
   /** True if the name spans several columns, such as botanical and common. */
   isMultiColumn: boolean;
@@ -47,7 +46,7 @@ function groupColumns(columns: Column[]) {
   };
   const groupedColumns = Object.values(grouped).flat();
   const other = columns.filter((column) => !groupedColumns.includes(column));
-  return { ...grouped, other, sku: withRole(columns, 'sku') };
+  return { ...grouped, other };
 }
 
 type ColumnGroups = ReturnType<typeof groupColumns>;
@@ -77,7 +76,6 @@ function readEntry(line: Line, columns: ColumnGroups, previous?: NameEntry): Nam
     text,
     score: getNameScore(text),
     size: (sizeInColumns || sizeInName).toLowerCase(),
-    sku: readValues(line, columns.sku).join(' '),
     isBracketed: BRACKETED.test(rawName),
     isMultiColumn: secondName !== undefined,
     isNameOnly: !hasSizeOrPrice && !hasQuantity && repeatsOtherValues,
