@@ -66,24 +66,25 @@ function usualWidth({ titles, lines }: Section): number {
 }
 
 function readLines(section: Section, blocks: Block[], reading: SheetReading) {
-  const width = usualWidth(section);
-  section.lines.forEach((line, position) => {
-    const outcomes = blocks.map(({ reader, own }) =>
-      own.some(({ index }) => line.cells[index])
-        ? reader.readLine(line, section.lines[position + 1])
+  const columnCount = usualWidth(section);
+  section.lines.forEach((line, lineIndex) => {
+    const outcomes = blocks.map(({ reader, own: columns }) =>
+      columns.some(({ index }) => line.cells[index])
+        ? reader.readLine(line, section.lines[lineIndex + 1])
         : undefined,
     );
-    // A heading with nothing beside it runs across the page.
+    // A heading that is the only cell of its line applies to every block.
     if (outcomes[0] === 'heading' && loneText(line)) {
       for (const { reader } of blocks.slice(1)) reader.enter(loneText(line));
     }
     const rows = outcomes.flatMap((outcome) => (Array.isArray(outcome) ? outcome : []));
-    // A hidden line still names the plant for those under it. An exported one may hold an edit.
+    // Hidden lines are still parsed, because later lines inherit their name. A hidden line with a
+    // `listingId` is kept, because it may hold an edit.
     if (line.hidden && rows.some(({ listingId }) => !listingId)) {
       reading.skipped.push(skippedLine(line, 'hidden'));
       return;
     }
-    reading.rows.push(...rows.map((row) => withoutShiftedFigures(row, line, width)));
+    reading.rows.push(...rows.map((row) => withoutShiftedFigures(row, line, columnCount)));
     if (reading.rows.length > IMPORT_LIMITS.maxRows) throw new RefusedFile('too_many_rows');
     if (rows.length > 0) return;
 

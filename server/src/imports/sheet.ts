@@ -54,9 +54,9 @@ export const textOf = (cell: Cell | undefined) => cell?.text.replace(/\s{2,}|[^\
 
 export const isFormulaError = ({ text }: Cell) => /^#(N\/A|[A-Z/0]+[!?]|#{2,})$/i.test(text);
 
-/** Dashes and programs' placeholders, which stand for an empty cell. */
-const FILLER = /^(?:[-–—_.]+|n\/a|null|default title)$/i;
+/** Values that represent an empty cell. */
+const EMPTY_PLACEHOLDER = /^(?:[-–—_.]+|n\/a|null|default title)$/i;
 
-/** A cell's wording on one line, or '' when it says nothing. */
-export const wordingOf = (cell: Cell | undefined) =>
-  !cell || FILLER.test(cell.text) || isFormulaError(cell) ? '' : textOf(cell);
+/** Returns the text of `cell` on one line, or '' for a placeholder or a formula error. */
+export const readCellText = (cell: Cell | undefined) =>
+  !cell || EMPTY_PLACEHOLDER.test(cell.text) || isFormulaError(cell) ? '' : textOf(cell);

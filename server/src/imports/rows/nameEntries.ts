@@ -1,10 +1,10 @@
 import { DIMENSIONS, type ColumnRole, type SkipCode } from '@stockbed/domain';
 import { isGroupName } from '../cells/categories';
 import { getNameScore, hasSynonymPrefix, isPlausibleName, NameScore } from '../cells/commonNames';
-import { hasQuotedCultivar, isFullPlantName, isOnlySize, splitSizeFromName } from '../cells/names';
+import { hasQuotedCultivar, isFullPlantName, splitSizeFromName } from '../cells/names';
 import { isNote, isTotal } from '../cells/remarks';
 import { withRole, type Column } from '../layout/column';
-import { wordingOf, type Line } from '../sheet';
+import { readCellText, type Line } from '../sheet';
 import { isSiteName } from './headings';
 
 /** A line that has a name, grouped with the following lines that omit or repeat that name. */
@@ -52,11 +52,11 @@ function groupColumns(columns: Column[]) {
 type ColumnGroups = ReturnType<typeof groupColumns>;
 
 const readValues = (line: Line, columns: Column[]) =>
-  columns.map(({ index }) => wordingOf(line.cells[index])).filter(Boolean);
+  columns.map(({ index }) => readCellText(line.cells[index])).filter(Boolean);
 
 /** Excludes merged cells, whose value belongs to the line above. */
 const findFilledColumns = (line: Line, columns: Column[]) =>
-  columns.filter(({ index }) => wordingOf(line.cells[index]) && !line.cells[index]?.merged);
+  columns.filter(({ index }) => readCellText(line.cells[index]) && !line.cells[index]?.merged);
 
 function readEntry(line: Line, columns: ColumnGroups, previous?: NameEntry): NameEntry {
   const hasOwnValue = (group: Column[]) => findFilledColumns(line, group).length > 0;

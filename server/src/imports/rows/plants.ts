@@ -33,12 +33,12 @@ function splitName(text: string, table: Table, line: Line) {
 }
 
 export function readPlant(table: Table, line: Line): Plant {
-  const paired = table.namePairs.names.get(line);
-  const nameAt = (role: ColumnRole, text = wordingsAt(table, line, role).join(' ')) =>
+  const pairedNames = table.namePairs.names.get(line);
+  const readName = (role: ColumnRole, text = wordingsAt(table, line, role).join(' ')) =>
     splitName(text, table, line);
-  const botanical = nameAt('botanicalName', paired?.botanicalName);
-  const common = nameAt('commonName', paired?.commonName);
-  const variety = nameAt('variety');
+  const botanical = readName('botanicalName', pairedNames?.botanicalName);
+  const common = readName('commonName', pairedNames?.commonName);
+  const variety = readName('variety');
   return {
     botanical: botanical.name,
     common: common.name,

@@ -1,7 +1,7 @@
 import { DIMENSIONS, type ImportRow, type LengthUnit, type SheetField } from '@stockbed/domain';
 import { readContainer, readDateAsSize, readDimension, readSize, type Size } from '../cells/sizes';
 import type { Column } from '../layout/column';
-import { wordingOf, type Line } from '../sheet';
+import { readCellText, type Line } from '../sheet';
 import type { Offer } from './offers';
 import type { Plant } from './plants';
 import { flag, put } from './rowDraft';
@@ -26,7 +26,7 @@ export function putSizes(row: ImportRow, table: Table, line: Line, plant: Plant,
     sizes.push(size);
   };
   const readPot = (text: string) => readContainer(text, { category });
-  const textAt = ({ index }: Column) => wordingOf(line.cells[index]);
+  const textAt = ({ index }: Column) => readCellText(line.cells[index]);
 
   for (const column of table.byRole.containerSize ?? []) {
     add(withPotUnit(textAt(column), column), 'containerSize', readPot);

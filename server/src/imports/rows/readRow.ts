@@ -12,7 +12,7 @@ import {
 } from '@stockbed/domain';
 import { rangeBehindDate } from '../cells/dates';
 import { readDateAsSize, readDimension } from '../cells/sizes';
-import { isFormulaError, wordingOf, type Line } from '../sheet';
+import { isFormulaError, readCellText, type Line } from '../sheet';
 import type { Offer } from './offers';
 import { nameOf, namesOf, type Plant } from './plants';
 import { putFigures } from './putFigures';
@@ -66,7 +66,7 @@ function putExportedText(row: ImportRow, table: Table, line: Line) {
   }
   for (const dimension of DIMENSIONS) {
     const [column] = table.byRole[dimension] ?? [];
-    const text = wordingOf(usableCell(line, column));
+    const text = readCellText(usableCell(line, column));
     if (text === '') continue;
     const size = readDateAsSize(text) ?? readDimension(dimension, text, column?.unit);
     flag(row, size.doubt, text, dimension);

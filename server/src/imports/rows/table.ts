@@ -4,7 +4,7 @@ import { splitSizeFromName } from '../cells/names';
 import { decimalMarkOf, type DecimalMark } from '../cells/numbers';
 import { readSize } from '../cells/sizes';
 import { withRole, type Column } from '../layout/column';
-import { isFormulaError, wordingOf, type Line } from '../sheet';
+import { isFormulaError, readCellText, type Line } from '../sheet';
 import { offersOf, type Offer } from './offers';
 import { findNamePairs, type NamePairs } from './namePairs';
 
@@ -59,7 +59,7 @@ export function tableOf(columns: Column[], lines: Line[], currency: string): Tab
 
 /** The wording of each filled cell that has this role. */
 export const wordingsAt = (table: Table, line: Line, role: ColumnRole) =>
-  table.byRole[role]?.map(({ index }) => wordingOf(line.cells[index])).filter(Boolean) ?? [];
+  table.byRole[role]?.map(({ index }) => readCellText(line.cells[index])).filter(Boolean) ?? [];
 
 export function usableCell(line: Line, column: Column | undefined) {
   const cell = column && line.cells[column.index];
@@ -69,7 +69,7 @@ export function usableCell(line: Line, column: Column | undefined) {
 export const filledOn = (line: Line, columns: (Column | undefined)[]) =>
   columns
     .filter((column) => column !== undefined)
-    .filter(({ index }) => wordingOf(line.cells[index]));
+    .filter(({ index }) => readCellText(line.cells[index]));
 
 export const offersOn = ({ offers }: Table, line: Line) =>
   offers.filter(({ prices, quantities }) => filledOn(line, [prices, quantities]).length > 0);

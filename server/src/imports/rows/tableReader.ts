@@ -51,12 +51,12 @@ export class TableReader {
   readLine(line: Line, next?: Line): ImportRow[] | SkipCode | undefined {
     const plant = readPlant(this.table, line);
     if (listingIdOn(this.table, line)) return [readRow(this.table, line, plant)];
-    const [first, second] = filledOn(line, this.table.columns);
-    if (!first) return undefined;
+    const [firstColumn, secondColumn] = filledOn(line, this.table.columns);
+    if (!firstColumn) return undefined;
     const skipCode = this.table.namePairs.skipCodes.get(line);
     if (skipCode) return skipCode;
 
-    const text = textOf(line.cells[first.index]);
+    const text = textOf(line.cells[firstColumn.index]);
     const name = nameOf(plant);
     const hasSize = this.hasSize(line, plant);
     if (!(name && hasSize) && (isTotal(text) || isTotal(name) || this.sumsGroup(line, name))) {
@@ -65,27 +65,35 @@ export class TableReader {
     }
 
     // A size-only line is a heading if the next line has no size.
-    const isLoneSize = !second && !this.sizeColumns.includes(first) && sizeInHeading(text);
-    if (isLoneSize && next && !this.hasSize(next, readPlant(this.table, next))) {
+    const isSizeOnlyLine =
+      !secondColumn && !this.sizeColumns.includes(firstColumn) && sizeInHeading(text);
+    if (isSizeOnlyLine && next && !this.hasSize(next, readPlant(this.table, next))) {
       this.enter(text);
       return 'heading';
     }
 
-    const isBare = plant.size === '' && filledOn(line, this.stockColumns).length === 0;
-    if (isBare && name && !isGroupName(text) && !isNote(text) && next && this.isSizeOnly(next)) {
+    const hasNoStock = plant.size === '' && filledOn(line, this.stockColumns).length === 0;
+    if (
+      hasNoStock &&
+      name &&
+      !isGroupName(text) &&
+      !isNote(text) &&
+      next &&
+      this.isSizeOnly(next)
+    ) {
       this.above = this.complete(plant);
       return 'heading';
     }
 
-    const standsAlone = second
-      ? isBare && isGroupName(text) && first.role !== 'category'
+    const isHeadingCandidate = secondColumn
+      ? hasNoStock && isGroupName(text) && firstColumn.role !== 'category'
       : isGroupName(text) || (plant.size === '' && !isOnlySize(text) && !this.isUnderGenus(name));
-    const kind =
-      standsAlone &&
+    const textSkipCode =
+      isHeadingCandidate &&
       !this.table.namePairs.nonHeadingLines.has(line) &&
-      kindOfLoneText(text, first, next ? nameOf(readPlant(this.table, next)) : '');
-    if (kind === 'heading') this.enter(text);
-    if (kind) return kind;
+      kindOfLoneText(text, firstColumn, next ? nameOf(readPlant(this.table, next)) : '');
+    if (textSkipCode === 'heading') this.enter(text);
+    if (textSkipCode) return textSkipCode;
     return name || hasSize ? this.rowsOf(line, this.complete(plant)) : 'no_name';
   }
 
