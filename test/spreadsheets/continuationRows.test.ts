@@ -133,7 +133,7 @@ describe('an ambiguous row is flagged', () => {
   });
 
   test.each([
-    ['Ornamental Grass', 'Shade Trees'],
+    ['Fountain Grass', 'Shade Trees'],
     ['Japanese Maple', 'TREES'],
   ])('when %s may be the next heading after %s', (text, heading) => {
     expect(readFlaggedNames(buildBotanicalList(heading, MAPLE, text))).toEqual([text]);
@@ -219,4 +219,14 @@ test('a name-only row under a plant that has both names is a heading', () => {
     'Panicum virgatum | Switchgrass | #1',
   );
   expect(readList(file).skipped.at(-1)).toMatchObject({ line: 3, code: 'heading' });
+});
+
+test('rows after a flagged possible heading do not inherit the previous category', () => {
+  const { rows } = readList(buildBotanicalList('Trees', MAPLE, 'Butterfly Garden'));
+  expect([rows[0].fields.category, rows.at(-1).fields.category]).toEqual(['tree', undefined]);
+});
+
+test('the singular heading Ornamental Grass sets the category of later rows', () => {
+  const { rows } = readList(buildBotanicalList('Trees', MAPLE, 'Ornamental Grass'));
+  expect(rows.at(-1).fields.category).toBe('grass');
 });

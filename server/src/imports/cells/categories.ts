@@ -21,7 +21,7 @@ export function categoryOf(text: string): Category | undefined {
 }
 
 const OTHER_GROUPS =
-  /\b(conifers|evergreens|deciduous|natives|edibles|succulents|herbs|tropicals|aquatics|bulbs|hedging|topiary|ground ?covers?|plants|specials|coniferas|coniferen|coniferes)\b/;
+  /\b(conifers|evergreens|deciduous|natives|edibles|succulents|herbs|tropicals|aquatics|bulbs|hedging|topiary|ground ?covers?|ornamental grass|plants|specials|coniferas|coniferen|coniferes)\b/;
 
 /** Whether the text names a group, as `Ornamental grasses` does and `Fountain grass` does not. */
 export function isGroupName(text: string): boolean {

@@ -48,3 +48,19 @@ export function nextHeading(before: Heading, text: string, ofSheet: Heading): He
     isUpperCase: category || !isLesser ? isUpperCase(text) : before.isUpperCase,
   };
 }
+
+/** For a `text` that may be a heading: clears the values of `current` that it would replace. */
+export function applyPossibleHeading(
+  current: Heading,
+  text: string,
+  sheetHeading: Heading,
+): Heading {
+  if (current.isUpperCase && !isUpperCase(text)) return current;
+  const alternative = nextHeading(current, text, sheetHeading);
+  return {
+    ...current,
+    category: current.category === alternative.category ? current.category : undefined,
+    size: current.size === alternative.size ? current.size : undefined,
+    price: current.price === alternative.price ? current.price : undefined,
+  };
+}

@@ -4,7 +4,7 @@ import { isOnlySize } from '../cells/names';
 import { isNote, isTotal } from '../cells/remarks';
 import { withRole, type Column } from '../layout/column';
 import { textOf, type Line } from '../sheet';
-import { nextHeading, sizeInHeading, type Heading } from './headings';
+import { applyPossibleHeading, nextHeading, sizeInHeading, type Heading } from './headings';
 import { kindOfLoneText } from './loneText';
 import { continuing, isRestOfName, nameOf, readPlant, underGenus, type Plant } from './plants';
 import { listingIdOn, readRow } from './readRow';
@@ -90,10 +90,14 @@ export class TableReader {
       : isGroupName(text) || (plant.size === '' && !isOnlySize(text) && !this.isUnderGenus(name));
     const textSkipCode =
       isHeadingCandidate &&
-      !this.table.namePairs.nonHeadingLines.has(line) &&
       kindOfLoneText(text, firstColumn, next ? nameOf(readPlant(this.table, next)) : '');
-    if (textSkipCode === 'heading') this.enter(text);
-    if (textSkipCode) return textSkipCode;
+    if (textSkipCode && !this.table.namePairs.nonHeadingLines.has(line)) {
+      if (textSkipCode === 'heading') this.enter(text);
+      return textSkipCode;
+    }
+    if (textSkipCode === 'heading' && plant.isAmbiguous) {
+      this.heading = applyPossibleHeading(this.heading, text, this.ofSheet);
+    }
     return name || hasSize ? this.rowsOf(line, this.complete(plant)) : 'no_name';
   }
 
