@@ -96,6 +96,21 @@ describe('matching', () => {
     expect([groups.new.length, groups.unsure.length]).toEqual([1, 1]);
   });
 
+  test('does not match a listing of the same species that has a different common name', () => {
+    const species = { botanicalName: 'Acer rubrum', containerSize: '#15' };
+    const { plan, listings } = nursery({ ...species, commonName: 'October Glory', quantity: 5 });
+
+    const result = plan([{ ...species, commonName: 'Red Sunset', quantity: 80 }]);
+
+    expect(result).toMatchObject({ changes: [], groups: { unsure: [{ candidates: listings }] } });
+  });
+
+  test('matches by species when the line has no common name of its own', () => {
+    const { apply, quantities } = nursery(HOLLY);
+    apply([{ ...HOLLY, commonName: HOLLY.botanicalName, quantity: 8 }]);
+    expect(quantities()).toEqual([8]);
+  });
+
   test('adds an exported row that was copied to make another size', () => {
     const { apply, listings } = nursery({ ...HOLLY, quantity: 5 });
     apply([exported(listings[0], { containerSize: '7 gal', quantity: 2 }), exported(listings[0])]);

@@ -4,6 +4,7 @@ import { placeRows } from './lines';
 import { matchLines } from './matching';
 import { siteFinder } from './placement';
 import { habitsOf, type Reading } from './reading';
+import { remapStoredKeys } from './remapStoredKeys';
 import type { Comparison, ImportLine, ImportMemory, ImportPlan } from './types';
 
 const MEMORY_KEY = 'import:memory';
@@ -21,7 +22,7 @@ function withoutDeleted(memory: ImportMemory | null, listings: Listing[]): Impor
   };
 }
 
-/** Lays the file beside the inventory, with colleagues' latest changes in it. */
+/** Pulls from the server, then matches the rows of `preview` to the stored listings. */
 export async function compareWithInventory(
   services: Services,
   { preview, placement }: Reading,
@@ -29,8 +30,9 @@ export async function compareWithInventory(
   await services.sync.pullNow();
   const listings = await services.listings.find({}, { sort: 'name' });
   const sites = await services.sites.list();
-  const memory = withoutDeleted(await services.scratch.get<ImportMemory>(MEMORY_KEY), listings);
+  const storedMemory = await services.scratch.get<ImportMemory>(MEMORY_KEY);
   const lines = placeRows(preview.rows, siteFinder(placement, sites, listings));
+  const memory = remapStoredKeys(withoutDeleted(storedMemory, listings), lines);
   const ids = new Map<ImportLine, string>();
 
   return {

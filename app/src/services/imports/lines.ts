@@ -40,6 +40,23 @@ function identityOf(fields: SheetFields, siteId = ''): string {
   );
 }
 
+/** Indexes of the names among the `|`-separated segments of a key from `identityOf`. */
+const BOTANICAL_NAME_INDEX = 2;
+const COMMON_NAME_INDEX = 3;
+
+/** False if the common name in `key` is a copy of its botanical name. */
+export function hasOwnCommonName(key: string): boolean {
+  const segments = key.split('|');
+  return segments[COMMON_NAME_INDEX] !== segments[BOTANICAL_NAME_INDEX];
+}
+
+/** Blanks the common name in `key`. Returns undefined if `key` has no botanical name. */
+export function omitCommonName(key: string): string | undefined {
+  const segments = key.split('|');
+  segments[COMMON_NAME_INDEX] = '';
+  return segments[BOTANICAL_NAME_INDEX] ? segments.join('|') : undefined;
+}
+
 export function groupBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => string | undefined) {
   const groups = new Map<string, Item[]>();
   for (const item of items) {

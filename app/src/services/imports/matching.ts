@@ -1,4 +1,4 @@
-import type { Listing, SheetFields } from '@stockbed/domain';
+import { standInName, type Listing, type SheetFields } from '@stockbed/domain';
 import {
   comparableCode,
   comparableSize,
@@ -9,15 +9,27 @@ import {
 } from './lines';
 import type { ImportLine, ImportMemory, Matches } from './types';
 
-/** What a line and a listing are compared by, worked out once. '' is unknown. */
-function traitsOf(fields: SheetFields, place: { id?: string; key?: string; site?: string }) {
+const CULTIVAR_QUOTE = /\s['‘"“]/;
+
+/**
+ * Returns the common name if it may be all that identifies the cultivar, as `Red Sunset` does for
+ * `Acer rubrum`. Returns '' if `botanicalName` has a cultivar or `commonName` is a copy of it.
+ */
+function getDistinguishingName({ botanicalName, commonName }: SheetFields): string {
+  if (!botanicalName || CULTIVAR_QUOTE.test(botanicalName)) return '';
+  return commonName === standInName(botanicalName) ? '' : comparableText(commonName);
+}
+
+/** Normalizes the values that `RULES` compare. An empty string means unknown. */
+function getTraits(fields: SheetFields, source: { id?: string; key?: string; site?: string }) {
   return {
-    id: place.id ?? '',
-    key: place.key ?? '',
-    site: place.site ?? '',
+    id: source.id ?? '',
+    key: source.key ?? '',
+    site: source.site ?? '',
     sku: comparableCode(fields.sku),
     botanical: comparableText(fields.botanicalName),
     common: comparableText(fields.commonName),
+    distinguishingName: getDistinguishingName(fields),
     container: comparableSize(fields.containerSize),
     grade: comparableSize(fields.grade),
     size: sizeKey(fields),
@@ -26,7 +38,7 @@ function traitsOf(fields: SheetFields, place: { id?: string; key?: string; site?
     caliper: String(fields.caliperMm ?? ''),
   };
 }
-type Traits = ReturnType<typeof traitsOf>;
+type Traits = ReturnType<typeof getTraits>;
 type Trait = keyof Traits;
 
 interface Rule {
@@ -49,7 +61,10 @@ const RULES: Rule[] = [
     same: ['common', 'site', 'size', 'detail'],
     agreeing: ['sku', 'botanical', 'height', 'caliper'],
   },
-  { same: ['botanical', 'site', 'size'], agreeing: ['sku', 'height', 'caliper'] },
+  {
+    same: ['botanical', 'site', 'size'],
+    agreeing: ['sku', 'distinguishingName', 'height', 'caliper'],
+  },
   { same: ['common', 'site', 'size'], agreeing: ['sku', 'botanical', 'height', 'caliper'] },
 ];
 
@@ -89,7 +104,7 @@ export function matchLines(
   const openLines = new Map(
     lines.map((line) => [
       line,
-      traitsOf(line.fields, { id: line.listingId, key: line.key, site: line.siteId }),
+      getTraits(line.fields, { id: line.listingId, key: line.key, site: line.siteId }),
     ]),
   );
   const openListings = new Map(
@@ -97,7 +112,7 @@ export function matchLines(
       const { id, locationId } = listing;
       // A draft that has no site yet is taken to stand where the file's stock does.
       const site = locationId ?? lines[0]?.siteId;
-      return [listing, traitsOf(listing, { id, key: memory.lines[id]?.key, site })];
+      return [listing, getTraits(listing, { id, key: memory.lines[id]?.key, site })];
     }),
   );
 
