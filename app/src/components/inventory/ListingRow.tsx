@@ -1,9 +1,10 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, spacing, statusTones, tones } from '../../constants';
 import { useFormat } from '../../hooks/useFormat';
 import type { LocalListing } from '../../services';
+import type { Format } from '../../utils/format';
 import { BotanicalLine, Icon, Photo, StatusChip, SyncBadge, Text, Touchable } from '../ui';
 import { shortageOf, StockBadge, type Shortage } from './StockBadge';
 
@@ -20,22 +21,21 @@ interface ListingRowProps {
   onPressQuantity?(listing: LocalListing): void;
   /** Makes the row a checkbox. */
   checked?: boolean;
-  /** Takes the quantity's place. */
-  trailing?: ReactNode;
 }
 
 const pillWidth = (text: string) =>
   Math.max(sizes.touch, text.length * DIGIT_WIDTH * PixelRatio.getFontScale() + spacing.md);
 
+/** Has no root view: the quantity button is positioned relative to the list's cell. */
 export const ListingRow = memo(function ListingRow(props: ListingRowProps) {
-  const { listing, onPress, onPressQuantity, checked, trailing } = props;
+  const { listing, onPress, onPressQuantity, checked } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const quantity = listing.quantity === null ? UNKNOWN : format.number(listing.quantity);
   const width = pillWidth(quantity);
 
   return (
-    <View>
+    <>
       <Touchable
         role={checked === undefined ? 'button' : 'checkbox'}
         aria-checked={checked}
@@ -43,26 +43,18 @@ export const ListingRow = memo(function ListingRow(props: ListingRowProps) {
         onPress={() => onPress(listing)}
         style={styles.row}
       >
-        <View
-          style={[styles.stripe, { backgroundColor: tones[statusTones[listing.status]].stripe }]}
-        />
+        <StatusStripe status={listing.status} />
         {checked === true && <Icon name="checkbox" size={24} color="accent" />}
         {checked === false && <Icon name="square-outline" size={24} color="muted" />}
         <Photo photo={listing.photos[0]} />
         <View style={styles.fill}>
-          <Description listing={listing} />
-          <View style={[styles.line, styles.lastLine]}>
-            <Badges status={listing.status} shortage={shortageOf(listing)} />
-            {onPressQuantity ? (
-              <View style={{ width }} />
-            ) : (
-              (trailing ?? (
-                <Text variant="calloutStrong" tabular>
-                  {quantity}
-                </Text>
-              ))
-            )}
-          </View>
+          <Description listing={listing} format={format} />
+          <StatusLine
+            status={listing.status}
+            shortage={shortageOf(listing)}
+            quantity={onPressQuantity ? null : quantity}
+            paddingRight={onPressQuantity ? width + spacing.xs : 0}
+          />
           {listing.syncState !== 'synced' && (
             <View style={styles.onThumbnail}>
               <SyncBadge state={listing.syncState} compact />
@@ -70,7 +62,7 @@ export const ListingRow = memo(function ListingRow(props: ListingRowProps) {
           )}
         </View>
       </Touchable>
-      {/* It lies over the row and not inside it, where a screen reader could not reach it. */}
+      {/* A sibling of the row, because a screen reader cannot focus a nested button. */}
       {onPressQuantity && (
         <Touchable
           aria-label={t('inventory.adjustQuantity', { name: listing.commonName, quantity })}
@@ -84,12 +76,15 @@ export const ListingRow = memo(function ListingRow(props: ListingRowProps) {
           </View>
         </Touchable>
       )}
-    </View>
+    </>
   );
 });
 
-function Description({ listing }: { listing: LocalListing }) {
-  const format = useFormat();
+const StatusStripe = memo(function StatusStripe({ status }: Pick<LocalListing, 'status'>) {
+  return <View style={[styles.stripe, { backgroundColor: tones[statusTones[status]].stripe }]} />;
+});
+
+function Description({ listing, format }: { listing: LocalListing; format: Format }) {
   return (
     <>
       <View style={[styles.line, styles.firstLine]}>
@@ -112,14 +107,28 @@ function Description({ listing }: { listing: LocalListing }) {
   );
 }
 
-type BadgesProps = Pick<LocalListing, 'status'> & { shortage: Shortage };
+interface StatusLineProps extends Pick<LocalListing, 'status'> {
+  shortage: Shortage;
+  /** The formatted quantity, or null when the quantity button displays it. */
+  quantity: string | null;
+  /** The width reserved for the quantity button. */
+  paddingRight: number;
+}
 
-/** A recycled row usually gets the badges that it already has. */
-const Badges = memo(function Badges({ status, shortage }: BadgesProps) {
+/** Memoised on primitive props, which usually stay the same when a row is recycled. */
+const StatusLine = memo(function StatusLine(props: StatusLineProps) {
+  const { status, shortage, quantity, paddingRight } = props;
   return (
-    <View style={styles.badges}>
-      <StatusChip status={status} />
-      <StockBadge shortage={shortage} plain />
+    <View style={[styles.line, styles.lastLine, { paddingRight }]}>
+      <View style={styles.badges}>
+        <StatusChip status={status} />
+        {shortage && <StockBadge shortage={shortage} plain />}
+      </View>
+      {quantity !== null && (
+        <Text variant="calloutStrong" tabular>
+          {quantity}
+        </Text>
+      )}
     </View>
   );
 });
