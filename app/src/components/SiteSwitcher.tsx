@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSites } from '../hooks/locations/useSites';
 import { changeFilter, useSelectedSiteId } from '../stores/inventoryFilter';
@@ -12,8 +12,10 @@ interface SiteChipProps {
   prominent?: boolean;
 }
 
-/** Chooses the site that the Dashboard, Inventory and Requests follow. */
-export function SiteSwitcher({ prominent }: Pick<SiteChipProps, 'prominent'>) {
+/** Selects the site that filters the Dashboard, Inventory and Requests. */
+export const SiteSwitcher = memo(function SiteSwitcher({
+  prominent,
+}: Pick<SiteChipProps, 'prominent'>) {
   const selected = useSelectedSiteId();
   return (
     <SiteChip
@@ -22,7 +24,7 @@ export function SiteSwitcher({ prominent }: Pick<SiteChipProps, 'prominent'>) {
       onChange={(siteId) => changeFilter({ siteId })}
     />
   );
-}
+});
 
 export function SiteChip({ value: siteId, onChange, prominent }: SiteChipProps) {
   const { t } = useTranslation();

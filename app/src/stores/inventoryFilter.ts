@@ -15,6 +15,12 @@ export const useInventoryFilter = create<InventoryFilter>(() => ({
 /** Null is every site. */
 export const useSelectedSiteId = () => useInventoryFilter(({ filter }) => filter.siteId ?? null);
 
+export type FilterUpdater = (filter: ListingFilter) => ListingFilter;
+
+/** Replaces the filter with the result of `updater`. */
+export const updateFilter = (updater: FilterUpdater) =>
+  useInventoryFilter.setState(({ filter }) => ({ filter: updater(filter) }));
+
 /** Changes the parts given and leaves the rest. */
 export const changeFilter = (parts: ListingFilter) =>
   useInventoryFilter.setState(({ filter }) => ({ filter: { ...filter, ...parts } }));

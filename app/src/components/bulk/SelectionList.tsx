@@ -68,7 +68,7 @@ export function SelectionList({ initialFilter, selected, onChange }: SelectionLi
 
   return (
     <ListPanel search={search}>
-      <FilterChips filter={filter} onChange={narrow}>
+      <FilterChips filter={filter} onChange={setFilter}>
         <SiteChip value={filter.siteId ?? null} onChange={(siteId) => narrow({ siteId })} />
       </FilterChips>
       <ListingList

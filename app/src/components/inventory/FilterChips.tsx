@@ -1,28 +1,36 @@
 import { LISTING_STATUSES, type ListingStatus } from '@stockbed/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ACTIVE_STATUSES, type ListingFilter } from '../../services';
+import type { FilterUpdater } from '../../stores/inventoryFilter';
 import { Chip, ChipStrip } from '../ui';
 
 interface FilterChipsProps {
   filter: ListingFilter;
-  onChange(changes: Pick<ListingFilter, 'statuses' | 'lowStock' | 'soldOut'>): void;
+  /** Pass a stable function, so that unchanged status chips skip rendering. */
+  onChange(updater: FilterUpdater): void;
   /** Chips that come first, such as the one for the site. */
   children?: ReactNode;
+}
+
+/** `ACTIVE_STATUSES` has a chip of its own, and selects none of the status chips. */
+const getSelectedStatuses = ({ statuses = [] }: ListingFilter) =>
+  statuses === ACTIVE_STATUSES ? [] : statuses;
+
+function toggleStatus(filter: ListingFilter, status: ListingStatus): ListingFilter {
+  const selectedStatuses = getSelectedStatuses(filter);
+  const statuses = selectedStatuses.includes(status)
+    ? selectedStatuses.filter((other) => other !== status)
+    : [...selectedStatuses, status];
+  return { ...filter, statuses };
 }
 
 export function FilterChips({ filter, onChange, children }: FilterChipsProps) {
   const { t } = useTranslation();
   const { lowStock = false, soldOut } = filter;
-  // The Dashboard's "all but withdrawn" shows as one chip, so that a tap on a status narrows it.
-  const allActive = filter.statuses === ACTIVE_STATUSES;
-  const statuses = allActive ? [] : (filter.statuses ?? []);
-  const toggle = (status: ListingStatus) =>
-    onChange({
-      statuses: statuses.includes(status)
-        ? statuses.filter((other) => other !== status)
-        : [...statuses, status],
-    });
+  const selectedStatuses = getSelectedStatuses(filter);
+  const mergeFilter = (changes: ListingFilter) =>
+    onChange((current) => ({ ...current, ...changes }));
 
   return (
     <ChipStrip>
@@ -32,32 +40,49 @@ export function FilterChips({ filter, onChange, children }: FilterChipsProps) {
           role="checkbox"
           label={t('inventory.soldOut')}
           selected
-          onPress={() => onChange({ soldOut: false })}
+          onPress={() => mergeFilter({ soldOut: false })}
         />
       )}
       <Chip
         role="checkbox"
         label={t('inventory.lowStock')}
         selected={lowStock}
-        onPress={() => onChange({ lowStock: !lowStock })}
+        onPress={() => mergeFilter({ lowStock: !lowStock })}
       />
-      {allActive && (
+      {filter.statuses === ACTIVE_STATUSES && (
         <Chip
           role="checkbox"
           label={t('inventory.active')}
           selected
-          onPress={() => onChange({ statuses: [] })}
+          onPress={() => mergeFilter({ statuses: [] })}
         />
       )}
       {LISTING_STATUSES.map((status) => (
-        <Chip
+        <StatusFilterChip
           key={status}
-          role="checkbox"
-          label={t(`status.${status}`)}
-          selected={statuses.includes(status)}
-          onPress={() => toggle(status)}
+          status={status}
+          selected={selectedStatuses.includes(status)}
+          onChange={onChange}
         />
       ))}
     </ChipStrip>
   );
 }
+
+interface StatusFilterChipProps extends Pick<FilterChipsProps, 'onChange'> {
+  status: ListingStatus;
+  selected: boolean;
+}
+
+const StatusFilterChip = memo(function StatusFilterChip(props: StatusFilterChipProps) {
+  const { status, selected, onChange } = props;
+  const { t } = useTranslation();
+  return (
+    <Chip
+      role="checkbox"
+      label={t(`status.${status}`)}
+      selected={selected}
+      onPress={() => onChange((filter) => toggleStatus(filter, status))}
+    />
+  );
+});

@@ -7,49 +7,59 @@ import { ACTIVE_STATUSES, LISTING_SORTS } from '../../services';
 import { changeFilter, useInventoryFilter } from '../../stores/inventoryFilter';
 import { Icon, ProgressBar, SelectSheet, Text, Touchable } from '../ui';
 
-/** The line above the rows: how many match, how far a long sync has come, and their order. */
+/** The list's header. Its controls are memoised, so a new `total` re-renders only the count. */
 export const ListSummary = memo(function ListSummary({ total }: { total: number }) {
   const { t } = useTranslation();
-  const sort = useInventoryFilter((state) => state.sort);
   const progress = useSyncStatus(({ pullProgress }) => pullProgress);
-  const [choosing, setChoosing] = useState(false);
-  const order = t(`inventory.sort.${sort}`);
 
   return (
     <View style={styles.summary}>
       <Text aria-live="polite" variant="caption" color="muted" style={styles.count}>
         {t('common.listings', { count: total })}
       </Text>
-      <ChosenStatuses />
+      <SelectedStatuses />
       {progress !== null && (
         <View style={styles.progress}>
           <ProgressBar label={t('inventory.firstSync')} done={progress} total={1} />
         </View>
       )}
-      <Touchable
-        aria-label={`${t('inventory.sortBy')}: ${order}`}
-        onPress={() => setChoosing(true)}
-        style={[styles.action, styles.sort]}
-      >
-        <Icon name="swap-vertical" size={16} color="accent" />
-        <Text variant="captionStrong" color="accent" numberOfLines={1} style={styles.label}>
-          {order}
-        </Text>
-      </Touchable>
-      <SelectSheet
-        visible={choosing}
-        title={t('inventory.sortBy')}
-        options={LISTING_SORTS.map((value) => ({ value, label: t(`inventory.sort.${value}`) }))}
-        value={sort}
-        onChange={(chosen) => useInventoryFilter.setState({ sort: chosen })}
-        onClose={() => setChoosing(false)}
-      />
+      <SortButton />
     </View>
   );
 });
 
-/** Names the chosen statuses and clears them, since their chips may have scrolled out of sight. */
-function ChosenStatuses() {
+const SortButton = memo(function SortButton() {
+  const { t } = useTranslation();
+  const sort = useInventoryFilter((state) => state.sort);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sortLabel = t(`inventory.sort.${sort}`);
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${t('inventory.sortBy')}: ${sortLabel}`}
+        onPress={() => setIsSheetOpen(true)}
+        style={[styles.action, styles.sort]}
+      >
+        <Icon name="swap-vertical" size={16} color="accent" />
+        <Text variant="captionStrong" color="accent" numberOfLines={1} style={styles.label}>
+          {sortLabel}
+        </Text>
+      </Touchable>
+      <SelectSheet
+        visible={isSheetOpen}
+        title={t('inventory.sortBy')}
+        options={LISTING_SORTS.map((value) => ({ value, label: t(`inventory.sort.${value}`) }))}
+        value={sort}
+        onChange={(value) => useInventoryFilter.setState({ sort: value })}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+});
+
+/** Lists the selected statuses and clears them on press. Their chips may be scrolled off screen. */
+const SelectedStatuses = memo(function SelectedStatuses() {
   const { t } = useTranslation();
   const statuses = useInventoryFilter((state) => state.filter.statuses);
   if (!statuses?.length || statuses === ACTIVE_STATUSES) return null;
@@ -67,7 +77,7 @@ function ChosenStatuses() {
       <Icon name="close-circle" size={18} color="muted" />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: {

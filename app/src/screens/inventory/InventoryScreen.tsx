@@ -7,7 +7,7 @@ import { SiteSwitcher } from '../../components/SiteSwitcher';
 import { IconButton, ListPanel, Screen, SearchBox } from '../../components/ui';
 import { usePullToSync } from '../../hooks/sync/usePullToSync';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { changeFilter, useInventoryFilter } from '../../stores/inventoryFilter';
+import { changeFilter, updateFilter, useInventoryFilter } from '../../stores/inventoryFilter';
 
 /** Each part follows only its own share of the filter, so that a keystroke redraws little. */
 export function InventoryScreen() {
@@ -48,7 +48,7 @@ function Chips() {
     useShallow(({ filter: { statuses, lowStock, soldOut } }) => ({ statuses, lowStock, soldOut })),
   );
   return (
-    <FilterChips filter={filter} onChange={changeFilter}>
+    <FilterChips filter={filter} onChange={updateFilter}>
       <SiteSwitcher />
     </FilterChips>
   );
