@@ -1,7 +1,8 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSites } from '../hooks/locations/useSites';
-import { changeFilter, useSelectedSiteId } from '../stores/inventoryFilter';
+import { useSelectedSiteId } from '../hooks/useSelectedSiteId';
+import { changeFilter } from '../stores/inventoryFilter';
 import { Chip, SelectSheet, type SelectOption } from './ui';
 
 interface SiteChipProps {

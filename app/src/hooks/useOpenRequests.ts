@@ -1,5 +1,5 @@
-import { useSelectedSiteId } from '../stores/inventoryFilter';
 import { useLocalQuery } from './useLocalQuery';
+import { useSelectedSiteId } from './useSelectedSiteId';
 
 /** The open requests at the selected site, soonest needed first. */
 export function useOpenRequests({ beyondStock }: { beyondStock: boolean }) {

@@ -12,9 +12,6 @@ export const useInventoryFilter = create<InventoryFilter>(() => ({
   sort: 'newest',
 }));
 
-/** Null is every site. */
-export const useSelectedSiteId = () => useInventoryFilter(({ filter }) => filter.siteId ?? null);
-
 export type FilterUpdater = (filter: ListingFilter) => ListingFilter;
 
 /** Replaces the filter with the result of `updater`. */

@@ -2,8 +2,8 @@ import { fold } from '@stockbed/domain';
 import { useMemo } from 'react';
 import { needsUsualSite, unknownLocations, type Placement } from '../../services/imports/placement';
 import type { Reading } from '../../services/imports/reading';
-import { useSelectedSiteId } from '../../stores/inventoryFilter';
 import { useLocalQuery } from '../useLocalQuery';
+import { useSelectedSiteId } from '../useSelectedSiteId';
 
 /** What must be asked about a file's locations, with the answers so far. Null while loading. */
 export function usePlacement({ preview, placement: given }: Reading) {

@@ -2,10 +2,10 @@ import { BLANK_LISTING, type Listing, type ListingFields } from '@stockbed/domai
 import type { RootParams } from '../../navigation/types';
 import type { ScratchKey, Services } from '../../services';
 import type { ShownDraft } from '../../services/outbox/writer';
-import { useSelectedSiteId } from '../../stores/inventoryFilter';
 import { usePreferences } from '../../stores/preferences';
 import { toValues, type FormOrigin, type ListingValues } from '../../utils/listings/formValues';
 import { useOpeningWork } from '../forms/useUnsavedWork';
+import { useSelectedSiteId } from '../useSelectedSiteId';
 
 type Purpose = RootParams['ListingEditor'];
 

@@ -12,9 +12,9 @@ import { useSupplier } from '../../context';
 import { usePullToSync } from '../../hooks/sync/usePullToSync';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useSelectedSiteId } from '../../hooks/useSelectedSiteId';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
 import type { DashboardCounts } from '../../services';
-import { useSelectedSiteId } from '../../stores/inventoryFilter';
 
 export function DashboardScreen() {
   const { t } = useTranslation();

@@ -10,8 +10,8 @@ import {
   useAvailabilityCounts,
   type AvailabilityCounts,
 } from '../../hooks/documents/useAvailabilityCounts';
+import { useSelectedSiteId } from '../../hooks/useSelectedSiteId';
 import { i18n } from '../../i18n';
-import { useSelectedSiteId } from '../../stores/inventoryFilter';
 import { usePreferences } from '../../stores/preferences';
 
 const CAUSES = ['notApproved', 'noStock'] as const;

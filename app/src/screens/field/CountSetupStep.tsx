@@ -17,9 +17,9 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useSelectedSiteId } from '../../hooks/useSelectedSiteId';
 import type { LocalSite } from '../../services';
 import { filterOf, startCount, type Count, type CountScope } from '../../services/field/count';
-import { useSelectedSiteId } from '../../stores/inventoryFilter';
 
 const TIPS = [
   { name: 'walk', icon: 'footsteps-outline' },

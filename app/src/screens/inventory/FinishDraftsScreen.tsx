@@ -14,8 +14,8 @@ import {
 import { useFormOpening } from '../../hooks/listings/useFormOpening';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useSelectedSiteId } from '../../hooks/useSelectedSiteId';
 import { walkingOrder } from '../../services/field/walkingOrder';
-import { useSelectedSiteId } from '../../stores/inventoryFilter';
 
 const FORM_KEY = 'form:listing:finish:';
 

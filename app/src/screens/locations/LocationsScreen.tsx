@@ -12,9 +12,9 @@ import {
 } from '../../components/ui';
 import { useSites } from '../../hooks/locations/useSites';
 import { usePullToSync } from '../../hooks/sync/usePullToSync';
+import { useSelectedSiteId } from '../../hooks/useSelectedSiteId';
 import type { TabProps } from '../../navigation/types';
 import type { LocalSite } from '../../services';
-import { useSelectedSiteId } from '../../stores/inventoryFilter';
 
 export function LocationsScreen({ route, navigation }: TabProps<'Locations'>) {
   const { t } = useTranslation();

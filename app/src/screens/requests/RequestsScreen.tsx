@@ -17,8 +17,9 @@ import {
 import { colors, spacing } from '../../constants';
 import { usePullToSync } from '../../hooks/sync/usePullToSync';
 import { useOpenRequests } from '../../hooks/useOpenRequests';
+import { useSelectedSiteId } from '../../hooks/useSelectedSiteId';
 import type { TabProps } from '../../navigation/types';
-import { changeFilter, useSelectedSiteId } from '../../stores/inventoryFilter';
+import { changeFilter } from '../../stores/inventoryFilter';
 
 export function RequestsScreen({ route, navigation }: TabProps<'Requests'>) {
   const { t } = useTranslation();
