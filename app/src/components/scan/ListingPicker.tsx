@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
@@ -19,6 +19,16 @@ interface ListingPickerProps {
 export function ListingPicker({ filter, sort, renderRow, ...sheet }: ListingPickerProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const renderRowWithDivider = useCallback(
+    (listing: LocalListing) => (
+      <View>
+        {renderRow(listing)}
+        <Divider />
+      </View>
+    ),
+    [renderRow],
+  );
+
   return (
     <Sheet {...sheet} tall scroll={false}>
       <View style={styles.search}>
@@ -28,12 +38,7 @@ export function ListingPicker({ filter, sort, renderRow, ...sheet }: ListingPick
       <ListingList
         filter={{ ...filter, search }}
         sort={sort}
-        renderRow={(listing) => (
-          <View>
-            {renderRow(listing)}
-            <Divider />
-          </View>
-        )}
+        renderRow={renderRowWithDivider}
         empty={<EmptyState icon="search-outline" title={t('inventory.noMatches')} />}
       />
     </Sheet>
