@@ -5,18 +5,9 @@ import { Text, type TextProps } from './Text';
 
 /** Genus and species in italics, with the cultivar and ranks upright. */
 export function BotanicalName({ name, ...rest }: { name: string } & Omit<TextProps, 'children'>) {
-  const parts = botanicalParts(name);
-  // Most names are entirely italic, and need no nested text node.
-  if (parts.every(({ italic }) => italic)) {
-    return (
-      <Text variant="caption" color="muted" {...rest} style={[rest.style, styles.italic]}>
-        {name}
-      </Text>
-    );
-  }
   return (
     <Text variant="caption" color="muted" {...rest}>
-      {parts.map(({ text, italic }, index) =>
+      {botanicalParts(name).map(({ text, italic }, index) =>
         italic ? (
           <NativeText key={index} style={styles.italic}>
             {text}
