@@ -1,6 +1,11 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { expect, test, vi } from 'vitest';
-import { createQueryClient, localQuery, rereadLocalQueries } from './localQueries';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import {
+  createQueryClient,
+  localQuery,
+  rereadLocalQueries,
+  updateRefetchingQueries,
+} from './localQueries';
 
 test('commits during a read let it show its result, and then cause one more read', async () => {
   const client = createQueryClient();
@@ -40,4 +45,40 @@ test('a screen that is out of sight reads nothing until it returns', async () =>
   observer.setOptions(options);
   await vi.waitFor(() => expect(observer.getCurrentResult().data).toBe(3));
   stop();
+});
+
+/** Observes a query whose cached result is 20 and whose next read returns `storedQuantity`. */
+function observeQuantity({ storedQuantity, enabled }) {
+  const client = createQueryClient();
+  const options = { ...localQuery(['quantity'], async () => storedQuantity), initialData: 20 };
+  const observer = new QueryObserver(client, { ...options, enabled });
+  onTestFinished(observer.subscribe(() => {}));
+  return {
+    client,
+    getQuantity: () => observer.getCurrentResult().data,
+    enableQuery: () => observer.setOptions(options),
+  };
+}
+
+test('an update applies to a refetching query until the refetch ends', async () => {
+  const { client, getQuantity } = observeQuantity({ storedQuantity: 3, enabled: true });
+  rereadLocalQueries(client);
+
+  updateRefetchingQueries(client, ['quantity'], () => 5);
+
+  expect(getQuantity()).toBe(5);
+  await vi.waitFor(() => expect(getQuantity()).toBe(3));
+});
+
+test('an update leaves a disabled query invalidated', async () => {
+  const { client, getQuantity, enableQuery } = observeQuantity({
+    storedQuantity: 3,
+    enabled: false,
+  });
+  rereadLocalQueries(client);
+
+  updateRefetchingQueries(client, ['quantity'], () => 5);
+  enableQuery();
+
+  await vi.waitFor(() => expect(getQuantity()).toBe(3));
 });

@@ -22,6 +22,22 @@ export const localQuery = <Data>(key: QueryKey, read: () => Promise<Data>) =>
   queryOptions({ queryKey: [LOCAL, ...key], queryFn: () => read(), staleTime: Infinity });
 
 /**
+ * Applies `updater` to the cached results under `key` that are being refetched, so that a committed
+ * write renders before the refetch ends. Idle queries are skipped: setting their data would clear
+ * their invalidation, and an unfocused screen would then not refetch when it regains focus.
+ */
+export function updateRefetchingQueries<Data>(
+  client: QueryClient,
+  key: QueryKey,
+  updater: (data: Data) => Data,
+) {
+  client.setQueriesData<Data>(
+    { queryKey: [LOCAL, ...key], fetchStatus: 'fetching' },
+    (data) => data && updater(data),
+  );
+}
+
+/**
  * A read that is under way finishes and then runs again. Cancelling it would leave screens empty
  * for as long as a first sync keeps committing pages.
  */

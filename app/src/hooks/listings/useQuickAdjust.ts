@@ -5,6 +5,7 @@ import {
   type ListingFields,
   type Problems,
 } from '@stockbed/domain';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalListing } from '../../services';
@@ -13,6 +14,7 @@ import { editOf, type Adjustment } from '../../utils/listings/adjustment';
 import { useLocalWrite } from '../useLocalWrite';
 import { useOneAtATime } from '../useOneAtATime';
 import { useListingActions } from './useListingActions';
+import { updateListingRow } from './useListingWindow';
 
 /** A box that holds no number must not erase what a draft has. */
 const unreadable = ({ amount, cents }: Adjustment): Problems => ({
@@ -22,6 +24,7 @@ const unreadable = ({ amount, cents }: Adjustment): Problems => ({
 
 export function useQuickAdjust(seen: LocalListing, onSaved: () => void) {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   const write = useLocalWrite();
   const { report, offerTakeDown } = useListingActions();
   const [adjustment, setAdjustment] = useState<Adjustment>({ mode: 'set' });
@@ -51,6 +54,7 @@ export function useQuickAdjust(seen: LocalListing, onSaved: () => void) {
     onSaved();
     const { saved, back } = result.value;
     if (!saved) return;
+    updateListingRow(queryClient, saved);
     report(saved, messageFor(saved), back && (() => undo(saved, back)));
     await offerTakeDown(seen, saved);
   }
