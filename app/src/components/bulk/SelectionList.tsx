@@ -29,24 +29,25 @@ interface SelectionListProps {
   onChange: Dispatch<SetStateAction<Selection>>;
 }
 
-/** The inventory as checkboxes. Marks outlast the filter, so several searches can add up. */
+/** The inventory as checkboxes. `selected` persists across filter changes. */
 export function SelectionList({ initialFilter, selected, onChange }: SelectionListProps) {
   const { t } = useTranslation();
   const sort = useInventoryFilter((inventory) => inventory.sort);
   const [filter, setFilter] = useState(initialFilter);
-  const narrow = (parts: ListingFilter) => setFilter({ ...filter, ...parts });
-  const { data: shown = [] } = useLocalQuery(
+  const mergeFilter = (changes: ListingFilter) => setFilter({ ...filter, ...changes });
+  const { data: matchingIds = [] } = useLocalQuery(
     ['listingIds', filter],
     ({ listings }) => listings.ids(filter),
     { keepPrevious: true },
   );
-  const listed = useListingTotal();
+  const listingCount = useListingTotal();
 
-  const markedHere = shown.filter((id) => selected.has(id));
-  const allMarked = shown.length > 0 && markedHere.length === shown.length;
-  const outOfSight = selected.size - markedHere.length;
+  const selectedMatchingIds = matchingIds.filter((id) => selected.has(id));
+  const isAllSelected = matchingIds.length > 0 && selectedMatchingIds.length === matchingIds.length;
+  const hiddenSelectedCount = selected.size - selectedMatchingIds.length;
   const toggle = useCallback(
-    ({ id }: LocalListing) => onChange((marks) => withMarks(marks, [id], !marks.has(id))),
+    ({ id }: LocalListing) =>
+      onChange((selection) => withMarks(selection, [id], !selection.has(id))),
     [onChange],
   );
   const renderRow = useCallback(
@@ -61,7 +62,7 @@ export function SelectionList({ initialFilter, selected, onChange }: SelectionLi
       <SearchBox
         label={t('inventory.search')}
         value={filter.search ?? ''}
-        onChangeText={(words) => narrow({ search: words })}
+        onChangeText={(text) => mergeFilter({ search: text })}
       />
     </View>
   );
@@ -69,7 +70,7 @@ export function SelectionList({ initialFilter, selected, onChange }: SelectionLi
   return (
     <ListPanel search={search}>
       <FilterChips filter={filter} onChange={setFilter}>
-        <SiteChip value={filter.siteId ?? null} onChange={(siteId) => narrow({ siteId })} />
+        <SiteChip value={filter.siteId ?? null} onChange={(siteId) => mergeFilter({ siteId })} />
       </FilterChips>
       <ListingList
         filter={filter}
@@ -78,16 +79,16 @@ export function SelectionList({ initialFilter, selected, onChange }: SelectionLi
           <>
             <CheckboxRow
               title={t('field.bulk.selectAll', { total })}
-              checked={allMarked}
-              disabled={shown.length !== total}
-              onPress={() => onChange(withMarks(selected, shown, !allMarked))}
+              checked={isAllSelected}
+              disabled={matchingIds.length !== total}
+              onPress={() => onChange(withMarks(selected, matchingIds, !isAllSelected))}
             />
             <Divider />
           </>
         )}
         renderRow={renderRow}
         empty={
-          listed === 0 ? (
+          listingCount === 0 ? (
             <EmptyState icon="leaf-outline" title={t('documents.noListings')} />
           ) : (
             <EmptyState
@@ -98,15 +99,15 @@ export function SelectionList({ initialFilter, selected, onChange }: SelectionLi
           )
         }
       />
-      {outOfSight > 0 && (
+      {hiddenSelectedCount > 0 && (
         <View style={styles.outOfSight}>
           <Text variant="captionStrong" style={styles.words}>
-            {t('field.bulk.outOfSight', { count: outOfSight })}
+            {t('field.bulk.outOfSight', { count: hiddenSelectedCount })}
           </Text>
           <Button
             variant="link"
             label={t('field.bulk.unselect')}
-            onPress={() => onChange(new Set(markedHere))}
+            onPress={() => onChange(new Set(selectedMatchingIds))}
           />
         </View>
       )}

@@ -4,17 +4,17 @@ import { useServices } from '../../context';
 import { usePreferences } from '../../stores/preferences';
 import { useProfile } from './useSession';
 
-/** Tells the server the chosen language whenever it can be reached, so that e-mails use it too. */
+/** Sends the selected language to the server when it is reachable, so that e-mails use it too. */
 export function useAccountLanguage() {
   const { session, sync } = useServices();
   const { language } = usePreferences();
-  const known = useProfile()?.account.language;
+  const accountLanguage = useProfile()?.account.language;
   // `useSyncStatus` would miss a reconnection while another screen covers the tabs.
   const reachable = useStore(sync.status, (status) => status.reachable);
 
   useEffect(() => {
-    if (!reachable || !known || known === language) return;
+    if (!reachable || !accountLanguage || accountLanguage === language) return;
     // A failure is tried again at the next start or reconnection.
     session.updateAccount({ language }).catch(() => undefined);
-  }, [session, language, known, reachable]);
+  }, [session, language, accountLanguage, reachable]);
 }
