@@ -1,4 +1,5 @@
 import type { Listing } from '@stockbed/domain';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -17,12 +18,12 @@ const UPLOAD_LOOKS = {
 /** Leaves room on a small phone for a rejection's reason to show without scrolling. */
 const SHARE_OF_HEIGHT = 0.29;
 
-/** Each photo whole, as a reviewer sees it. The next one peeps in from the edge. */
-export function Gallery({ listing: { id, photos } }: { listing: Listing }) {
+/** A horizontal list of uncropped photos, sized so that the next one is partly visible. */
+export const Gallery = memo(function Gallery({ id, photos }: Pick<Listing, 'id' | 'photos'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const screen = useSafeAreaFrame();
-  const room = {
+  const maxSize = {
     width: Math.min(screen.width, sizes.content) - 2 * spacing.xl,
     height: screen.height * SHARE_OF_HEIGHT,
   };
@@ -48,7 +49,7 @@ export function Gallery({ listing: { id, photos } }: { listing: Listing }) {
               photo={photo}
               size="full"
               label={t('listing.photos.position', { position: index + 1, total: photos.length })}
-              style={[styles.photo, fitInside(room, photo.width / photo.height)]}
+              style={[styles.photo, fitInside(maxSize, photo.width / photo.height)]}
             />
             {state !== 'done' && (
               <View style={styles.upload}>
@@ -60,7 +61,7 @@ export function Gallery({ listing: { id, photos } }: { listing: Listing }) {
       })}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   none: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },

@@ -26,7 +26,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
         {(listing) =>
           listing ? (
             <>
-              <Gallery listing={listing} />
+              <Gallery id={id} photos={listing.photos} />
               <Summary listing={listing} />
               <ListingRequests listingId={id} />
               <Specifications listing={listing} />

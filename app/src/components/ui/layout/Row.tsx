@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type ColorName } from '../../../constants';
 import { Touchable } from '../controls/Touchable';
@@ -90,7 +90,7 @@ function RowContent({
 }
 
 /** A fact: its label at the start of the line and its value at the end. */
-export function ValueRow({ label, value }: { label: string; value: string }) {
+export const ValueRow = memo(function ValueRow({ label, value }: { label: string; value: string }) {
   return (
     <View accessible style={[styles.row, styles.fact]}>
       <Text variant="callout" color="muted" style={styles.label}>
@@ -101,7 +101,7 @@ export function ValueRow({ label, value }: { label: string; value: string }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
