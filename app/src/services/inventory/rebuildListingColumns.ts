@@ -1,7 +1,7 @@
 import type { Db } from '../database/database';
 import { records } from '../database/schema';
 import { isAmong, upsertAll } from '../database/statements';
-import { listingColumns } from '../outbox/listingColumns';
+import { getListingColumns } from '../outbox/listingColumns';
 import { listingIds, shownListing, toLocalListing } from './listingReads';
 
 /** Limits the number of parsed listings in memory. */
@@ -20,7 +20,7 @@ export async function rebuildListingColumns(db: Db): Promise<void> {
       // An upsert requires the NOT NULL columns even when the row exists.
       entity: row.entity,
       deleted: row.deleted,
-      ...listingColumns(toLocalListing(row)),
+      ...getListingColumns(toLocalListing(row)),
     }));
     await upsertAll(db, records, records.id, updatedRows);
   }

@@ -3,7 +3,7 @@ import { eq, or, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { outbox, records } from '../database/schema';
 import { isAmong, prepared, upsertAll } from '../database/statements';
-import { listingColumns } from './listingColumns';
+import { getListingColumns } from './listingColumns';
 import { localPhotosOf } from './localPhotos';
 import type { Entry, LocalOp } from './types';
 import { heldOps, isListing, queuedOps, syncStateOf, viewOf } from './view';
@@ -46,7 +46,7 @@ function recordRow(entry: Entry, supplier: Supplier) {
     ownVersions: entry.ownVersions,
     edited: view === entry.record ? null : view,
     syncState: view && syncStateOf(entry),
-    ...listingColumns(view && isListing(view) ? view : null),
+    ...getListingColumns(view && isListing(view) ? view : null),
   };
 }
 

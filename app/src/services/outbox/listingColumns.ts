@@ -10,8 +10,8 @@ function getSearchText(listing: Listing) {
   return fold([commonName, botanicalName, containerSize, grade, sku, barcode, bed].join(' '));
 }
 
-/** The columns that lists filter and sort by. */
-export function listingColumns(listing: Listing | null) {
+/** Derives the filter and sort columns. All are null if `listing` is null. */
+export function getListingColumns(listing: Listing | null) {
   const cover = listing?.photos[0];
   return {
     status: listing && listing.status,
