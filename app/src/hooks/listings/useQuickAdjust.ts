@@ -42,7 +42,7 @@ export function useQuickAdjust(seen: LocalListing, onSaved: () => void) {
       : t('listing.adjust.saved', { name, quantity });
   }
 
-  async function save() {
+  async function saveAdjustment() {
     if (hasProblems(unreadable(adjustment))) return setProblems(unreadable(adjustment));
     if (!differIn<ListingFields>(seen, { ...seen, ...edit }, ['quantity', 'unitPrice'])) {
       return onSaved();
@@ -64,5 +64,5 @@ export function useQuickAdjust(seen: LocalListing, onSaved: () => void) {
     setProblems({});
   }
 
-  return { adjustment, edit, problems, change, save: useOneAtATime(save) };
+  return { adjustment, edit, problems, change, save: useOneAtATime(saveAdjustment) };
 }

@@ -26,25 +26,25 @@ export function putSizes(row: ImportRow, table: Table, line: Line, plant: Plant,
     sizes.push(size);
   };
   const readPot = (text: string) => readContainer(text, { category });
-  const textAt = ({ index }: Column) => readCellText(line.cells[index]);
+  const readColumnText = ({ index }: Column) => readCellText(line.cells[index]);
 
   for (const column of table.byRole.containerSize ?? []) {
-    add(withPotUnit(textAt(column), column), 'containerSize', readPot);
+    add(withPotUnit(readColumnText(column), column), 'containerSize', readPot);
   }
   for (const dimension of DIMENSIONS) {
     for (const column of table.byRole[dimension] ?? []) {
-      add(textAt(column), dimension, (text) => readDimension(dimension, text, column.unit));
+      add(readColumnText(column), dimension, (text) => readDimension(dimension, text, column.unit));
     }
   }
   const readAnySize = (text: string, unit?: LengthUnit) =>
     readSize(text, { category, container: container(), unit, isAmongPots: table.sellsOnlyPots });
   for (const column of table.byRole.size ?? []) {
-    add(textAt(column), 'grade', (text) => readAnySize(text, column.unit));
+    add(readColumnText(column), 'grade', (text) => readAnySize(text, column.unit));
   }
   add(offer.size ?? '', 'grade', offer.isPot ? readPot : readAnySize);
   add(plant.size, 'grade', readAnySize);
   for (const column of table.byRole.grade ?? [])
-    add(textAt(column), 'grade', (grade) => ({ grade }));
+    add(readColumnText(column), 'grade', (grade) => ({ grade }));
 
   const [pot, ...otherPots] = new Set(sizes.flatMap((size) => size.containerSize ?? []));
   const wordings = new Set([...sizes.flatMap((size) => size.grade ?? []), ...otherPots]);
