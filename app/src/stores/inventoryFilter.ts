@@ -18,13 +18,13 @@ export type FilterUpdater = (filter: ListingFilter) => ListingFilter;
 export const updateFilter = (updater: FilterUpdater) =>
   useInventoryFilter.setState(({ filter }) => ({ filter: updater(filter) }));
 
-/** Changes the parts given and leaves the rest. */
-export const changeFilter = (parts: ListingFilter) =>
-  useInventoryFilter.setState(({ filter }) => ({ filter: { ...filter, ...parts } }));
+/** Merges `fields` into the filter. */
+export const changeFilter = (fields: ListingFilter) =>
+  updateFilter((filter) => ({ ...filter, ...fields }));
 
-/** Replaces all but the selected site, the search included. */
-export const replaceFilter = (parts: ListingFilter) =>
-  useInventoryFilter.setState(({ filter }) => ({ filter: { siteId: filter.siteId, ...parts } }));
+/** Clears every field except `siteId`, including `search`, then applies `fields`. */
+export const replaceFilter = (fields: ListingFilter) =>
+  updateFilter(({ siteId }) => ({ siteId, ...fields }));
 
 export const resetInventoryFilter = () =>
   useInventoryFilter.setState(useInventoryFilter.getInitialState());

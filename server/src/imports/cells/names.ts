@@ -23,9 +23,9 @@ export const hasEpithet = (text: string) => LATIN_EPITHET.test(text.split(' ')[1
 
 export const hasQuotedCultivar = (text: string) => QUOTED_CULTIVAR.test(text);
 
-/** A genus with its species, or any name with a cultivar: surely a plant, not a heading. */
+/** True if `text` has a quoted cultivar, or a genus followed by a species epithet. */
 export const isFullPlantName = (text: string) =>
-  QUOTED_CULTIVAR.test(text) || (startsWithGenus(text) && hasEpithet(fold(text)));
+  hasQuotedCultivar(text) || (startsWithGenus(text) && hasEpithet(fold(text)));
 
 const SIZE_WORDS =
   /\b(?:tf|ms|std|stnd|standard|esp|espal\w*|stk|staked|multi\w*|single|stem|clump|heavy|lb|cal|caliper|ht|tall|high|wide|pot|ct|oa|[chwx])\b/gi;
