@@ -33,3 +33,14 @@ export const COLUMN_ROLES = [
   'ignore',
 ] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+/** In order of precedence: a line's primary name is in the first of these that it fills. */
+export const NAME_ROLES: ColumnRole[] = ['botanicalName', 'variety', 'commonName'];
+export const SIZE_ROLES: ColumnRole[] = ['size', 'containerSize', 'grade', ...DIMENSIONS];
+export const PRICE_ROLES: ColumnRole[] = ['unitPrice', 'priceOfSize'];
+export const QUANTITY_ROLES: ColumnRole[] = [
+  'quantity',
+  'onHand',
+  'quantityOfSize',
+  'quantityAtSite',
+];

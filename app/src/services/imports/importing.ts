@@ -1,4 +1,4 @@
-import type { ColumnRole, Listing } from '@stockbed/domain';
+import { QUANTITY_ROLES, type Listing } from '@stockbed/domain';
 import type { Services } from '..';
 import { placeRows } from './lines';
 import { matchLines } from './matching';
@@ -8,8 +8,6 @@ import { remapStoredKeys } from './remapStoredKeys';
 import type { Comparison, ImportLine, ImportMemory, ImportPlan } from './types';
 
 const MEMORY_KEY = 'import:memory';
-
-const QUANTITY_ROLES: ColumnRole[] = ['quantity', 'onHand', 'quantityOfSize', 'quantityAtSite'];
 
 function withoutDeleted(memory: ImportMemory | null, listings: Listing[]): ImportMemory {
   const ids = new Set(listings.map(({ id }) => id));

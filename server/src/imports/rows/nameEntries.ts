@@ -1,4 +1,10 @@
-import { DIMENSIONS, type ColumnRole, type SkipCode } from '@stockbed/domain';
+import {
+  NAME_ROLES,
+  PRICE_ROLES,
+  QUANTITY_ROLES,
+  SIZE_ROLES,
+  type SkipCode,
+} from '@stockbed/domain';
 import { isGroupName } from '../cells/categories';
 import { getNameScore, hasSynonymPrefix, isPlausibleName, NameScore } from '../cells/commonNames';
 import { hasQuotedCultivar, isFullPlantName, splitSizeFromName } from '../cells/names';
@@ -27,11 +33,6 @@ export interface NameEntry {
   /** Undefined for the first entry of the table, and for the first after a heading or total. */
   previous?: NameEntry;
 }
-
-const SIZE_ROLES: ColumnRole[] = ['size', 'containerSize', 'grade', ...DIMENSIONS];
-const PRICE_ROLES: ColumnRole[] = ['unitPrice', 'priceOfSize'];
-const QUANTITY_ROLES: ColumnRole[] = ['quantity', 'onHand', 'quantityOfSize', 'quantityAtSite'];
-const NAME_ROLES: ColumnRole[] = ['botanicalName', 'variety', 'commonName'];
 
 const BRACKETED = /^[([]([^()[\]]*)[)\]]$/;
 const BULLET = /^[-–—•] ?/;

@@ -1,4 +1,4 @@
-import { fold } from '@stockbed/domain';
+import { fold, NAME_ROLES } from '@stockbed/domain';
 import { splitSizeFromName } from '../cells/names';
 import { withRole, type Column } from '../layout/column';
 import { hasSameSize, isBlank, isCommonName, type NameEntry } from './nameEntries';
@@ -74,7 +74,7 @@ function isCoincidental(pairs: Pair[], entries: NameEntry[]): boolean {
 
 /** Returns the pairs of a table that writes most plants' two names on consecutive lines, else []. */
 export function findLayoutPairs(columns: Column[], entries: NameEntry[]): Pair[] {
-  const [column, secondColumn] = withRole(columns, 'botanicalName', 'commonName', 'variety');
+  const [column, secondColumn] = withRole(columns, ...NAME_ROLES);
   if (!column || secondColumn) return [];
 
   const botanicalFirst = findAdjacentPairs(entries, 'upper');

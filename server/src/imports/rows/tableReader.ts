@@ -1,4 +1,11 @@
-import { DIMENSIONS, FIELD_LIMITS, type ImportRow, type SkipCode } from '@stockbed/domain';
+import {
+  FIELD_LIMITS,
+  PRICE_ROLES,
+  QUANTITY_ROLES,
+  SIZE_ROLES,
+  type ImportRow,
+  type SkipCode,
+} from '@stockbed/domain';
 import { isGroupName } from '../cells/categories';
 import { isOnlySize } from '../cells/names';
 import { isNote, isTotal } from '../cells/remarks';
@@ -12,7 +19,6 @@ import { filledOn, offersOn, type Table } from './table';
 
 /** Reads one table from top to bottom, remembering what headings and earlier lines have said. */
 export class TableReader {
-  private readonly nameColumns: Column[];
   private readonly sizeColumns: Column[];
   private readonly stockColumns: Column[];
   private heading: Heading;
@@ -25,19 +31,10 @@ export class TableReader {
   ) {
     const { columns } = table;
     this.heading = ofSheet;
-    this.nameColumns = withRole(columns, 'botanicalName', 'commonName', 'variety');
-    this.sizeColumns = withRole(columns, 'size', 'containerSize', 'grade', ...DIMENSIONS);
+    this.sizeColumns = withRole(columns, ...SIZE_ROLES);
     this.stockColumns = [
       ...this.sizeColumns,
-      ...withRole(
-        columns,
-        'quantity',
-        'onHand',
-        'unitPrice',
-        'priceOfSize',
-        'quantityOfSize',
-        'quantityAtSite',
-      ),
+      ...withRole(columns, ...PRICE_ROLES, ...QUANTITY_ROLES),
     ];
   }
 
